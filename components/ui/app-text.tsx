@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
+
+const LARGE_FONT_SIZE = 24;
+const MAX_LARGE_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 2;
+
+export type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const typography = TYPOGRAPHY[variant];
+  // Both platforms scale their own large titles less than body text.
+  const maxFontScale =
+    typography.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      style={[typography, { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { OPACITY, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/lib/theme';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'onBrand';
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  destructive: 'error',
+  text: 'primary',
+  onBrand: 'brand',
+};
+
+export type ButtonProps = {
+  label: string;
+  /** When this returns a promise, the button shows progress and ignores presses until it settles. */
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  loading?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  trailingIcon,
+  loading = false,
+  disabled = false,
+  'aria-label': accessibleName = label,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isPending, setIsPending] = useState(false);
+  // State is stale until the next render, so the ref rejects a second press within the same frame.
+  const isPendingRef = useRef(false);
+  const isBusy = loading || isPending;
+  const contentColor = CONTENT_COLORS[variant];
+
+  async function handlePress(): Promise<void> {
+    if (loading || isPendingRef.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+
+    isPendingRef.current = true;
+    setIsPending(true);
+    try {
+      await result;
+    } finally {
+      isPendingRef.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return (
+    <AppPressable
+      aria-label={accessibleName}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={() => void handlePress()}
+      style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {!isBusy && icon && <Icon name={icon} size="md" color={contentColor} />}
+      <AppText variant="listTitle" color={contentColor} align="center" style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size="md" color={contentColor} />}
+    </AppPressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: SIZE.button,
+    minWidth: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.md,
+  },
+  primary: { backgroundColor: colors.primary },
+  secondary: { borderWidth: SIZE.border, borderColor: colors.outline },
+  destructive: { borderWidth: SIZE.border, borderColor: colors.error },
+  text: { minHeight: SIZE.touchTarget, paddingHorizontal: 0 },
+  onBrand: { backgroundColor: colors.onBrand },
+  disabled: { opacity: OPACITY.disabled },
+  label: { flexShrink: 1 },
+}));

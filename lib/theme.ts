@@ -1,0 +1,28 @@
+import { useColorScheme, type StyleSheet } from 'react-native';
+
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
+
+export type Theme = { isDark: boolean; colors: ThemeColors };
+
+const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
+const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
+
+/** Returns the theme that matches the system's colour scheme. */
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+/**
+ * Returns a hook that selects a style sheet by theme. `buildStyles` runs once per theme when the
+ * module loads, so a render allocates no styles.
+ */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: ThemeColors) => Styles,
+): () => Styles {
+  const lightStyles = buildStyles(LIGHT_COLORS);
+  const darkStyles = buildStyles(DARK_COLORS);
+
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
