@@ -1,0 +1,28 @@
+import { createContext, use } from 'react';
+
+import type { DateTimePicker } from '@/lib/device/date-time-picker';
+import type { Dialogs } from '@/lib/device/dialogs';
+import type { Notifications } from '@/lib/device/notifications';
+import type { SecureStore } from '@/lib/device/secure-store';
+import type { Sharing } from '@/lib/device/sharing';
+
+/** The dependencies that an entry point passes to the root component. */
+export type DeviceServices = {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  secureStore: SecureStore;
+  dialogs: Dialogs;
+  DateTimePicker: DateTimePicker;
+  notifications: Notifications;
+  sharing: Sharing;
+};
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const services = use(DeviceServicesContext);
+  if (services === null) {
+    throw new Error('useDeviceServices must be called inside DeviceServicesContext');
+  }
+  return services;
+}
