@@ -24,7 +24,11 @@ function restrictImports(files, patterns) {
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results']),
   expoConfig,
-  { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.strict] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.strict],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
   {
     rules: {
       'no-nested-ternary': 'error',
