@@ -1,0 +1,34 @@
+/** Prefixes of the packages that are published as ES modules, JSX or Flow. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+];
+
+/** Returns the Jest project that runs every app test as `platform`, "ios" or "android". */
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{app,components,constants,lib,test}/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  // With a cold cache, the first test of a file also waits for Babel to transform React Native.
+  testTimeout: 60_000,
+};
