@@ -93,6 +93,7 @@ export const TYPOGRAPHY = {
     letterSpacing: -0.3,
   },
   numeral: { fontFamily: FONT_FAMILY.serifSemiBold, fontSize: 14, lineHeight: 18 },
+  headline: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 20, lineHeight: 26 },
   listTitle: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 17, lineHeight: 22 },
   chip: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 14, lineHeight: 18 },
@@ -112,6 +113,9 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Limits on the system text size. `compact` is for large titles and cells of a fixed size. */
+export const MAX_FONT_SCALE = { default: 2, compact: 1.3 };
 
 export const SPACING = {
   xxs: 2,

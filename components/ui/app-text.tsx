@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 
 const LARGE_FONT_SIZE = 24;
-const MAX_LARGE_FONT_SCALE = 1.3;
-const MAX_FONT_SCALE = 2;
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -25,7 +23,7 @@ export function AppText({
   const typography = TYPOGRAPHY[variant];
   // Both platforms scale their own large titles less than body text.
   const maxFontScale =
-    typography.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+    typography.fontSize >= LARGE_FONT_SIZE ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default;
 
   return (
     <Text

@@ -1,0 +1,55 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { MOTION, RADIUS, type TextVariant } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
+
+const AVATAR_SIZES = {
+  sm: { diameter: 32, textVariant: 'chip' },
+  md: { diameter: 44, textVariant: 'heading' },
+  lg: { diameter: 72, textVariant: 'title' },
+  xl: { diameter: 112, textVariant: 'display' },
+} satisfies Record<string, { diameter: number; textVariant: TextVariant }>;
+
+type AvatarProps = {
+  name: string;
+  /** An absolute image URL. The initial of `name` shows until it loads, and if it fails. */
+  uri?: string | null;
+  size?: keyof typeof AVATAR_SIZES;
+};
+
+export function Avatar({ name, uri, size = 'md' }: AvatarProps): ReactElement {
+  const styles = useStyles();
+  const { diameter, textVariant } = AVATAR_SIZES[size];
+  // Array.from splits by code point, so a surrogate pair stays whole.
+  const initial = Array.from(name.trim())[0]?.toUpperCase();
+
+  return (
+    <View aria-hidden style={[styles.avatar, { width: diameter, height: diameter }]}>
+      <AppText variant={textVariant} color="primary" allowFontScaling={false}>
+        {initial}
+      </AppText>
+      {typeof uri === 'string' && (
+        <Image
+          source={{ uri }}
+          alt=""
+          recyclingKey={uri}
+          transition={MOTION.enterDurationMs}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

@@ -1,0 +1,111 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRefreshControl } from '@/components/ui/use-refresh-control';
+import { SPACING } from '@/constants/theme';
+import { BottomInsetContext } from '@/lib/bottom-inset';
+import { createThemedStyles } from '@/lib/theme';
+
+/** Space kept under the caret of a focused input, for the input's border and error message. */
+const FOCUSED_INPUT_MARGIN = 56;
+
+type ScreenProps = {
+  /** Pinned above the content: a TabHeader or StackHeader. */
+  header?: ReactNode;
+  /** Pinned below the content, and above the keyboard when that is open. */
+  footer?: ReactNode;
+  /** Pass false when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Pass false to drop the page gutter from the content. */
+  padded?: boolean;
+  /** Pass false to draw under the status bar. */
+  safeTop?: boolean;
+  /** Enables pull to refresh on a scrolling screen. A list uses useRefreshControl instead. */
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  padded = true,
+  safeTop = true,
+  onRefresh,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The tab bar already covers the bottom safe area.
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = use(BottomInsetContext) + (isAboveTabBar ? 0 : insets.bottom);
+  const safeAreaStyle = {
+    paddingTop: safeTop ? insets.top : 0,
+    paddingBottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const hasFooter = Boolean(footer);
+
+  if (!scroll) {
+    return (
+      <View style={[styles.screen, safeAreaStyle]}>
+        {header}
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={[styles.fill, padded && styles.gutter, contentStyle]}>{children}</View>
+          {hasFooter && <View style={styles.footer}>{footer}</View>}
+        </KeyboardAvoidingView>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={(hasFooter ? footerHeight : 0) + FOCUSED_INPUT_MARGIN}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        style={styles.fill}
+        contentContainerStyle={[styles.scrollContent, padded && styles.gutter, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {hasFooter && (
+        <KeyboardStickyView
+          offset={{ opened: paddingBottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  gutter: { paddingHorizontal: SPACING.gutter },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.background,
+  },
+}));

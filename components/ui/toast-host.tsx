@@ -1,0 +1,98 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { MOTION, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
+import { hideToast, useToastStore, type Toast } from '@/lib/toast';
+
+const TOAST_DURATION_MS = 4000;
+
+/** Displays the toast from showToast. Mount it once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  return (
+    <View style={[styles.host, { top: insets.top + SPACING.xs }]}>
+      {toast && <ToastView key={toast.id} toast={toast} />}
+    </View>
+  );
+}
+
+function ToastView({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const { title, message, tone, onPress } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title ? `${title}: ${message}` : message);
+    const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [title, message]);
+
+  function handlePress(): void {
+    hideToast();
+    onPress?.();
+  }
+
+  return (
+    <Animated.View entering={FadeInUp.duration(MOTION.enterDurationMs)} style={styles.container}>
+      <AppPressable onPress={handlePress} style={[styles.toast, tone === 'error' && styles.error]}>
+        {tone === 'success' && (
+          <View>
+            <Icon name="circle-check" size="md" color="background" />
+          </View>
+        )}
+        {tone === 'error' && (
+          <View>
+            <Icon name="circle-alert" size="md" color="background" />
+          </View>
+        )}
+        <View style={styles.text}>
+          {title !== undefined && (
+            <AppText variant="detailStrong" color="background" numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="detail" color="background" numberOfLines={4}>
+            {message}
+          </AppText>
+        </View>
+        {onPress && (
+          <View>
+            <Icon name="chevron-right" size="md" color="background" />
+          </View>
+        )}
+      </AppPressable>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The side margins leave the header's buttons uncovered.
+  host: {
+    position: 'absolute',
+    left: SIZE.button,
+    right: SIZE.button,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  container: { maxWidth: '100%' },
+  toast: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.text,
+  },
+  error: { backgroundColor: colors.error },
+  text: { flexShrink: 1 },
+}));
