@@ -1,0 +1,34 @@
+import { deleteAccountRequestSchema, updateProfileRequestSchema } from '@niblick/domain';
+import { Hono } from 'hono';
+
+import { verifyPassword } from '../auth/hashing';
+import type { UserEnv } from '../auth/middleware';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/errors';
+import { validate } from '../http/validation';
+import { toProfile } from './profile';
+import { deleteUser, getUser, updateProfile } from './service';
+
+export function createAccountRoutes({ db, authRateLimiter }: Dependencies): Hono<UserEnv> {
+  const routes = new Hono<UserEnv>();
+
+  routes.get('/me', async (c) => {
+    return c.json(toProfile(await getUser(db, c.var.userId)));
+  });
+
+  routes.patch('/me', validate('json', updateProfileRequestSchema), async (c) => {
+    return c.json(toProfile(await updateProfile(db, c.var.userId, c.req.valid('json'))));
+  });
+
+  routes.delete('/me', validate('json', deleteAccountRequestSchema), async (c) => {
+    const user = await getUser(db, c.var.userId);
+    await authRateLimiter.countCredentialAttempt(c, user.email);
+    if (!(await verifyPassword(user.passwordHash, c.req.valid('json').password))) {
+      throw new ApiError(401, 'invalid_credentials', 'That password isn’t right.');
+    }
+    await deleteUser(db, user.id);
+    return c.body(null, 204);
+  });
+
+  return routes;
+}

@@ -1,0 +1,31 @@
+import type { UpdateProfileRequest } from '@niblick/domain';
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../db/client';
+import { users, type UserRow } from '../db/schema';
+import { createUnauthorizedError } from '../http/errors';
+
+/** Returns the caller's row. Throws a 401 ApiError if the account was deleted mid-request. */
+export function requireUserRow<Row>([row]: Row[]): Row {
+  if (row === undefined) {
+    throw createUnauthorizedError();
+  }
+  return row;
+}
+
+export async function getUser(db: Database, userId: string): Promise<UserRow> {
+  return requireUserRow(await db.select().from(users).where(eq(users.id, userId)));
+}
+
+export async function updateProfile(
+  db: Database,
+  userId: string,
+  fields: UpdateProfileRequest,
+): Promise<UserRow> {
+  return requireUserRow(await db.update(users).set(fields).where(eq(users.id, userId)).returning());
+}
+
+/** Foreign keys cascade the deletion to all of the user's data. */
+export async function deleteUser(db: Database, userId: string): Promise<void> {
+  await db.delete(users).where(eq(users.id, userId));
+}

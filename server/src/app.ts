@@ -1,0 +1,33 @@
+import { Hono } from 'hono';
+
+import { createAccountRoutes } from './account/routes';
+import { requireUser } from './auth/middleware';
+import { createAuthRoutes } from './auth/routes';
+import type { Dependencies } from './dependencies';
+import { createHealthRoutes } from './health/routes';
+import { limitBodySize } from './http/body-limit';
+import { createErrorHandler, createNotFoundError } from './http/errors';
+import { logRequests } from './http/request-log';
+import { createMediaFileRoutes, createMediaUploadRoutes } from './media/routes';
+import { createSyncRoutes } from './sync/routes';
+
+export function createApp(dependencies: Dependencies): Hono {
+  const app = new Hono();
+  app.onError(createErrorHandler(dependencies.logger));
+  app.use(logRequests(dependencies.logger), limitBodySize);
+
+  app.route('/', createHealthRoutes(dependencies));
+  app.route('/', createAuthRoutes(dependencies));
+  app.route('/', createMediaFileRoutes(dependencies));
+
+  // Every route below this line needs an access token.
+  app.use(requireUser(dependencies));
+  app.route('/', createAccountRoutes(dependencies));
+  app.route('/', createMediaUploadRoutes(dependencies));
+  app.route('/', createSyncRoutes(dependencies));
+
+  app.all('*', () => {
+    throw createNotFoundError();
+  });
+  return app;
+}

@@ -1,0 +1,58 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { MiddlewareHandler } from 'hono';
+
+import { defineStatement } from '../db/client';
+import { users } from '../db/schema';
+import type { Dependencies } from '../dependencies';
+import { createUnauthorizedError } from '../http/errors';
+import type { TokenSigner } from './token-signer';
+
+const ACCESS_TOKEN_AUDIENCE = 'access';
+const ACCESS_TOKEN_TTL_SECONDS = 15 * 60;
+
+/** The Hono environment of every route behind `requireUser`. */
+export interface UserEnv {
+  Variables: { userId: string };
+}
+
+const selectActiveUser = defineStatement((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.suspendedAt)))
+    .prepare('select_active_user'),
+);
+
+export function signAccessToken(
+  tokenSigner: TokenSigner,
+  userId: string,
+  ttlSeconds: number = ACCESS_TOKEN_TTL_SECONDS,
+): Promise<string> {
+  return tokenSigner.sign({ audience: ACCESS_TOKEN_AUDIENCE, subject: userId, ttlSeconds });
+}
+
+/** Throws a 401 ApiError if `token` is invalid, or if its account is suspended or deleted. */
+export async function authenticateAccessToken(
+  { db, tokenSigner }: Pick<Dependencies, 'db' | 'tokenSigner'>,
+  token: string,
+): Promise<{ userId: string; expiresAt: Date }> {
+  const verified = await tokenSigner.verify(token, ACCESS_TOKEN_AUDIENCE);
+  if (!verified) {
+    throw createUnauthorizedError();
+  }
+  const [user] = await selectActiveUser(db).execute({ userId: verified.subject });
+  if (!user) {
+    throw createUnauthorizedError();
+  }
+  return { userId: user.id, expiresAt: verified.expiresAt };
+}
+
+/** Sets `c.var.userId` from the bearer token, or responds with 401. */
+export function requireUser(dependencies: Dependencies): MiddlewareHandler<UserEnv> {
+  return async (c, next) => {
+    const token = c.req.header('Authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+    const { userId } = await authenticateAccessToken(dependencies, token);
+    c.set('userId', userId);
+    await next();
+  };
+}

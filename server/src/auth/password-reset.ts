@@ -1,0 +1,98 @@
+import { RESET_CODE_LENGTH, type PasswordResetConfirmation } from '@niblick/domain';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+
+import { runTransaction, type Database } from '../db/client';
+import { passwordResets, sessions, users, type UserRow } from '../db/schema';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/errors';
+import type { Mail } from '../mail/mailer';
+import { hashPassword, verifyPassword } from './hashing';
+import { assertNotSuspended, findUserByEmail, generateRandomCode } from './service';
+
+const CODE_TTL_MINUTES = 15;
+const MAX_ATTEMPT_COUNT = 5;
+
+function createResetMail(email: string, code: string): Mail {
+  const paragraphs = [
+    `Enter this code in Niblick to choose a new password: ${code}`,
+    `It works once, for the next ${CODE_TTL_MINUTES} minutes.`,
+    'If you didn’t ask for it, ignore this email. Your password stays the same.',
+  ];
+  return { to: email, subject: 'Your Niblick password reset code', text: paragraphs.join('\n\n') };
+}
+
+function createInvalidCodeError(): ApiError {
+  const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
+  return new ApiError(400, 'invalid_reset_code', message);
+}
+
+/** Mails a code that replaces any earlier one. Does nothing if `email` has no account. */
+export async function sendResetCode(
+  { db, mailer, logger }: Dependencies,
+  email: string,
+): Promise<void> {
+  const user = await findUserByEmail(db, email);
+  if (!user) {
+    return;
+  }
+  const code = generateRandomCode('0123456789', RESET_CODE_LENGTH);
+  const reset = {
+    codeHash: await hashPassword(code),
+    attemptCount: 0,
+    expiresAt: new Date(Date.now() + CODE_TTL_MINUTES * 60_000),
+  };
+  await db
+    .insert(passwordResets)
+    .values({ userId: user.id, ...reset })
+    .onConflictDoUpdate({ target: passwordResets.userId, set: reset });
+
+  try {
+    await mailer.send(createResetMail(email, code));
+  } catch (error) {
+    logger.error({ err: error }, 'password reset mail failed');
+    throw new ApiError(503, 'unavailable', 'We couldn’t send the email. Try again in a moment.');
+  }
+}
+
+/** Counts one attempt. Returns the code's hash, unless it has expired or has no attempts left. */
+async function claimAttempt(db: Database, userId: string): Promise<string | undefined> {
+  const [reset] = await db
+    .update(passwordResets)
+    .set({ attemptCount: sql`${passwordResets.attemptCount} + 1` })
+    .where(
+      and(
+        eq(passwordResets.userId, userId),
+        lt(passwordResets.attemptCount, MAX_ATTEMPT_COUNT),
+        gt(passwordResets.expiresAt, new Date()),
+      ),
+    )
+    .returning();
+  return reset?.codeHash;
+}
+
+/** Consumes the code, sets the new password and revokes every session. */
+export async function resetPassword(
+  { db, pool }: Dependencies,
+  { email, code, password }: PasswordResetConfirmation,
+): Promise<UserRow> {
+  const user = await findUserByEmail(db, email);
+  const codeHash = user && (await claimAttempt(db, user.id));
+  if (!user || !codeHash || !(await verifyPassword(codeHash, code))) {
+    throw createInvalidCodeError();
+  }
+  assertNotSuspended(user);
+  const passwordHash = await hashPassword(password);
+
+  await runTransaction(pool, async (tx) => {
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+    const { rowCount } = await tx
+      .delete(passwordResets)
+      .where(and(eq(passwordResets.userId, user.id), eq(passwordResets.codeHash, codeHash)));
+    if (rowCount === 0) {
+      // A parallel request consumed the code first.
+      throw createInvalidCodeError();
+    }
+    await tx.delete(sessions).where(eq(sessions.userId, user.id));
+  });
+  return user;
+}

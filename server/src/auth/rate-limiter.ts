@@ -1,0 +1,66 @@
+import type { Context } from 'hono';
+import type { Pool } from 'pg';
+
+import { getClientAddress } from '../http/client-address';
+import { createRateLimiter } from '../http/rate-limiter';
+import type { Settings } from '../settings';
+
+const WINDOW_SECONDS = 15 * 60;
+/** The limit over all addresses is higher, so that one stranger cannot lock an account. */
+const ALL_ADDRESSES_MULTIPLIER = 10;
+const RESET_MAILS_PER_HOUR = 5;
+
+/** Each `count…` method throws a 429 ApiError above its limit. */
+export interface AuthRateLimiter {
+  countRequest(c: Context): Promise<void>;
+  /** Call before checking a password, so that parallel guesses all count. */
+  countCredentialAttempt(c: Context, email: string): Promise<void>;
+  clearCredentialAttempts(c: Context, email: string): Promise<void>;
+  countResetMail(c: Context, email: string): Promise<void>;
+}
+
+export function createAuthRateLimiter(pool: Pool, settings: Settings): AuthRateLimiter {
+  const byAddress = createRateLimiter(pool, {
+    name: 'address',
+    limit: settings.authLimitPerAddress,
+    windowSeconds: WINDOW_SECONDS,
+  });
+  const byAccountAndAddress = createRateLimiter(pool, {
+    name: 'account_address',
+    limit: settings.authLimitPerAccount,
+    windowSeconds: WINDOW_SECONDS,
+  });
+  const byAccount = createRateLimiter(pool, {
+    name: 'account',
+    limit: settings.authLimitPerAccount * ALL_ADDRESSES_MULTIPLIER,
+    windowSeconds: WINDOW_SECONDS,
+  });
+  const byRecipient = createRateLimiter(pool, {
+    name: 'reset_mail',
+    limit: RESET_MAILS_PER_HOUR,
+    windowSeconds: 60 * 60,
+  });
+  const getAddress = (c: Context): string => getClientAddress(c, settings.trustedProxyCount);
+
+  return {
+    async countRequest(c) {
+      await byAddress.consume(getAddress(c));
+    },
+
+    async countCredentialAttempt(c, email) {
+      await byAddress.consume(getAddress(c));
+      await byAccountAndAddress.consume(`${email} ${getAddress(c)}`);
+      await byAccount.consume(email);
+    },
+
+    async clearCredentialAttempts(c, email) {
+      await byAccountAndAddress.reset(`${email} ${getAddress(c)}`);
+      await byAccount.reset(email);
+    },
+
+    async countResetMail(c, email) {
+      await byAddress.consume(getAddress(c));
+      await byRecipient.consume(email);
+    },
+  };
+}

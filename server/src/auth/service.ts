@@ -1,0 +1,72 @@
+import { randomInt } from 'node:crypto';
+
+import {
+  FRIEND_ID_ALPHABET,
+  FRIEND_ID_LENGTH,
+  STARTING_POINTS,
+  type SignInRequest,
+  type SignUpRequest,
+} from '@niblick/domain';
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../db/client';
+import { users, type UserRow } from '../db/schema';
+import { ApiError } from '../http/errors';
+import { hashPassword, verifyPassword } from './hashing';
+
+const MAX_FRIEND_ID_ATTEMPTS = 5;
+
+type NewUser = Pick<UserRow, 'email' | 'displayName' | 'passwordHash'> & Partial<UserRow>;
+
+export function generateRandomCode(alphabet: string, length: number): string {
+  return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
+}
+
+export async function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+/** Inserts a user with the starting points and an unused friend ID. */
+export async function insertUser(db: Database, newUser: NewUser): Promise<UserRow> {
+  for (let attempt = 0; attempt < MAX_FRIEND_ID_ATTEMPTS; attempt += 1) {
+    const friendId = generateRandomCode(FRIEND_ID_ALPHABET, FRIEND_ID_LENGTH);
+    const [user] = await db
+      .insert(users)
+      .values({ friendId, points: STARTING_POINTS, ...newUser })
+      .onConflictDoNothing()
+      .returning();
+    if (user) {
+      return user;
+    }
+    if (await findUserByEmail(db, newUser.email)) {
+      throw new ApiError(409, 'email_taken', 'This email already has an account. Sign in instead.');
+    }
+  }
+  throw new Error(`friendId collided in all ${MAX_FRIEND_ID_ATTEMPTS} attempts`);
+}
+
+export async function createUser(db: Database, request: SignUpRequest): Promise<UserRow> {
+  const { password, ...fields } = request;
+  return insertUser(db, { ...fields, passwordHash: await hashPassword(password) });
+}
+
+export function assertNotSuspended(user: UserRow): void {
+  if (user.suspendedAt) {
+    throw new ApiError(403, 'account_suspended', 'This account has been suspended.');
+  }
+}
+
+/** Throws a 401 ApiError for a wrong email or password, and a 403 for a suspended account. */
+export async function verifyCredentials(db: Database, request: SignInRequest): Promise<UserRow> {
+  const user = await findUserByEmail(db, request.email);
+  if (!user) {
+    // Takes as long as a verification, so the response time is the same for an unknown email.
+    await hashPassword(request.password);
+  }
+  if (!user || !(await verifyPassword(user.passwordHash, request.password))) {
+    throw new ApiError(401, 'invalid_credentials', 'That email or password isn’t right.');
+  }
+  assertNotSuspended(user);
+  return user;
+}

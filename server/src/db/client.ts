@@ -1,0 +1,70 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Pool, type PoolClient } from 'pg';
+import type { Logger } from 'pino';
+
+import type { Settings } from '../settings';
+
+/** Runs queries, either on the pool or inside a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(settings: Settings, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: settings.databaseUrl,
+    max: settings.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A lost connection emits 'error' on the client and, if it was idle, again on the pool.
+  // Either event ends the process unless it has a listener.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
+  });
+  pool.on('error', () => logger.debug('idle database connection removed from the pool'));
+  return pool;
+}
+
+/** Returns a function that calls `create` once for each distinct `key`. */
+function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? create(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+export const getDatabase = memoize((client: Pool | PoolClient) =>
+  drizzle({ client, casing: 'snake_case' }),
+);
+
+/** Defines a prepared statement for a hot path, so that its SQL is built once per connection. */
+export function defineStatement<Statement>(
+  prepare: (db: Database) => Statement,
+): (db: Database) => Statement {
+  return memoize(prepare);
+}
+
+/**
+ * Runs `operation` in a transaction. Use this and not Drizzle's `db.transaction`, which never
+ * returns its connection to the pool when BEGIN fails.
+ */
+export async function runTransaction<Result>(
+  pool: Pool,
+  operation: (tx: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('begin');
+    const result = await operation(getDatabase(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,5 @@
+export * from './auth';
+export * from './guides';
+export * from './media';
+export * from './records';
+export * from './users';

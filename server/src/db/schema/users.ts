@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import { bigint, check, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { timestampColumn } from './columns';
+
+export const userRole = pgEnum('user_role', ['golfer', 'moderator']);
+
+/** An account and its profile, under one ID. Every table with a user's data cascades from here. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    displayName: text().notNull(),
+    friendId: text().notNull().unique('users_friend_id_unique'),
+    /** Changes with each upload, so that an avatar URL can be cached indefinitely. */
+    avatarId: uuid().unique('users_avatar_id_unique'),
+    points: integer().notNull(),
+    role: userRole().notNull().default('golfer'),
+    suspendedAt: timestampColumn(),
+    /** The highest version among this user's records. */
+    syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+    createdAt: timestampColumn().notNull().defaultNow(),
+  },
+  (table) => [check('users_points_not_negative', sql`${table.points} >= 0`)],
+);
+
+export type UserRow = typeof users.$inferSelect;

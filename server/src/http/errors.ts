@@ -1,0 +1,47 @@
+import type { ErrorCode, ErrorResponse } from '@niblick/domain';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from 'pino';
+
+/** An expected failure. The app shows `message` to the golfer. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: ContentfulStatusCode,
+    readonly code: ErrorCode,
+    message: string,
+    readonly headers?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'Sign in to continue.');
+}
+
+export function createNotFoundError(): ApiError {
+  return new ApiError(404, 'not_found', 'We couldn’t find that.');
+}
+
+function toApiError(error: Error): ApiError | null {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof HTTPException && error.status < 500) {
+    return new ApiError(error.status, 'invalid_request', error.message || 'Request refused.');
+  }
+  return null;
+}
+
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, c) => {
+    let apiError = toApiError(error);
+    if (!apiError) {
+      logger.error({ err: error, method: c.req.method, path: c.req.path }, 'request failed');
+      apiError = new ApiError(500, 'internal_error', 'Something went wrong. Try again.');
+    }
+    const body: ErrorResponse = { error: { code: apiError.code, message: apiError.message } };
+    return c.json(body, apiError.status, apiError.headers);
+  };
+}

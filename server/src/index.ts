@@ -1,0 +1,14 @@
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/smtp-mailer';
+import { runServerProcess } from './process';
+import { startServer } from './server';
+import { readSettings } from './settings';
+
+await runServerProcess(() => {
+  const settings = readSettings(process.env);
+  return startServer({
+    settings,
+    logger: createLogger(settings.logLevel),
+    mailer: createSmtpMailer(settings),
+  });
+});

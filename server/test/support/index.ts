@@ -1,0 +1,3 @@
+export * from './http';
+export * from './server';
+export * from './users';
