@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
 import Papa from 'papaparse';
 import type { Club } from '../clubs/club-schema';
 import type { Issue } from '../issues/issue-schema';
@@ -30,12 +28,22 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string | nul
   return new Map(items.map((item) => [item.id, item]));
 }
 
+/** Returns the `HH:mm` tee time in the round's time zone. */
+function getTimeAtCourse({ teeTime, timeZone }: Round): string {
+  return new Date(teeTime).toLocaleTimeString('en-GB', {
+    timeZone,
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+}
+
 /** Returns one row per hole, oldest round first. Dates and times are those at the course. */
 export function buildRoundsCsv(rounds: Round[], clubs: Club[]): string {
   const clubsById = indexById(clubs);
   const rows = [...rounds].sort(compareTeeTimes).flatMap((round) => {
     const date = getRoundDate(round);
-    const time = format(round.teeTime, 'HH:mm', { in: tz(round.timeZone) });
+    const time = getTimeAtCourse(round);
     return round.holes.map((hole) => ({ round, date, time, hole }));
   });
   return buildCsv(rows, {
