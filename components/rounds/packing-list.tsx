@@ -1,0 +1,40 @@
+import type { PackItem } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Checkbox } from '@/components/ui/checkbox';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SPACING } from '@/constants/theme';
+
+type PackingListProps = { items: PackItem[]; onToggle: (itemIndex: number, done: boolean) => void };
+
+/** The Packing section, with its header. Renders nothing for an empty list. */
+export function PackingList({ items, onToggle }: PackingListProps): ReactElement | null {
+  if (items.length === 0) return null;
+  const doneCount = items.filter((item) => item.done).length;
+
+  return (
+    <View>
+      <SectionHeader
+        title="Packing"
+        detail={doneCount === items.length ? 'All packed' : `${doneCount} of ${items.length}`}
+      />
+      <View style={styles.grid}>
+        {items.map((item, index) => (
+          <Checkbox
+            key={index}
+            label={item.label}
+            checked={item.done}
+            onChange={(done) => onToggle(index, done)}
+            style={styles.item}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: SPACING.xs },
+  item: { width: '50%', paddingRight: SPACING.sm },
+});
