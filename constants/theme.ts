@@ -34,6 +34,12 @@ export const LIGHT_COLORS = {
   highlightContainer: '#F5ECD3',
   error: '#A03A2B',
   errorContainer: '#F8E6E1',
+  barTop: '#7FB297',
+  barFront: '#1F6B4E',
+  barSide: '#0A4531',
+  bestBarTop: '#F0DA9F',
+  bestBarFront: '#CBA24B',
+  bestBarSide: '#9A7526',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -59,6 +65,12 @@ export const DARK_COLORS: ThemeColors = {
   highlightContainer: '#352E1A',
   error: '#EB9584',
   errorContainer: '#3A221D',
+  barTop: '#C6E4CD',
+  barFront: '#7DB38D',
+  barSide: '#4C8062',
+  bestBarTop: '#F5E3B0',
+  bestBarFront: '#DDBB6A',
+  bestBarSide: '#A98838',
 };
 
 /** Each weight is its own family, because Android ignores fontWeight on a font loaded at run time. */

@@ -2,7 +2,7 @@ const POINT_COUNT = 24;
 /** Height over width of a ring, which shows the green in perspective. */
 const DEFAULT_ASPECT_RATIO = 0.48;
 
-type Point = { x: number; y: number };
+export type Point = { x: number; y: number };
 
 function getRingPoint(radius: number, aspectRatio: number, pointIndex: number): Point {
   const angle = (pointIndex / POINT_COUNT) * 2 * Math.PI;
@@ -13,12 +13,29 @@ function getRingPoint(radius: number, aspectRatio: number, pointIndex: number): 
   return { x: Math.cos(angle) * radius * scale, y: Math.sin(angle) * radius * scale * aspectRatio };
 }
 
-function formatPoint({ x, y }: Point): string {
+/** Returns the control points of one contour line of about `radius`, centred on the origin. */
+export function getContourPoints(radius: number, aspectRatio: number): Point[] {
+  return Array.from({ length: POINT_COUNT }, (_, index) =>
+    getRingPoint(radius, aspectRatio, index),
+  );
+}
+
+export function formatPoint({ x, y }: Point): string {
+  'worklet';
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
-function getMidpoint(start: Point, end: Point): Point {
-  return { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+/** Returns the SVG path of a smooth closed curve through the midpoints between `controlPoints`. */
+export function buildClosedCurvePath(controlPoints: Point[]): string {
+  'worklet';
+  let curves = '';
+  let endPoint = '';
+  controlPoints.forEach((point, index) => {
+    const nextPoint = controlPoints[(index + 1) % controlPoints.length] ?? point;
+    endPoint = formatPoint({ x: (point.x + nextPoint.x) / 2, y: (point.y + nextPoint.y) / 2 });
+    curves += `Q${formatPoint(point)} ${endPoint}`;
+  });
+  return `M${endPoint}${curves}Z`;
 }
 
 /** Returns the SVG path of one closed contour line of about `radius`, centred on the origin. */
@@ -26,13 +43,5 @@ export function buildContourPath(
   radius: number,
   aspectRatio: number = DEFAULT_ASPECT_RATIO,
 ): string {
-  const getPoint = (pointIndex: number): Point => getRingPoint(radius, aspectRatio, pointIndex);
-
-  let path = `M${formatPoint(getMidpoint(getPoint(0), getPoint(1)))}`;
-  for (let pointIndex = 1; pointIndex <= POINT_COUNT; pointIndex += 1) {
-    const controlPoint = getPoint(pointIndex);
-    const endPoint = getMidpoint(controlPoint, getPoint(pointIndex + 1));
-    path += `Q${formatPoint(controlPoint)} ${formatPoint(endPoint)}`;
-  }
-  return `${path}Z`;
+  return buildClosedCurvePath(getContourPoints(radius, aspectRatio));
 }

@@ -1,0 +1,23 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+type ChartContainerProps = {
+  height: number;
+  style?: StyleProp<ViewStyle>;
+  children: (width: number) => ReactNode;
+};
+
+/** Reserves `height`, and renders the chart once its width has been measured. */
+export function ChartContainer({ height, style, children }: ChartContainerProps): ReactElement {
+  const [width, setWidth] = useState(0);
+
+  return (
+    <View
+      testID="chart-container"
+      style={[{ height }, style]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && children(width)}
+    </View>
+  );
+}
