@@ -1,5 +1,3 @@
-import type { TextStyle } from 'react-native';
-
 /** Colours of surfaces that look the same in both themes: the brand panel, posters and video. */
 const FIXED_COLORS = {
   brand: '#0B4F38',
@@ -122,7 +120,7 @@ export const TYPOGRAPHY = {
     letterSpacing: 1.3,
     textTransform: 'uppercase',
   },
-} satisfies Record<string, TextStyle>;
+} as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 

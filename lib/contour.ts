@@ -7,7 +7,7 @@ export type Point = { x: number; y: number };
 function getRingPoint(radius: number, aspectRatio: number, pointIndex: number): Point {
   const angle = (pointIndex / POINT_COUNT) * 2 * Math.PI;
   // The phase drifts with the radius, so neighbouring rings differ without crossing.
-  const phase = radius / 110;
+  const phase = Math.sqrt(radius) / 10;
   const scale =
     1 + 0.06 * Math.sin(2 * angle + 0.4 + phase) + 0.045 * Math.sin(3 * angle - 2.2 - phase);
   return { x: Math.cos(angle) * radius * scale, y: Math.sin(angle) * radius * scale * aspectRatio };

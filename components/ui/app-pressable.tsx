@@ -16,16 +16,12 @@ export type AppPressableProps = Omit<PressableProps, 'style'> & { style?: StyleP
  * The base of every tappable control. Its pressed state is a static style with no animated value,
  * so it is cheap to mount in long lists.
  */
-export function AppPressable({
-  role = 'button',
-  style,
-  ...pressableProps
-}: AppPressableProps): ReactElement {
+export function AppPressable({ style, ...pressableProps }: AppPressableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
 
   return (
     <Pressable
-      role={role}
+      accessibilityRole="button"
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,
