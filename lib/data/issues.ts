@@ -1,0 +1,39 @@
+import type { Issue } from '@niblick/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useLiveQuery, useRecordQuery } from '@/lib/data/local-queries';
+import {
+  findIssue,
+  type IssueSummary,
+  listActiveIssueSummaries,
+  listIssueSummaries,
+  listRoundIssueSummaries,
+} from '@/lib/db/issue-queries';
+
+export function useIssue(issueId: string | null): UseQueryResult<Issue | null> {
+  return useRecordQuery(issueId, findIssue);
+}
+
+export function useIssues(): UseQueryResult<IssueSummary[]> {
+  return useLiveQuery({
+    key: ['issues'],
+    sources: ['issue', 'practice'],
+    read: (db) => listIssueSummaries(db),
+  });
+}
+
+export function useActiveIssues(): UseQueryResult<IssueSummary[]> {
+  return useLiveQuery({
+    key: ['active-issues'],
+    sources: ['issue', 'practice'],
+    read: listActiveIssueSummaries,
+  });
+}
+
+export function useRoundIssues(roundId: string): UseQueryResult<IssueSummary[]> {
+  return useLiveQuery({
+    key: ['round-issues', roundId],
+    sources: ['issue', 'practice'],
+    read: (db) => listRoundIssueSummaries(db, roundId),
+  });
+}

@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useSession } from '@/lib/auth/session-context';
+import { getRecordQueryKey, LOCAL_QUERY_KEY, type QuerySource } from '@/lib/data/local-query-cache';
+import type { Database, RowRange } from '@/lib/db/local-database';
+
+const PAGE_SIZE = 60;
+
+type LiveQueryOptions<Data> = {
+  key: unknown[];
+  sources: QuerySource[];
+  read: (db: Database) => Promise<Data>;
+  /** Shows the previous key's data while a new key loads. */
+  keepsPreviousData?: boolean;
+};
+
+type LiveListOptions<Item> = {
+  key: unknown[];
+  sources: QuerySource[];
+  read: (db: Database, range: RowRange) => Promise<Item[]>;
+};
+
+/**
+ * Reads SQLite, and again when one of `sources` changes. A covered screen waits until it is focused,
+ * so that a tap on the scorecard does not recompute the screens under it.
+ */
+export function useLiveQuery<Data>({
+  key,
+  sources,
+  read,
+  keepsPreviousData = false,
+}: LiveQueryOptions<Data>): UseQueryResult<Data> {
+  const { records } = useSession();
+  return useQuery({
+    queryKey: [LOCAL_QUERY_KEY, ...key],
+    queryFn: () => records.read(read),
+    meta: { sources },
+    subscribed: useIsFocused(),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {
+  return data.pages.flat();
+}
+
+/** A paged `useLiveQuery`, whose data is the items of all loaded pages. */
+export function useLiveList<Item>({
+  key,
+  sources,
+  read,
+}: LiveListOptions<Item>): UseInfiniteQueryResult<Item[]> {
+  const { records } = useSession();
+  return useInfiniteQuery({
+    queryKey: [LOCAL_QUERY_KEY, ...key],
+    queryFn: ({ pageParam }) =>
+      records.read((db) => read(db, { limit: PAGE_SIZE, offset: pageParam })),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE,
+    select: flattenPages,
+    meta: { sources },
+    subscribed: useIsFocused(),
+  });
+}
+
+/** One record, which is never stale. The data is null when `recordId` is null or was deleted. */
+export function useRecordQuery<Entity>(
+  recordId: string | null,
+  findRecord: (db: Database, recordId: string) => Promise<Entity | null>,
+): UseQueryResult<Entity | null> {
+  const { records } = useSession();
+  return useQuery({
+    queryKey: getRecordQueryKey(recordId),
+    queryFn: () => (recordId === null ? null : records.read((db) => findRecord(db, recordId))),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Reads SQLite once per mount, for values that must not change under the user, such as form defaults. */
+export function useSnapshotQuery<Data>(
+  key: unknown[],
+  read: (db: Database) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { records } = useSession();
+  return useQuery({
+    queryKey: [LOCAL_QUERY_KEY, ...key],
+    queryFn: () => records.read(read),
+    gcTime: 0,
+  });
+}

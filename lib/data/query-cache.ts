@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { ApiError } from '@/lib/api/api-error';
+import { isLocalQuery, LOCAL_QUERY_KEY } from '@/lib/data/local-query-cache';
+
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_RETRY_COUNT = 2;
+
+type QueryCache = { queryClient: QueryClient; eraseQueryCache(): Promise<void> };
+
+/** A NetworkError is not retried here: every server query is refetched when the server is back. */
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  return error instanceof ApiError && error.status >= 500 && failureCount < MAX_RETRY_COUNT;
+}
+
+function shouldPersistQuery(query: Query): boolean {
+  return !isLocalQuery(query) && Date.now() - query.state.dataUpdatedAt < MAX_CACHE_AGE_MS;
+}
+
+/** Creates the account's query client, with the server data that was cached on the device. */
+export async function openQueryCache(profileId: string): Promise<QueryCache> {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { gcTime: Infinity, retry: shouldRetryQuery },
+      // An action that needs the server fails at once when offline, instead of waiting unseen.
+      mutations: { gcTime: 0, networkMode: 'always' },
+    },
+  });
+  queryClient.setQueryDefaults([LOCAL_QUERY_KEY], { networkMode: 'always', staleTime: Infinity });
+
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: `query-cache:${profileId}`,
+  });
+  // The library discards an unreadable cache before it rethrows, and the data is fetched again.
+  await persistQueryClientRestore({ queryClient, persister, maxAge: MAX_CACHE_AGE_MS }).catch(
+    () => undefined,
+  );
+  const stopPersisting = persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  });
+
+  async function eraseQueryCache(): Promise<void> {
+    // Clearing comes first, so that a throttled write that is still due stores an empty cache.
+    queryClient.clear();
+    stopPersisting();
+    await persister.removeClient();
+  }
+
+  return { queryClient, eraseQueryCache };
+}
+
+export function invalidateServerQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries(
+    { predicate: (query) => !isLocalQuery(query) },
+    { cancelRefetch: false },
+  );
+}

@@ -1,0 +1,66 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { MIGRATIONS } from '@/lib/db/migrations';
+import type { SqlConnection } from '@/lib/device/database-files';
+
+export type Database = SqliteRemoteDatabase;
+export type RowRange = { limit: number; offset: number };
+
+/** One connection, used by one operation at a time, so that a read never sees an open transaction. */
+export type LocalDatabase = {
+  read<Result>(operation: (db: Database) => Promise<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction. */
+  write<Result>(operation: (db: Database) => Promise<Result>): Promise<Result>;
+  /** Waits for the queued operations. */
+  close(): Promise<void>;
+};
+
+async function runTransaction<Result>(
+  connection: SqlConnection,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await connection.execute('BEGIN');
+  try {
+    const result = await operation();
+    await connection.execute('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself after some errors, such as a full disk. ROLLBACK then fails too.
+    await connection.execute('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function applyMigrations(connection: SqlConnection): Promise<void> {
+  const [versionRow] = await connection.query('PRAGMA user_version', []);
+  const fileVersion = Number(versionRow?.[0]);
+  if (fileVersion > MIGRATIONS.length) {
+    throw new RangeError(
+      `user_version must be at most ${MIGRATIONS.length}, received ${fileVersion}`,
+    );
+  }
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index >= fileVersion) {
+      await runTransaction(connection, () =>
+        connection.execute(`${migration} PRAGMA user_version = ${index + 1};`),
+      );
+    }
+  }
+}
+
+export async function openLocalDatabase(connection: SqlConnection): Promise<LocalDatabase> {
+  await connection.execute('PRAGMA journal_mode = WAL');
+  await applyMigrations(connection);
+
+  const mutex = new Mutex();
+  const db = drizzle(
+    async (sql, parameters) => ({ rows: await connection.query(sql, parameters) }),
+    { casing: 'snake_case' },
+  );
+  return {
+    read: (operation) => mutex.runExclusive(() => operation(db)),
+    write: (operation) => mutex.runExclusive(() => runTransaction(connection, () => operation(db))),
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}

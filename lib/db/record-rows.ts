@@ -1,0 +1,88 @@
+import { isDeletion, type RecordChange, type RecordKey, type SyncChange } from '@niblick/domain';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from '@/lib/db/local-database';
+import { summarizeRound } from '@/lib/db/round-summary';
+import { clubs, issues, practiceSessions, rounds, roundSummaries } from '@/lib/db/schema';
+
+const TABLES_BY_RECORD_TYPE = {
+  round: [rounds, roundSummaries],
+  practice: [practiceSessions],
+  club: [clubs],
+  issue: [issues],
+};
+
+/** Joins a row's `id` and `record` into a Round, PracticeSession, Club or Issue. */
+export function toEntity<Fields>(row: { id: string; record: Fields }): Fields & { id: string } {
+  return { id: row.id, ...row.record };
+}
+
+async function upsertRows<Table extends SQLiteTable & { id: SQLiteColumn }>(
+  db: Database,
+  table: Table,
+  rows: SQLiteInsertValue<Table>[],
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  const insertedValues: Record<string, SQL> = {};
+  for (const columnKey of Object.keys(getTableColumns(table))) {
+    insertedValues[columnKey] = sql`excluded.${sql.identifier(toSnakeCase(columnKey))}`;
+  }
+  await db
+    .insert<SQLiteTable>(table)
+    .values(rows)
+    .onConflictDoUpdate({ target: table.id, set: insertedValues });
+}
+
+async function upsertRecords(db: Database, changes: RecordChange[]): Promise<void> {
+  const roundChanges = changes.filter((change) => change.type === 'round');
+  await upsertRows(db, rounds, roundChanges);
+  await upsertRows(db, roundSummaries, roundChanges.map(toEntity).map(summarizeRound));
+
+  const practiceRows = changes
+    .filter((change) => change.type === 'practice')
+    .map(({ id, record }) => ({
+      id,
+      record,
+      date: record.date,
+      issueId: record.issueId,
+      updatedAt: record.updatedAt,
+    }));
+  await upsertRows(db, practiceSessions, practiceRows);
+
+  const clubChanges = changes.filter((change) => change.type === 'club');
+  await upsertRows(db, clubs, clubChanges);
+
+  const issueRows = changes
+    .filter((change) => change.type === 'issue')
+    .map(({ id, record }) => ({
+      id,
+      record,
+      stage: record.stage,
+      sourceRoundId: record.sourceRoundId,
+      createdAt: record.createdAt,
+    }));
+  await upsertRows(db, issues, issueRows);
+}
+
+async function deleteRecord(db: Database, { type, id }: RecordKey): Promise<void> {
+  for (const table of TABLES_BY_RECORD_TYPE[type]) {
+    await db.delete(table).where(eq(table.id, id));
+  }
+}
+
+/** Writes `changes`, at most one per record, to the record tables. */
+export async function storeChanges(db: Database, changes: SyncChange[]): Promise<void> {
+  const recordChanges: RecordChange[] = [];
+  for (const change of changes) {
+    if (isDeletion(change)) {
+      await deleteRecord(db, change);
+    } else {
+      recordChanges.push(change);
+    }
+  }
+  await upsertRecords(db, recordChanges);
+}
