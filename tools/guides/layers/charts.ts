@@ -1,0 +1,160 @@
+import type { Point } from '../drawing/geometry';
+import { groupLayers, type Layer } from '../drawing/layer';
+import {
+  BRASS,
+  CORAL,
+  DARK_BRASS,
+  DARK_PINE,
+  DIVIDER,
+  INK,
+  MINT,
+  PAPER,
+  PINE,
+  SAGE,
+} from '../drawing/palette';
+import { createCircle, createPath, createRectangle } from '../drawing/shapes';
+import { createText } from '../drawing/text';
+import { animateFrames, animateProgress, fadeIn, scaleIn } from '../drawing/timing';
+import { animateShotPattern } from './balls';
+
+interface Bar {
+  label: string;
+  value: number;
+  /** Replaces the numeric value at the end of the bar. */
+  text?: string;
+  color?: string;
+}
+
+interface Tally {
+  start: number;
+  interval: number;
+  results: boolean[];
+  top?: number;
+}
+
+interface Table {
+  title: string;
+  header: string[];
+  rows: string[][];
+  /** Seconds between the appearance of consecutive cells. */
+  interval: number;
+  isHighlighted?: (rowIndex: number, columnIndex: number) => boolean;
+}
+
+function createChartTitle(title: string, y: number): Layer {
+  return createText(title, [400, y], { font: 'italic', size: 36, color: BRASS });
+}
+
+/** Horizontal bars from a zero baseline, which grow one after another over five seconds. */
+export function animateBars(title: string, bars: Bar[]): Layer {
+  const maxValue = Math.max(...bars.map((bar) => bar.value));
+  const rowHeight = Math.min(110, 520 / bars.length);
+  const top = 400 - (rowHeight * (bars.length - 1)) / 2;
+  const rows = bars.map(({ label, value, text, color = MINT }, index) => {
+    const start = 0.5 + (index * 5) / bars.length;
+    const y = top + index * rowHeight;
+    const bar = animateProgress(start, 1.1, (progress) => {
+      const width = (380 * progress * value) / maxValue;
+      return groupLayers(
+        createRectangle([240, y - 23, width, 46], { fill: color }, 8),
+        createText(text ?? String(Math.round(value * progress)), [256 + width, y], {
+          align: 'left',
+          color,
+        }),
+      );
+    });
+    return groupLayers(createText(label, [220, y], { align: 'right' }), fadeIn(start, bar));
+  });
+  return groupLayers(createChartTitle(title, top - 95), ...rows);
+}
+
+export function createResultIcon(isSuccess: boolean): Layer {
+  return groupLayers(
+    createCircle([0, 0], 19, { fill: isSuccess ? BRASS : CORAL }),
+    createPath(isSuccess ? 'M-8 1L-2 7L9 -6' : 'M-7 -7L7 7M7 -7L-7 7', {
+      stroke: DARK_PINE,
+      width: 4,
+    }),
+  );
+}
+
+/** A row of ticks and crosses with a running count of successes. */
+export function animateTally({ start, interval, results, top = 24 }: Tally): Layer {
+  const width = results.length * 46 + 190;
+  const left = 400 - width / 2;
+  const icons = results.map((isSuccess, index) => {
+    const center: Point = [left + 40 + index * 46, top + 36];
+    return groupLayers(
+      createCircle(center, 17, { stroke: SAGE, width: 2, opacity: 0.6 }),
+      scaleIn(start + index * interval, center, createResultIcon(isSuccess)),
+    );
+  });
+  const count = animateFrames((seconds) => {
+    const successes = results.filter(
+      (isSuccess, index) => isSuccess && seconds >= start + index * interval,
+    );
+    return createText(`${successes.length} of ${results.length}`, [left + width - 26, top + 36], {
+      align: 'right',
+    });
+  });
+  return groupLayers(
+    createRectangle([left, top, width, 72], { fill: DARK_PINE, opacity: 0.92 }, 36),
+    ...icons,
+    count,
+  );
+}
+
+/** Plan view of a scored drill: the tally records each shot as it lands. */
+export function animateScoredShots(
+  from: Point,
+  targets: Point[],
+  isMiss: (target: Point) => boolean,
+): Layer {
+  const interval = 5.5 / targets.length;
+  return groupLayers(
+    animateShotPattern({ start: 0.8, interval, from, targets, isMiss }),
+    animateTally({ start: 2.2, interval, results: targets.map((target) => !isMiss(target)) }),
+  );
+}
+
+/** A paper card whose cells appear in reading order. The first column holds the row labels. */
+export function animateTable({ title, header, rows, interval, isHighlighted }: Table): Layer {
+  const rowHeight = 88;
+  const height = rowHeight * (rows.length + 1);
+  const top = 385 - height / 2;
+  const valueCount = header.length - 1;
+  const getCellCenter = (rowIndex: number, columnIndex: number): Point => [
+    columnIndex === 0 ? 132 : 226 + ((columnIndex - 0.5) * 522) / valueCount,
+    top + (rowIndex + 1.5) * rowHeight,
+  ];
+  const cells = rows.flatMap((row, rowIndex) =>
+    row.map((text, columnIndex) => {
+      const center = getCellCenter(rowIndex, columnIndex);
+      if (columnIndex === 0) {
+        return createText(text, center, { color: PINE, size: 32 });
+      }
+      const width = Math.min(140, 522 / valueCount - 6);
+      const highlight = createRectangle(
+        [-width / 2, -32, width, 62],
+        { fill: BRASS, opacity: isHighlighted?.(rowIndex, columnIndex) ? 1 : 0 },
+        12,
+      );
+      const start = 0.3 + (rowIndex * valueCount + columnIndex) * interval;
+      return scaleIn(start, center, highlight, createText(text, [0, 0], { color: INK, size: 38 }));
+    }),
+  );
+  return groupLayers(
+    createChartTitle(title, top - 52),
+    createRectangle([36, top, 728, height], { fill: PAPER }, 18),
+    ...rows.map((_, index) =>
+      createPath(`M56 ${top + (index + 1) * rowHeight}H744`, {
+        stroke: index === 0 ? INK : DIVIDER,
+        width: 2,
+      }),
+    ),
+    ...header.map((text, index) =>
+      createText(text, getCellCenter(-1, index), { color: DARK_BRASS, size: 32 }),
+    ),
+    ...cells,
+  );
+}
