@@ -21,8 +21,8 @@ const mailer = new FakeMailer((mail) => {
 function createDevApp(dependencies: Dependencies): Hono {
   const app = new Hono();
   app.use(cors({ maxAge: 7200, exposeHeaders: ['Retry-After'] }));
-  app.get('/dev/mail/:recipient', (c) => {
-    const mail = mailer.getLastMail(c.req.param('recipient'));
+  app.get('/dev/mail', (c) => {
+    const mail = mailer.getLastMail(c.req.query('to') ?? '');
     return mail ? c.json(mail) : c.notFound();
   });
   app.route('/', createApp(dependencies));

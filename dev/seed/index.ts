@@ -1,7 +1,8 @@
 import { findUserByEmail } from '../../server/src/auth/service';
 import type { Dependencies } from '../../server/src/dependencies';
 import { TEST_LOGINS } from '../test-logins';
-import { seedUser } from './accounts';
+import { seedRecords, seedUser } from './accounts';
+import { buildSeasonChanges } from './season';
 
 /** Creates the test logins and their data, unless the database has been seeded before. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
@@ -9,5 +10,6 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
     return;
   }
   await seedUser(dependencies, TEST_LOGINS.empty);
-  await seedUser(dependencies, TEST_LOGINS.alex, { friendId: 'K7RM4XQ2' });
+  const alex = await seedUser(dependencies, TEST_LOGINS.alex, { friendId: 'K7RM4XQ2' });
+  await seedRecords(dependencies, alex.id, buildSeasonChanges());
 }

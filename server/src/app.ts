@@ -4,6 +4,7 @@ import { createAccountRoutes } from './account/routes';
 import { requireUser } from './auth/middleware';
 import { createAuthRoutes } from './auth/routes';
 import type { Dependencies } from './dependencies';
+import { createGuideFileRoutes, createGuideRoutes } from './guides/routes';
 import { createHealthRoutes } from './health/routes';
 import { limitBodySize } from './http/body-limit';
 import { createErrorHandler, createNotFoundError } from './http/errors';
@@ -19,12 +20,14 @@ export function createApp(dependencies: Dependencies): Hono {
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));
   app.route('/', createMediaFileRoutes(dependencies));
+  app.route('/', createGuideFileRoutes(dependencies));
 
   // Every route below this line needs an access token.
   app.use(requireUser(dependencies));
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createMediaUploadRoutes(dependencies));
   app.route('/', createSyncRoutes(dependencies));
+  app.route('/', createGuideRoutes(dependencies));
 
   app.all('*', () => {
     throw createNotFoundError();
