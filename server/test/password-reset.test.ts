@@ -1,0 +1,194 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+import { toRoundChange } from '@niblick/domain';
+import { buildPlayedRound } from '@niblick/domain/test/builders';
+import { eq } from 'drizzle-orm';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { passwordResets } from '../src/db/schema';
+import { createSmtpMailer } from '../src/mail/smtp-mailer';
+import { createTestEmail, createTestUser, startTestServer, TEST_PASSWORD } from './support';
+import { syncChanges } from './support/sync';
+
+const NEW_PASSWORD = 'new-password';
+
+const server = await startTestServer();
+
+function requestReset(email: string) {
+  return server.request('POST', '/auth/password-reset', { email });
+}
+
+function extractCode(mailText = ''): string {
+  return /password: (\d{6})\b/.exec(mailText)?.[1] ?? '';
+}
+
+async function requestCode(email: string): Promise<string> {
+  await requestReset(email);
+  return extractCode(server.mailer.getLastMail(email)?.text);
+}
+
+function confirmReset(email: string, code: string) {
+  return server.request('POST', '/auth/password-reset/confirm', {
+    email,
+    code,
+    password: NEW_PASSWORD,
+  });
+}
+
+function getWrongCode(code: string): string {
+  return code === '000000' ? '111111' : '000000';
+}
+
+describe('POST /auth/password-reset', () => {
+  it('returns 204 and sends nothing for an unknown email', async () => {
+    const email = createTestEmail();
+
+    const response = await requestReset(email);
+
+    expect(response.status).toBe(204);
+    expect(server.mailer.getLastMail(email)).toBeUndefined();
+  });
+
+  it('returns 429 for a sixth mail in an hour', async () => {
+    const { email } = await createTestUser(server);
+    await Promise.all(Array.from({ length: 5 }, () => requestReset(email)));
+
+    expect((await requestReset(email)).status).toBe(429);
+  });
+});
+
+describe('POST /auth/password-reset/confirm', () => {
+  it.each([
+    { password: NEW_PASSWORD, expectedStatus: 200 },
+    { password: TEST_PASSWORD, expectedStatus: 401 },
+  ])(
+    'makes a sign-in with $password return $expectedStatus',
+    async ({ password, expectedStatus }) => {
+      const { email } = await createTestUser(server);
+      await confirmReset(email, await requestCode(email));
+
+      const response = await server.request('POST', '/auth/signin', { email, password });
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
+  it('keeps the rounds, friend ID and points', async () => {
+    const user = await createTestUser(server, { points: 120 });
+    const round = toRoundChange(buildPlayedRound());
+    await syncChanges(user, [round]);
+
+    const response = await confirmReset(user.email, await requestCode(user.email));
+
+    expect(response.body.profile).toMatchObject({
+      id: user.id,
+      friendId: user.friendId,
+      points: 120,
+    });
+    expect((await syncChanges(user)).changes).toEqual([round]);
+  });
+
+  it('revokes every earlier refresh token', async () => {
+    const { email, refreshToken } = await createTestUser(server);
+
+    await confirmReset(email, await requestCode(email));
+
+    expect((await server.request('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
+  });
+
+  it('accepts a code typed with spaces', async () => {
+    const { email } = await createTestUser(server);
+    const code = await requestCode(email);
+
+    expect((await confirmReset(email, ` ${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
+  });
+
+  it('returns 400 for a wrong code', async () => {
+    const { email } = await createTestUser(server);
+
+    const response = await confirmReset(email, getWrongCode(await requestCode(email)));
+
+    expect(response.status).toBe(400);
+    expect(response.body.error.code).toBe('invalid_reset_code');
+  });
+
+  it('accepts a code once, also from parallel requests', async () => {
+    const { email } = await createTestUser(server);
+    const code = await requestCode(email);
+
+    const responses = await Promise.all([confirmReset(email, code), confirmReset(email, code)]);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
+  });
+
+  it.each([
+    { wrongCount: 4, expectedStatus: 200 },
+    { wrongCount: 5, expectedStatus: 400 },
+  ])('returns $expectedStatus for the code after $wrongCount wrong ones', async (testCase) => {
+    const { email } = await createTestUser(server);
+    const code = await requestCode(email);
+    for (let attempt = 0; attempt < testCase.wrongCount; attempt += 1) {
+      await confirmReset(email, getWrongCode(code));
+    }
+
+    expect((await confirmReset(email, code)).status).toBe(testCase.expectedStatus);
+  });
+
+  it('refuses an expired code', async () => {
+    const user = await createTestUser(server);
+    const code = await requestCode(user.email);
+    await server.db
+      .update(passwordResets)
+      .set({ expiresAt: new Date(0) })
+      .where(eq(passwordResets.userId, user.id));
+
+    expect((await confirmReset(user.email, code)).status).toBe(400);
+  });
+});
+
+describe('password reset over SMTP', () => {
+  /** Starts an SMTP server on loopback, and an API instance that sends through it. */
+  async function startSmtpInstance(options: SMTPServerOptions) {
+    const smtp = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      ...options,
+    });
+    const listener = smtp.listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    onTestFinished(() => smtp.close());
+    const smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+    const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'Niblick <no-reply@niblick.test>' });
+    return startTestServer({ ...server.settings, logLevel: 'silent' }, { mailer });
+  }
+
+  it('delivers a working code to the address of the account', async () => {
+    const { email } = await createTestUser(server);
+    const messagesByRecipient = new Map<string | undefined, string>();
+    const instance = await startSmtpInstance({
+      async onData(stream, session, done) {
+        messagesByRecipient.set(session.envelope.rcptTo[0]?.address, await text(stream));
+        done();
+      },
+    });
+
+    await instance.request('POST', '/auth/password-reset', { email });
+
+    const code = extractCode(messagesByRecipient.get(email));
+    expect((await confirmReset(email, code)).status).toBe(200);
+  });
+
+  it('returns 503 when the SMTP server refuses the mail', async () => {
+    const { email } = await createTestUser(server);
+    const instance = await startSmtpInstance({
+      onMailFrom: (_address, _session, done) => done(new Error('Sender refused')),
+    });
+
+    const response = await instance.request('POST', '/auth/password-reset', { email });
+
+    expect(response).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+  });
+});

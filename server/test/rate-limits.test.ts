@@ -1,0 +1,130 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { rateLimits } from '../src/db/schema';
+import { readSettings } from '../src/settings';
+import {
+  createTestEmail,
+  createTestUser,
+  startTestServer,
+  TEST_ENVIRONMENT,
+  TEST_PASSWORD,
+  type TestServer,
+} from './support';
+
+const CLIENT_ADDRESS = '192.0.2.1';
+const OTHER_ADDRESS = '192.0.2.2';
+
+const { authLimitPerAddress } = readSettings({ ...TEST_ENVIRONMENT, AUTH_LIMIT_PER_ADDRESS: '' });
+const defaultServer = await startTestServer({ authLimitPerAddress });
+const strictSettings = {
+  ...defaultServer.settings,
+  authLimitPerAccount: 1,
+  authLimitPerAddress: 3,
+};
+const directServer = await startTestServer(strictSettings);
+const proxiedServer = await startTestServer({ ...strictSettings, trustedProxyCount: 1 });
+
+beforeEach(async () => {
+  await defaultServer.db.delete(rateLimits);
+});
+
+function signIn(
+  server: TestServer,
+  email: string,
+  forwardedFor = CLIENT_ADDRESS,
+  password = TEST_PASSWORD,
+) {
+  return server.request(
+    'POST',
+    '/auth/signin',
+    { email, password },
+    { 'X-Forwarded-For': forwardedFor },
+  );
+}
+
+function failSignIn(server: TestServer, email: string, forwardedFor = CLIENT_ADDRESS) {
+  return signIn(server, email, forwardedFor, 'wrong-password');
+}
+
+describe('the limit per account', () => {
+  it('returns 429 with the time to wait, even for the right password', async () => {
+    const { email } = await createTestUser(directServer);
+    await failSignIn(directServer, email);
+
+    const response = await signIn(directServer, email);
+
+    expect(response.status).toBe(429);
+    expect(response.body.error.message).toBe('Too many tries. Try again in 15 minutes.');
+    expect(response.headers.get('Retry-After')).toMatch(/^\d+$/);
+  });
+
+  it('does not count a successful sign-in', async () => {
+    const { email } = await createTestUser(directServer);
+    await signIn(directServer, email);
+
+    expect((await signIn(directServer, email)).status).toBe(200);
+  });
+
+  it('is shared by all instances', async () => {
+    const secondInstance = await startTestServer(strictSettings);
+    const { email } = await createTestUser(directServer);
+    await failSignIn(directServer, email);
+
+    expect((await signIn(secondInstance, email)).status).toBe(429);
+  });
+
+  it('lets the owner sign in while another address is blocked', async () => {
+    const { email } = await createTestUser(proxiedServer);
+    for (let attempt = 0; attempt < 12; attempt += 1) {
+      await failSignIn(proxiedServer, email, OTHER_ADDRESS);
+    }
+
+    expect((await signIn(proxiedServer, email)).status).toBe(200);
+  });
+
+  it('stops failures that are spread over many addresses', async () => {
+    const { email } = await createTestUser(proxiedServer);
+    for (let host = 1; host <= 10; host += 1) {
+      await failSignIn(proxiedServer, email, `198.51.100.${host}`);
+    }
+
+    expect((await signIn(proxiedServer, email)).status).toBe(429);
+  });
+});
+
+describe('the limit per address', () => {
+  it('returns 429 above the limit, whichever accounts were tried', async () => {
+    await Promise.all([1, 2, 3].map(() => failSignIn(directServer, createTestEmail())));
+
+    expect((await signIn(directServer, createTestEmail())).status).toBe(429);
+  });
+
+  it('lets 144 golfers behind one address sign in', async () => {
+    const statuses = new Set<number>();
+
+    for (let golferIndex = 0; golferIndex < 144; golferIndex += 1) {
+      const { email } = await createTestUser(defaultServer);
+      statuses.add((await signIn(defaultServer, email)).status);
+    }
+
+    expect([...statuses]).toEqual([200]);
+  });
+});
+
+describe('X-Forwarded-For', () => {
+  it('is ignored when no proxy is trusted', async () => {
+    const { email } = await createTestUser(directServer);
+    await failSignIn(directServer, email, OTHER_ADDRESS);
+
+    expect((await signIn(directServer, email, CLIENT_ADDRESS)).status).toBe(429);
+  });
+
+  it('is ignored before the entry of the trusted proxy', async () => {
+    const { email } = await createTestUser(proxiedServer);
+    await failSignIn(proxiedServer, email, CLIENT_ADDRESS);
+
+    const response = await signIn(proxiedServer, email, `${OTHER_ADDRESS}, ${CLIENT_ADDRESS}`);
+
+    expect(response.status).toBe(429);
+  });
+});

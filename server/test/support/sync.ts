@@ -1,0 +1,34 @@
+import type { SyncChange, SyncResponse } from '@niblick/domain';
+
+/** A signed-in user of the server or of the in-memory API. */
+export interface ApiClient {
+  request(
+    method: string,
+    path: string,
+    body?: unknown,
+  ): Promise<{ status: number; body: ReturnType<typeof JSON.parse> }>;
+}
+
+/** Sends one `POST /sync`, and throws unless it succeeds. */
+export async function syncChanges(
+  client: ApiClient,
+  changes: unknown[] = [],
+  cursor = 0,
+): Promise<SyncResponse> {
+  const { status, body } = await client.request('POST', '/sync', { cursor, changes });
+  if (status !== 200) {
+    throw new Error(`POST /sync returned ${status}: ${JSON.stringify(body)}`);
+  }
+  return body;
+}
+
+/** Pulls every page after `cursor`. */
+export async function pullAllPages(client: ApiClient, cursor = 0): Promise<SyncResponse> {
+  let page = await syncChanges(client, [], cursor);
+  const changes: SyncChange[] = [...page.changes];
+  while (page.hasMore) {
+    page = await syncChanges(client, [], page.cursor);
+    changes.push(...page.changes);
+  }
+  return { ...page, changes };
+}
