@@ -39,5 +39,7 @@ await runServerProcess(async () => {
     return createDevApp(dependencies);
   });
   console.log(`API: http://localhost:${server.port}\n${formatTestLogins()}`);
+  // Tells startDevServerProcess, if it is the parent, that the server is ready.
+  process.send?.(server.port);
   return server;
 });

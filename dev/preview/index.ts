@@ -1,0 +1,31 @@
+import { registerRootComponent } from 'expo';
+import { createElement, Fragment } from 'react';
+
+import { Root } from '@/app/root';
+import { parseApiUrl } from '@/lib/device/api-url';
+import type { DeviceServices } from '@/lib/device/device-services';
+
+import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { BrowserDialogHost, browserDialogs } from './browser-dialogs';
+import { browserNotifications } from './browser-notifications';
+import { browserSecureStore } from './browser-secure-store';
+import { browserSharing } from './browser-sharing';
+import { API_URL_STORAGE_KEY } from './storage-keys';
+
+const services: DeviceServices = {
+  apiUrl: parseApiUrl(localStorage.getItem(API_URL_STORAGE_KEY) ?? process.env.EXPO_PUBLIC_API_URL),
+  secureStore: browserSecureStore,
+  dialogs: browserDialogs,
+  DateTimePicker: BrowserDateTimePicker,
+  notifications: browserNotifications,
+  sharing: browserSharing,
+};
+
+registerRootComponent(() =>
+  createElement(
+    Fragment,
+    null,
+    createElement(Root, { services }),
+    createElement(BrowserDialogHost),
+  ),
+);

@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+config.watchFolders = [path.resolve(module.path, '../..')];
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Niblick</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+
+      /* Roboto is the first entry of react-native-web's system font stack that applies on Linux. */
+      @font-face {
+        font-family: Roboto;
+        font-weight: 400;
+        src: local('Inter Regular'), local('Inter'), local('Roboto');
+      }
+      @font-face {
+        font-family: Roboto;
+        font-weight: 600;
+        src: local('Inter SemiBold'), local('Inter Semi Bold'), local('Roboto Medium');
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

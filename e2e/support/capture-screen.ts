@@ -1,0 +1,57 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { REGULAR_DISPLAY, setDisplay, SMALL_DISPLAY } from './device';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+const MAX_SCREENSHOT_COUNT = 6;
+
+/** Returns the first screenshot that equals its predecessor, or the last one if a video plays. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let screenshot = await page.screenshot({ animations: 'disabled' });
+  for (let count = 1; count < MAX_SCREENSHOT_COUNT; count += 1) {
+    const previousScreenshot = screenshot;
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
+    );
+    screenshot = await page.screenshot({ animations: 'disabled' });
+    if (screenshot.equals(previousScreenshot)) break;
+  }
+  return screenshot;
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // A phone scrolls by touch, so its scroll views need no keyboard focus.
+    .disableRules('scrollable-region-focusable')
+    // react-native-web removes the role of a modal while another one covers it.
+    .exclude('[aria-modal]:not([role])')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+/**
+ * Writes screenshots/`name`-{light,dark}-{390,320}.png, and fails the test on a serious
+ * accessibility violation. Leaves the page light and at the regular size.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const display of [REGULAR_DISPLAY, SMALL_DISPLAY]) {
+    await setDisplay(page, display);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      const fileName = `${name}-${colorScheme}-${display.width}.png`;
+      await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
+      if (display === REGULAR_DISPLAY) {
+        expect.soft(await findSeriousViolations(page), `Violations in ${fileName}`).toEqual([]);
+      }
+    }
+  }
+  await setDisplay(page, REGULAR_DISPLAY);
+}

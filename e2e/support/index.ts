@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export * from './api';
+export * from './capture-screen';
+export * from './device';
+export * from './fixtures';
+export * from './urls';

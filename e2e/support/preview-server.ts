@@ -1,0 +1,35 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { serve } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../dev/preview');
+
+type PreviewServer = { url: string; stop(): Promise<void> };
+
+/** Exports dev/preview to a temporary directory and serves it on a free port. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'niblick-preview-'));
+  await promisify(execFile)(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    { cwd: PREVIEW_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
+  );
+  const app = new Hono().use(serveStatic({ root: outputDirectory }));
+
+  return new Promise((resolve) => {
+    const server = serve({ fetch: app.fetch, hostname: 'localhost', port: 0 }, ({ port }) => {
+      resolve({ url: `http://localhost:${port}`, stop });
+    });
+
+    async function stop(): Promise<void> {
+      server.close();
+      await rm(outputDirectory, { recursive: true });
+    }
+  });
+}

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { Root } from '@/app/root';
+import { parseApiUrl } from '@/lib/device/api-url';
+import type { DeviceServices } from '@/lib/device/device-services';
+import { NativeDateTimePicker } from '@/lib/device/native-date-time-picker';
+import { nativeDialogs } from '@/lib/device/native-dialogs';
+import { createNativeNotifications } from '@/lib/device/native-notifications';
+import { nativeSecureStore } from '@/lib/device/native-secure-store';
+import { nativeSharing } from '@/lib/device/native-sharing';
+
+const services: DeviceServices = {
+  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  secureStore: nativeSecureStore,
+  dialogs: nativeDialogs,
+  DateTimePicker: NativeDateTimePicker,
+  notifications: createNativeNotifications(),
+  sharing: nativeSharing,
+};
+
+registerRootComponent(() => createElement(Root, { services }));
