@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 
 import { API_URL_STORAGE_KEY } from '../../dev/preview/storage-keys';
+import { CREDENTIALS_KEY } from '../../lib/auth/stored-credentials';
 import { signInTestUser, type TestUser } from './api';
 import { REGULAR_DISPLAY, setDisplay } from './device';
 import { API_URL, PREVIEW_URL } from './urls';
@@ -30,7 +31,7 @@ async function buildStorageState(
     // Each device has its own session, because a refresh token rotates.
     const { accessToken, refreshToken, profile } = await signInTestUser(user);
     localStorage.push({
-      name: 'session',
+      name: CREDENTIALS_KEY,
       value: JSON.stringify({ accessToken, refreshToken, profile }),
     });
   }
