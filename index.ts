@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Root } from '@/app/root';
 import { parseApiUrl } from '@/lib/device/api-url';
 import type { DeviceServices } from '@/lib/device/device-services';
+import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
 import { NativeDateTimePicker } from '@/lib/device/native-date-time-picker';
 import { nativeDialogs } from '@/lib/device/native-dialogs';
 import { createNativeNotifications } from '@/lib/device/native-notifications';
@@ -13,6 +14,7 @@ import { nativeSharing } from '@/lib/device/native-sharing';
 const services: DeviceServices = {
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
   secureStore: nativeSecureStore,
+  databaseFiles: nativeDatabaseFiles,
   dialogs: nativeDialogs,
   DateTimePicker: NativeDateTimePicker,
   notifications: createNativeNotifications(),

@@ -1,12 +1,71 @@
-import type { ReactElement } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import { DeviceServicesContext, type DeviceServices } from '@/lib/device/device-services';
+import { CrashScreen } from '@/app/crash-screen';
+import { ErrorBoundary } from '@/app/error-boundary';
+import { SignedInApp } from '@/app/signed-in-app';
+import { ToastHost } from '@/components/ui/toast-host';
+import { createPublicApiClient } from '@/lib/api/api-client';
+import { SessionManagerContext, useSessionManager } from '@/lib/auth/session-context';
+import { createSessionManager } from '@/lib/auth/session-manager';
+import { observeDeviceState } from '@/lib/data/connectivity';
+import { type DeviceServices, DeviceServicesContext } from '@/lib/device/device-services';
+import { useAppFonts } from '@/lib/fonts';
 
 export function Root({ services }: { services: DeviceServices }): ReactElement {
+  const [sessionManager] = useState(() =>
+    createSessionManager(createPublicApiClient(services.apiUrl), services),
+  );
+
+  useEffect(() => {
+    observeDeviceState();
+    void sessionManager.restoreSession();
+    return () => void sessionManager.closeSession();
+  }, [sessionManager]);
+
   return (
     <DeviceServicesContext value={services}>
-      <SafeAreaProvider />
+      <SessionManagerContext value={sessionManager}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar style="auto" />
+              <ErrorBoundary>
+                <SessionRouter />
+              </ErrorBoundary>
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </SessionManagerContext>
     </DeviceServicesContext>
   );
+}
+
+function SessionRouter(): ReactElement | null {
+  const sessionManager = useSessionManager();
+  const state = useStore(sessionManager.state);
+  const isReady = useAppFonts() && state.status !== 'loading';
+
+  useEffect(() => {
+    if (isReady) {
+      hideSplashScreen();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+  if (state.status === 'failed') {
+    return <CrashScreen onRetry={sessionManager.restoreSession} />;
+  }
+  if (state.status === 'signed_in') {
+    return <SignedInApp key={state.session.initialProfile.id} session={state.session} />;
+  }
+  return null;
 }

@@ -141,7 +141,14 @@ export const SPACING = {
 
 export const RADIUS = { sm: 6, md: 12, lg: 16, full: 999 };
 
-export const SIZE = { border: 1, touchTarget: 44, input: 52, button: 54, stepperButton: 76 };
+export const SIZE = {
+  border: 1,
+  touchTarget: 44,
+  input: 52,
+  button: 54,
+  stepperButton: 76,
+  tabBar: 56,
+};
 
 export const ICON_SIZE = { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 };
 

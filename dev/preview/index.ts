@@ -4,6 +4,7 @@ import { createElement, Fragment } from 'react';
 import { Root } from '@/app/root';
 import { parseApiUrl } from '@/lib/device/api-url';
 import type { DeviceServices } from '@/lib/device/device-services';
+import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { BrowserDialogHost, browserDialogs } from './browser-dialogs';
@@ -15,6 +16,7 @@ import { API_URL_STORAGE_KEY } from './storage-keys';
 const services: DeviceServices = {
   apiUrl: parseApiUrl(localStorage.getItem(API_URL_STORAGE_KEY) ?? process.env.EXPO_PUBLIC_API_URL),
   secureStore: browserSecureStore,
+  databaseFiles: nativeDatabaseFiles,
   dialogs: browserDialogs,
   DateTimePicker: BrowserDateTimePicker,
   notifications: browserNotifications,

@@ -11,7 +11,7 @@ import type { SecureStore } from '@/lib/device/secure-store';
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'failed'; error: unknown }
+  | { status: 'failed' }
   /** `notice` is the server's reason when it ended the sign-in. */
   | { status: 'signed_out'; notice: string | null }
   | { status: 'signed_in'; session: Session };
@@ -21,6 +21,8 @@ export type SessionManager = {
   publicApi: ApiClient;
   /** Resumes the stored sign-in, if there is one. */
   restoreSession(): Promise<void>;
+  /** Releases the session's resources and stays signed in. */
+  closeSession(): Promise<void>;
   startSession(credentials: AuthResponse): Promise<void>;
   /** Keeps the account's database file, so that unsynced changes upload at its next sign-in. */
   signOut(session: Session): Promise<void>;
@@ -64,13 +66,11 @@ export function createSessionManager(
   async function endSession(session: Session, notice: string | null): Promise<void> {
     await deleteCredentials(secureStore);
     state.setState({ status: 'signed_out', notice }, true);
+    await session.eraseQueryCache();
     await session.close();
   }
 
   async function restoreSession(): Promise<void> {
-    if (state.getState().status === 'signed_in') {
-      return;
-    }
     try {
       const credentials = await loadCredentials(secureStore);
       if (credentials === null) {
@@ -79,7 +79,16 @@ export function createSessionManager(
         await activateSession(credentials);
       }
     } catch (error) {
-      state.setState({ status: 'failed', error }, true);
+      console.error('restoreSession failed', error);
+      state.setState({ status: 'failed' }, true);
+    }
+  }
+
+  async function closeSession(): Promise<void> {
+    const currentState = state.getState();
+    state.setState({ status: 'loading' }, true);
+    if (currentState.status === 'signed_in') {
+      await currentState.session.close();
     }
   }
 
@@ -106,6 +115,7 @@ export function createSessionManager(
     state,
     publicApi,
     restoreSession: () => mutex.runExclusive(restoreSession),
+    closeSession: () => mutex.runExclusive(closeSession),
     startSession: (credentials) => mutex.runExclusive(() => startSession(credentials)),
     signOut: (session) => runIfCurrent(session, () => signOut(session)),
     eraseAccount,

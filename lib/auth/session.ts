@@ -27,7 +27,9 @@ export type Session = {
   sync: SyncLoop;
   queryClient: QueryClient;
   reachability: StoreApi<{ isServerReachable: boolean }>;
-  /** Stops syncing, erases the cached server data and closes the database file, which stays. */
+  /** Erases the cached server data from memory and from the device. */
+  eraseQueryCache(): Promise<void>;
+  /** Stops syncing and closes the database file. */
   close(): Promise<void>;
 };
 
@@ -94,7 +96,6 @@ export async function openSession({
     for (const unsubscribe of unsubscribeFunctions) {
       unsubscribe();
     }
-    await eraseQueryCache();
     await database.close();
   }
 
@@ -106,6 +107,7 @@ export async function openSession({
     sync,
     queryClient,
     reachability,
+    eraseQueryCache,
     close: closeSession,
   };
 }

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { DatabaseFiles } from '@/lib/device/database-files';
 import type { DateTimePicker } from '@/lib/device/date-time-picker';
 import type { Dialogs } from '@/lib/device/dialogs';
 import type { Notifications } from '@/lib/device/notifications';
@@ -11,6 +12,7 @@ export type DeviceServices = {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   secureStore: SecureStore;
+  databaseFiles: DatabaseFiles;
   dialogs: Dialogs;
   DateTimePicker: DateTimePicker;
   notifications: Notifications;

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { ActiveIssuesSection } from '@/components/home/active-issues-section';
+import { HomeHeader } from '@/components/home/home-header';
+import { ScheduleSection } from '@/components/home/schedule-section';
+import { ScoringSection } from '@/components/home/scoring-section';
+import { Welcome } from '@/components/home/welcome';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton, SkeletonList } from '@/components/ui/skeleton';
+import { useActiveIssues } from '@/lib/data/issues';
+import { useScoringOverview, useUnfinishedRounds } from '@/lib/data/rounds';
+import { useIsFirstSyncRunning, useSyncNow } from '@/lib/data/sync-status';
+import { useNow } from '@/lib/use-now';
+
+const PANEL_SKELETON_HEIGHT = 164;
+
+export function HomeScreen(): ReactElement {
+  const now = useNow();
+  const syncNow = useSyncNow();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
+  const unfinishedRounds = useUnfinishedRounds();
+  const overview = useScoringOverview();
+  const activeIssues = useActiveIssues();
+  const isLogEmpty = unfinishedRounds.data?.length === 0 && overview.data?.playedRoundCount === 0;
+
+  if (
+    !unfinishedRounds.data ||
+    !overview.data ||
+    !activeIssues.data ||
+    (isLogEmpty && isFirstSyncRunning)
+  ) {
+    return (
+      <Screen header={<HomeHeader now={now} isLogEmpty={isLogEmpty} />} onRefresh={syncNow}>
+        <QueryFallback
+          queries={[unfinishedRounds, overview, activeIssues]}
+          skeleton={<HomeSkeleton />}
+        />
+      </Screen>
+    );
+  }
+
+  const issuesSection = <ActiveIssuesSection summaries={activeIssues.data} />;
+  return (
+    <Screen header={<HomeHeader now={now} isLogEmpty={isLogEmpty} />} onRefresh={syncNow}>
+      {isLogEmpty ? (
+        <Welcome>{issuesSection}</Welcome>
+      ) : (
+        <>
+          <ScheduleSection unfinishedRounds={unfinishedRounds.data} now={now} />
+          {issuesSection}
+          <ScoringSection overview={overview.data} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function HomeSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={PANEL_SKELETON_HEIGHT} radius="lg" />
+      <SkeletonList rowCount={4} />
+    </>
+  );
+}

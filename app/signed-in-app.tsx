@@ -1,0 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { StackNavigator } from '@/app/navigation/stack-navigator';
+import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-container';
+import type { Session } from '@/lib/auth/session';
+import { SessionContext } from '@/lib/auth/session-context';
+
+export function SignedInApp({ session }: { session: Session }): ReactElement {
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <ThemedNavigationContainer>
+          <StackNavigator />
+        </ThemedNavigationContainer>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

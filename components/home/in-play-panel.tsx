@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { RoundPanel } from '@/components/home/round-panel';
+import { Button } from '@/components/ui/button';
+import type { RoundSummary } from '@/lib/db/round-summary';
+import { formatScoreToPar } from '@/lib/format/hole';
+import { ROUND_STAGE_LABELS } from '@/lib/format/round';
+import { formatCount, joinDetails } from '@/lib/format/text';
+import { useStackNavigation } from '@/lib/navigation/routes';
+
+export function InPlayPanel({ round }: { round: RoundSummary }): ReactElement {
+  const navigation = useStackNavigation();
+
+  return (
+    <RoundPanel
+      round={round}
+      kicker={ROUND_STAGE_LABELS.in_play}
+      headline={formatScoreToPar(round.scoreToPar)}
+      detail={joinDetails(
+        `${round.scoredHoleCount} of ${round.holeCount} holes`,
+        formatCount(round.totalStrokes, 'stroke'),
+      )}
+      action={
+        <Button
+          label="Resume round"
+          variant="onBrand"
+          trailingIcon="arrow-right"
+          onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
+        />
+      }
+    />
+  );
+}

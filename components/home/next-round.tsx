@@ -1,0 +1,52 @@
+import { getCountdownDays, getDisplayStage, setPackItemDone } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RoundPanel } from '@/components/home/round-panel';
+import { PackingList } from '@/components/rounds/packing-list';
+import { Button } from '@/components/ui/button';
+import { useRound } from '@/lib/data/rounds';
+import { useApplyEdit } from '@/lib/data/use-apply-edit';
+import { updateRound } from '@/lib/db/round-edits';
+import type { RoundSummary } from '@/lib/db/round-summary';
+import { formatCountdown, formatTeeDateTime, ROUND_STAGE_LABELS } from '@/lib/format/round';
+import { formatCount, joinDetails } from '@/lib/format/text';
+import { useStackNavigation } from '@/lib/navigation/routes';
+
+/** The countdown to `round`, above its packing list. */
+export function NextRound({ round, now }: { round: RoundSummary; now: Date }): ReactElement {
+  const navigation = useStackNavigation();
+  const applyEdit = useApplyEdit();
+  const packing = useRound(round.id).data?.packing ?? [];
+  const dayCount = getCountdownDays(new Date(round.teeTime), now);
+
+  function handleToggle(itemIndex: number, done: boolean): void {
+    void applyEdit(
+      updateRound(round.id, (stored, editTime) =>
+        setPackItemDone(stored, itemIndex, done, editTime),
+      ),
+    );
+  }
+
+  return (
+    <View>
+      <RoundPanel
+        round={round}
+        kicker={joinDetails('Next round', ROUND_STAGE_LABELS[getDisplayStage(round, now)])}
+        headline={formatCountdown(dayCount)}
+        detail={joinDetails(formatTeeDateTime(round), formatCount(round.holeCount, 'hole'))}
+        action={
+          dayCount === 0 && (
+            <Button
+              label="Start round"
+              variant="onBrand"
+              trailingIcon="arrow-right"
+              onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
+            />
+          )
+        }
+      />
+      {packing.length > 0 && <PackingList items={packing} onToggle={handleToggle} />}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Card } from '@/components/ui/card';
+import { SPACING } from '@/constants/theme';
+import { useApplyEdit } from '@/lib/data/use-apply-edit';
+import { deleteRound } from '@/lib/db/round-edits';
+import type { RoundSummary } from '@/lib/db/round-summary';
+import { useDeviceServices } from '@/lib/device/device-services';
+import { formatRecordDate } from '@/lib/format/dates';
+import { ROUND_STAGE_LABELS } from '@/lib/format/round';
+import { formatCount, joinDetails } from '@/lib/format/text';
+import { useStackNavigation } from '@/lib/navigation/routes';
+
+/** Asks what became of an unfinished round from an earlier day. */
+export function OverdueRoundPrompt({ round }: { round: RoundSummary }): ReactElement {
+  const navigation = useStackNavigation();
+  const applyEdit = useApplyEdit();
+  const { dialogs } = useDeviceServices();
+  const hasScores = round.scoredHoleCount > 0;
+
+  async function handleDelete(): Promise<void> {
+    const lostContent = hasScores
+      ? `the scores of ${formatCount(round.scoredHoleCount, 'hole')}`
+      : 'its packing list';
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete this round?',
+      message: `Your round at ${round.course} and ${lostContent} will be deleted.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await applyEdit(deleteRound(round.id, 'keep'));
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <AppText variant="label" color="highlight">
+          {joinDetails(ROUND_STAGE_LABELS.overdue, formatRecordDate(round.date, 'shortDate'))}
+        </AppText>
+        <AppText role="heading" variant="heading">
+          {hasScores ? `How did ${round.course} end?` : `Did you play ${round.course}?`}
+        </AppText>
+      </View>
+      <ButtonRow>
+        <Button
+          label="Enter scores"
+          onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
+        />
+        <Button
+          label="Move"
+          variant="text"
+          style={styles.textButton}
+          onPress={() => navigation.navigate('RoundForm', { mode: 'edit', roundId: round.id })}
+        />
+        <Button
+          label="Delete"
+          variant="text"
+          style={styles.textButton}
+          onPress={() => void handleDelete()}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  text: { gap: SPACING.xs },
+  textButton: { flexGrow: 1 },
+});

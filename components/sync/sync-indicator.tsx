@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { type ColorName, SPACING } from '@/constants/theme';
+import { useIsOffline } from '@/lib/data/connectivity';
+import { useSyncStatus } from '@/lib/data/sync-status';
+import { formatCount, joinDetails } from '@/lib/format/text';
+
+/** One quiet line under a tab's header. It is absent while sync works, so the page does not jump. */
+export function SyncIndicator(): ReactElement | null {
+  const isOffline = useIsOffline();
+  const pendingCount = useSyncStatus((status) => status.pendingCount);
+  const rejectedCount = useSyncStatus((status) => status.rejectedCount);
+  const hasFailed = useSyncStatus((status) => status.failureCount > 0);
+  const pendingText = `${formatCount(pendingCount, 'change')} saved on this phone`;
+
+  if (isOffline) {
+    return (
+      <StatusLine
+        icon="cloud-off"
+        text={joinDetails('You’re offline', pendingCount > 0 && pendingText)}
+      />
+    );
+  }
+  if (rejectedCount > 0) {
+    const text = `${formatCount(rejectedCount, 'change')} couldn’t sync. Settings says why.`;
+    return <StatusLine icon="circle-alert" text={text} color="error" />;
+  }
+  if (hasFailed && pendingCount > 0) {
+    return <StatusLine icon="cloud-upload" text={joinDetails('Waiting to sync', pendingText)} />;
+  }
+  return null;
+}
+
+type StatusLineProps = { icon: IconName; text: string; color?: ColorName };
+
+function StatusLine({ icon, text, color = 'tertiaryText' }: StatusLineProps): ReactElement {
+  return (
+    <View role="status" aria-live="polite" style={styles.line}>
+      <Icon name={icon} size="sm" color={color} />
+      <AppText variant="detail" color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.sm,
+  },
+  text: { flex: 1 },
+});
