@@ -5,6 +5,7 @@ import { createApp } from '../server/src/app';
 import type { Dependencies } from '../server/src/dependencies';
 import { createLogger } from '../server/src/logger';
 import { runServerProcess } from '../server/src/process';
+import { createSocketPushGateway } from '../server/src/push/socket-push-gateway';
 import { startServer } from '../server/src/server';
 import { readSettings } from '../server/src/settings';
 import { createDatabaseIfMissing } from './database';
@@ -34,7 +35,8 @@ await runServerProcess(async () => {
   const logger = createLogger(settings.logLevel);
   await createDatabaseIfMissing(settings.databaseUrl);
 
-  const server = await startServer({ settings, logger, mailer }, async (dependencies) => {
+  const external = { settings, logger, mailer, createPushGateway: createSocketPushGateway };
+  const server = await startServer(external, async (dependencies) => {
     await seedDatabase(dependencies);
     return createDevApp(dependencies);
   });

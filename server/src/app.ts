@@ -10,6 +10,10 @@ import { limitBodySize } from './http/body-limit';
 import { createErrorHandler, createNotFoundError } from './http/errors';
 import { logRequests } from './http/request-log';
 import { createMediaFileRoutes, createMediaUploadRoutes } from './media/routes';
+import { createMessageRoutes } from './messages/routes';
+import { createProfileRoutes } from './social/profile-routes';
+import { createSharedRecordRoutes } from './social/record-routes';
+import { createReportRoutes } from './social/report-routes';
 import { createSyncRoutes } from './sync/routes';
 
 export function createApp(dependencies: Dependencies): Hono {
@@ -27,6 +31,10 @@ export function createApp(dependencies: Dependencies): Hono {
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createMediaUploadRoutes(dependencies));
   app.route('/', createSyncRoutes(dependencies));
+  app.route('/', createProfileRoutes(dependencies));
+  app.route('/', createSharedRecordRoutes(dependencies));
+  app.route('/', createReportRoutes(dependencies));
+  app.route('/', createMessageRoutes(dependencies));
   app.route('/', createGuideRoutes(dependencies));
 
   app.all('*', () => {

@@ -1,6 +1,7 @@
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import { runServerProcess } from './process';
+import { createSocketPushGateway } from './push/socket-push-gateway';
 import { startServer } from './server';
 import { readSettings } from './settings';
 
@@ -10,5 +11,6 @@ await runServerProcess(() => {
     settings,
     logger: createLogger(settings.logLevel),
     mailer: createSmtpMailer(settings),
+    createPushGateway: createSocketPushGateway,
   });
 });

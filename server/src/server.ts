@@ -10,6 +10,8 @@ import { createTokenSigner } from './auth/token-signer';
 import { createPool, getDatabase } from './db/client';
 import { migrateDatabase } from './db/migrate';
 import type { Dependencies, ExternalDependencies } from './dependencies';
+import { RealtimeHooks } from './realtime/realtime-hooks';
+import { startSocketServer } from './realtime/socket-server';
 import { ConfigurationError } from './settings';
 
 export interface RunningServer {
@@ -39,24 +41,29 @@ export async function startServer(
   const pool = createPool(settings, logger);
   await migrateDatabase(pool);
 
+  const db = getDatabase(pool);
   const dependencies: Dependencies = {
     ...external,
     pool,
-    db: getDatabase(pool),
+    db,
     tokenSigner: await createTokenSigner(settings.tokenSecret),
     authRateLimiter: createAuthRateLimiter(pool, settings),
+    pushGateway: external.createPushGateway(db),
+    realtime: new RealtimeHooks(),
   };
   const app = await buildApp(dependencies);
+  const socketServer = await startSocketServer(dependencies);
   const { httpServer, port } = await startListening({
     fetch: app.fetch,
     hostname: settings.host,
     port: settings.port,
   });
+  httpServer.on('upgrade', socketServer.handleUpgrade);
   logger.info({ port }, 'server started');
 
   async function close(): Promise<void> {
     httpServer.close();
-    await once(httpServer, 'close');
+    await Promise.all([once(httpServer, 'close'), socketServer.close()]);
     await pool.end();
     logger.info('server stopped');
   }

@@ -6,10 +6,15 @@ import type { UserEnv } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validate } from '../http/validation';
+import { disconnectUser } from '../realtime/publish';
 import { toProfile } from './profile';
 import { deleteUser, getUser, updateProfile } from './service';
 
-export function createAccountRoutes({ db, authRateLimiter }: Dependencies): Hono<UserEnv> {
+export function createAccountRoutes({
+  db,
+  authRateLimiter,
+  realtime,
+}: Dependencies): Hono<UserEnv> {
   const routes = new Hono<UserEnv>();
 
   routes.get('/me', async (c) => {
@@ -26,7 +31,9 @@ export function createAccountRoutes({ db, authRateLimiter }: Dependencies): Hono
     if (!(await verifyPassword(user.passwordHash, c.req.valid('json').password))) {
       throw new ApiError(401, 'invalid_credentials', 'That password isn’t right.');
     }
+    await realtime.emitContactEnded(user.id, null);
     await deleteUser(db, user.id);
+    await disconnectUser(db, user.id);
     return c.body(null, 204);
   });
 

@@ -24,6 +24,18 @@ export function createNotFoundError(): ApiError {
   return new ApiError(404, 'not_found', 'We couldn’t find that.');
 }
 
+export function createInternalError(): ApiError {
+  return new ApiError(500, 'internal_error', 'Something went wrong. Try again.');
+}
+
+/** Returns `value`, or throws a 404 ApiError if it is undefined. */
+export function requireFound<Value>(value: Value | undefined): Value {
+  if (value === undefined) {
+    throw createNotFoundError();
+  }
+  return value;
+}
+
 function toApiError(error: Error): ApiError | null {
   if (error instanceof ApiError) {
     return error;
@@ -39,7 +51,7 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
     let apiError = toApiError(error);
     if (!apiError) {
       logger.error({ err: error, method: c.req.method, path: c.req.path }, 'request failed');
-      apiError = new ApiError(500, 'internal_error', 'Something went wrong. Try again.');
+      apiError = createInternalError();
     }
     const body: ErrorResponse = { error: { code: apiError.code, message: apiError.message } };
     return c.json(body, apiError.status, apiError.headers);

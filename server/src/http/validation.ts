@@ -1,11 +1,12 @@
 import { zValidator } from '@hono/zod-validator';
+import { idSchema } from '@niblick/domain';
 import type { Env, MiddlewareHandler, ValidationTargets } from 'hono';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { ApiError } from './errors';
 
 /** Returns the first problem in `error`, prefixed with the path of its field. */
-function describeValidationError(error: z.core.$ZodError): string {
+export function describeValidationError(error: z.core.$ZodError): string {
   const [issue] = error.issues;
   const path = issue?.path.join('.');
   const message = issue?.message ?? 'Invalid input';
@@ -23,3 +24,5 @@ export function validate<Target extends keyof ValidationTargets, Schema extends 
     }
   });
 }
+
+export const validateIdParam = validate('param', z.object({ id: idSchema }));

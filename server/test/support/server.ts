@@ -4,6 +4,7 @@ import { afterAll, inject } from 'vitest';
 
 import { createDatabaseIfMissing, getDatabaseUrl } from '../../../dev/database';
 import { FakeMailer } from '../../../dev/fakes/fake-mailer';
+import { FakePushGateway } from '../../../dev/fakes/fake-push-gateway';
 import { DEV_ENVIRONMENT } from '../../../dev/settings';
 import type { Dependencies, ExternalDependencies } from '../../src/dependencies';
 import { createLogger } from '../../src/logger';
@@ -14,6 +15,7 @@ import { createRequestSender, type SendRequest } from './http';
 export interface TestServer extends Dependencies {
   url: string;
   mailer: FakeMailer;
+  pushGateway: FakePushGateway;
   /** Sends a request with no access token. */
   request: SendRequest;
   close(): Promise<void>;
@@ -50,7 +52,8 @@ export async function startTestServer(
 ): Promise<TestServer> {
   const databaseUrl = overrides.databaseUrl ?? (await createTestDatabase());
   const settings = { ...readSettings(TEST_ENVIRONMENT), ...overrides, databaseUrl };
-  const fakes = { mailer: new FakeMailer() };
+  const pushGateway = new FakePushGateway();
+  const fakes = { mailer: new FakeMailer(), createPushGateway: () => pushGateway };
   const logger = createLogger(settings.logLevel);
   const running = await startServer({ settings, logger, ...fakes, ...services });
 
@@ -58,6 +61,7 @@ export async function startTestServer(
   const server: TestServer = {
     ...running.dependencies,
     ...fakes,
+    pushGateway,
     url,
     request: createRequestSender(url),
     async close() {

@@ -1,6 +1,8 @@
 import { RECORD_TYPES, REVIEW_STATUSES, type SyncChange } from '@niblick/domain';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
+  index,
   json,
   pgEnum,
   pgTable,
@@ -36,7 +38,18 @@ export const records = pgTable(
     /** Null unless `reviewStatus` is approved. */
     approvedAt: timestampColumn(),
   },
-  (table) => [uniqueIndex().on(table.ownerId, table.version)],
+  (table) => [
+    uniqueIndex().on(table.ownerId, table.version),
+    index('records_feed_index')
+      .on(table.approvedAt, table.id)
+      .where(sql`${table.reviewStatus} = 'approved'`),
+    index('records_owner_feed_index')
+      .on(table.ownerId, table.approvedAt, table.id)
+      .where(sql`${table.reviewStatus} = 'approved'`),
+    index('records_review_queue_index')
+      .on(table.submittedAt, table.id)
+      .where(sql`${table.reviewStatus} = 'pending'`),
+  ],
 );
 
 export type RecordRow = typeof records.$inferSelect;

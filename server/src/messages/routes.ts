@@ -1,0 +1,77 @@
+import {
+  createThreadRequestSchema,
+  markReadRequestSchema,
+  sendMessageRequestSchema,
+  threadsQuerySchema,
+} from '@niblick/domain';
+import { Hono } from 'hono';
+
+import type { UserEnv } from '../auth/middleware';
+import type { Dependencies } from '../dependencies';
+import { pageQuerySchema } from '../http/pagination';
+import { createRateLimiter } from '../http/rate-limiter';
+import { validate, validateIdParam } from '../http/validation';
+import { listMessages } from './message-queries';
+import { markMessagesRead, sendMessage } from './service';
+import { getThread, getUnreadTotals, listThreads, openThread } from './threads';
+
+const MESSAGE_RATE_LIMIT = { name: 'message', limit: 300, windowSeconds: 60 };
+
+const threadPageQuerySchema = threadsQuerySchema.safeExtend(pageQuerySchema.shape);
+
+export function createMessageRoutes(dependencies: Dependencies): Hono<UserEnv> {
+  const { db, pool } = dependencies;
+  const rateLimiter = createRateLimiter(pool, MESSAGE_RATE_LIMIT);
+  const routes = new Hono<UserEnv>();
+
+  routes.get('/threads', validate('query', threadPageQuerySchema), async (c) => {
+    return c.json(await listThreads(db, c.var.userId, c.req.valid('query')));
+  });
+
+  routes.post('/threads', validate('json', createThreadRequestSchema), async (c) => {
+    return c.json(await openThread(db, c.var.userId, c.req.valid('json').profileId));
+  });
+
+  routes.get('/threads/unread', async (c) => {
+    return c.json(await getUnreadTotals(db, c.var.userId));
+  });
+
+  routes.get('/threads/:id', validateIdParam, async (c) => {
+    return c.json(await getThread(db, c.var.userId, c.req.valid('param').id));
+  });
+
+  routes.get(
+    '/threads/:id/messages',
+    validateIdParam,
+    validate('query', pageQuerySchema),
+    async (c) => {
+      const thread = await getThread(db, c.var.userId, c.req.valid('param').id);
+      return c.json(await listMessages(db, thread.id, c.req.valid('query')));
+    },
+  );
+
+  routes.post(
+    '/threads/:id/messages',
+    validateIdParam,
+    validate('json', sendMessageRequestSchema),
+    async (c) => {
+      const { userId } = c.var;
+      const threadId = c.req.valid('param').id;
+      await rateLimiter.consume(userId);
+      return c.json(await sendMessage(dependencies, userId, threadId, c.req.valid('json')), 201);
+    },
+  );
+
+  routes.post(
+    '/threads/:id/read',
+    validateIdParam,
+    validate('json', markReadRequestSchema),
+    async (c) => {
+      const { messageId } = c.req.valid('json');
+      await markMessagesRead(db, c.var.userId, c.req.valid('param').id, messageId);
+      return c.body(null, 204);
+    },
+  );
+
+  return routes;
+}

@@ -1,0 +1,32 @@
+import type { ServerEvent } from '@niblick/domain';
+import { sql } from 'drizzle-orm';
+
+import type { Database } from '../db/client';
+import { BROADCAST_CHANNEL, encodeBroadcast, type Broadcast } from './broadcast';
+
+/** If `db` is a transaction, `broadcast` is delivered at its commit, and never after a rollback. */
+async function publishBroadcast(db: Database, broadcast: Broadcast): Promise<void> {
+  const payloads = sql.param(encodeBroadcast(broadcast));
+  await db.execute(
+    sql`select pg_notify(${BROADCAST_CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
+  );
+}
+
+/** Sends `event` to every open socket of `userIds`, on any instance. */
+export function publishToUsers(db: Database, userIds: string[], event: ServerEvent): Promise<void> {
+  return publishBroadcast(db, { type: 'user_event', userIds, event });
+}
+
+/** Sends `event` to one socket, on any instance. */
+export function publishToConnection(
+  db: Database,
+  connectionId: string,
+  event: ServerEvent,
+): Promise<void> {
+  return publishBroadcast(db, { type: 'connection_event', connectionId, event });
+}
+
+/** Closes every socket of a suspended or deleted user, on any instance. */
+export function disconnectUser(db: Database, userId: string): Promise<void> {
+  return publishBroadcast(db, { type: 'disconnect_user', userId });
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import type { BoardPage, BoardPost, CreatePostRequest, SharedRecordKey } from '@niblick/domain';
+import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../db/client';
+import { boardPosts, records, users } from '../db/schema';
+import type { Dependencies } from '../dependencies';
+import { ApiError, requireFound } from '../http/errors';
+import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
+import { publishToUsers } from '../realtime/publish';
+import { publicProfileColumns, toPublicProfile } from './profiles';
+import { isBoardVisibleTo, isPostVisibleTo } from './visibility';
+
+/** A record's message board, as `viewerId` may see it. */
+export interface Board {
+  record: SharedRecordKey;
+  ownerId: string;
+  viewerId: string;
+}
+
+/** Throws a 404 ApiError if the board is missing or hidden from `viewerId`. */
+export async function getBoard(
+  db: Database,
+  viewerId: string,
+  { type, id }: SharedRecordKey,
+): Promise<Board> {
+  const [row] = await db
+    .select({ ownerId: records.ownerId })
+    .from(records)
+    .innerJoin(users, eq(users.id, records.ownerId))
+    .where(and(eq(records.id, id), eq(records.type, type), isBoardVisibleTo(viewerId)));
+  return { record: { type, id }, ownerId: requireFound(row).ownerId, viewerId };
+}
+
+/** Returns the counts by record ID. A record with no visible post has no entry. */
+export async function countVisiblePosts(
+  db: Database,
+  viewerId: string,
+  recordIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await db
+    .select({ recordId: boardPosts.recordId, postCount: count() })
+    .from(boardPosts)
+    .innerJoin(users, eq(users.id, boardPosts.authorId))
+    .where(and(inArray(boardPosts.recordId, recordIds), isPostVisibleTo(viewerId)))
+    .groupBy(boardPosts.recordId);
+  return new Map(rows.map((row) => [row.recordId, row.postCount]));
+}
+
+async function findPosts(
+  db: Database,
+  { record, ownerId, viewerId }: Board,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<BoardPost[]> {
+  const rows = await db
+    .select({ post: boardPosts, author: publicProfileColumns })
+    .from(boardPosts)
+    .innerJoin(users, eq(users.id, boardPosts.authorId))
+    .where(and(eq(boardPosts.recordId, record.id), condition, isPostVisibleTo(viewerId)))
+    .orderBy(desc(boardPosts.createdAt), desc(boardPosts.id))
+    .limit(limit);
+  return rows.map(({ post, author }) => ({
+    id: post.id,
+    author: toPublicProfile(author),
+    text: post.text,
+    createdAt: post.createdAt.toISOString(),
+    canRemove: viewerId === author.id || viewerId === ownerId,
+  }));
+}
+
+export async function listPosts(
+  db: Database,
+  board: Board,
+  { cursor, limit }: PageQuery,
+): Promise<BoardPage> {
+  const isOnPage = isBeforeCursor(boardPosts.createdAt, boardPosts.id, cursor);
+  const posts = await findPosts(db, board, isOnPage, limit + 1);
+  const postCounts = await countVisiblePosts(db, board.viewerId, [board.record.id]);
+  return {
+    ...createPage(posts, limit, ({ createdAt, id }) => ({ time: new Date(createdAt), id })),
+    postCount: postCounts.get(board.record.id) ?? 0,
+  };
+}
+
+/** Adds the viewer's post and alerts the owner. A repeated `id` returns the existing post. */
+export async function createPost(
+  { db, pushGateway }: Dependencies,
+  board: Board,
+  { id = randomUUID(), text }: CreatePostRequest,
+): Promise<BoardPost> {
+  const { record, ownerId, viewerId } = board;
+  const { rowCount } = await db
+    .insert(boardPosts)
+    .values({ id, recordId: record.id, authorId: viewerId, text })
+    .onConflictDoNothing();
+  const [post] = await findPosts(db, board, eq(boardPosts.id, id), 1);
+  if (post?.author.id !== viewerId) {
+    throw new ApiError(409, 'conflict', 'We couldn’t post that. Write it again.');
+  }
+  if (rowCount === 1 && viewerId !== ownerId) {
+    await publishToUsers(db, [ownerId], { type: 'board:changed', record });
+    await pushGateway.send(ownerId, `${post.author.displayName} commented`, text, record);
+  }
+  return post;
+}
+
+export async function deletePost(db: Database, board: Board, postId: string): Promise<void> {
+  const [post] = await findPosts(db, board, eq(boardPosts.id, postId), 1);
+  if (!requireFound(post).canRemove) {
+    throw new ApiError(403, 'forbidden', 'Only its author or the record’s owner can remove this.');
+  }
+  await db.delete(boardPosts).where(eq(boardPosts.id, postId));
+  await publishToUsers(db, [board.ownerId], { type: 'board:changed', record: board.record });
+}

@@ -1,0 +1,90 @@
+import {
+  isMutualFollow,
+  type PublicProfile,
+  type Relationship,
+  type SocialProfile,
+} from '@niblick/domain';
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import { getAvatarUrl } from '../account/profile';
+import type { Database } from '../db/client';
+import { users, type UserRow } from '../db/schema';
+import { ApiError, requireFound } from '../http/errors';
+import { hasFollow, isUserVisibleTo } from './visibility';
+
+export const publicProfileColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  friendId: users.friendId,
+  avatarId: users.avatarId,
+};
+
+type PublicProfileRow = Pick<UserRow, keyof typeof publicProfileColumns>;
+type SocialProfileColumns = typeof publicProfileColumns & Record<keyof Relationship, SQL<boolean>>;
+
+export function getSocialProfileColumns(viewerId: string): SocialProfileColumns {
+  return {
+    ...publicProfileColumns,
+    isFollowing: hasFollow(viewerId, users.id),
+    isFollower: hasFollow(users.id, viewerId),
+  };
+}
+
+export function toPublicProfile(row: PublicProfileRow): PublicProfile {
+  const { id, displayName, friendId, avatarId } = row;
+  return { id, displayName, friendId, avatarUrl: getAvatarUrl(avatarId) };
+}
+
+export function toSocialProfile(row: PublicProfileRow & Relationship): SocialProfile {
+  return { ...toPublicProfile(row), isFollowing: row.isFollowing, isFollower: row.isFollower };
+}
+
+async function findVisibleProfiles(
+  db: Database,
+  viewerId: string,
+  condition: SQL,
+): Promise<SocialProfile[]> {
+  const rows = await db
+    .select(getSocialProfileColumns(viewerId))
+    .from(users)
+    .where(and(condition, isUserVisibleTo(viewerId)));
+  return rows.map(toSocialProfile);
+}
+
+export function findProfilesByFriendId(
+  db: Database,
+  viewerId: string,
+  friendId: string,
+): Promise<SocialProfile[]> {
+  return findVisibleProfiles(db, viewerId, eq(users.friendId, friendId));
+}
+
+/** Throws a 404 ApiError if the profile is missing or hidden from `viewerId`. */
+export async function getVisibleProfile(
+  db: Database,
+  viewerId: string,
+  profileId: string,
+): Promise<SocialProfile> {
+  const [profile] = await findVisibleProfiles(db, viewerId, eq(users.id, profileId));
+  return requireFound(profile);
+}
+
+/** The rule for messages and calls. Throws a 404 ApiError for a hidden profile, or else a 403. */
+export async function assertCanContact(
+  db: Database,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  assertMutualFollow(await getVisibleProfile(db, userId, otherUserId));
+}
+
+/** The part of `assertCanContact` that remains once the profile is known to be visible. */
+export function assertMutualFollow(profile: SocialProfile): void {
+  if (!isMutualFollow(profile)) {
+    throw new ApiError(
+      403,
+      'not_mutual_follow',
+      'You can message and call once you follow each other.',
+    );
+  }
+}

@@ -1,0 +1,96 @@
+import assert from 'node:assert';
+
+import {
+  getSharedPractice,
+  getSharedRound,
+  isPublishableChange,
+  type FeedQuery,
+  type Page,
+  type SharedContent,
+  type SharedRecord,
+  type SharedRecordType,
+  type SyncChange,
+} from '@niblick/domain';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../db/client';
+import { records, users } from '../db/schema';
+import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
+import { countVisiblePosts } from './posts';
+import { getSocialProfileColumns, getVisibleProfile, toSocialProfile } from './profiles';
+import { hasFollow, isRecordSharedWith } from './visibility';
+
+/** Returns the part of a stored record that a moderator reviews and other users see. */
+export function getSharedContent(change: SyncChange): SharedContent {
+  if (!isPublishableChange(change)) {
+    throw new TypeError(`change ${change.id} must be an undeleted round or practice session`);
+  }
+  return change.type === 'round'
+    ? { type: 'round', content: getSharedRound(change.record) }
+    : { type: 'practice', content: getSharedPractice(change.record) };
+}
+
+async function findSharedRecords(
+  db: Database,
+  viewerId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<SharedRecord[]> {
+  const rows = await db
+    .select({
+      id: records.id,
+      change: records.change,
+      approvedAt: records.approvedAt,
+      owner: getSocialProfileColumns(viewerId),
+    })
+    .from(records)
+    .innerJoin(users, eq(users.id, records.ownerId))
+    .where(and(condition, isRecordSharedWith(viewerId)))
+    .orderBy(desc(records.approvedAt), desc(records.id))
+    .limit(limit);
+  const recordIds = rows.map((row) => row.id);
+  const postCounts = await countVisiblePosts(db, viewerId, recordIds);
+
+  return rows.map(({ id, change, approvedAt, owner }) => {
+    assert(approvedAt, `approved record ${id} must have approvedAt`);
+    return {
+      ...getSharedContent(change),
+      id,
+      owner: toSocialProfile(owner),
+      approvedAt: approvedAt.toISOString(),
+      postCount: postCounts.get(id) ?? 0,
+    };
+  });
+}
+
+/** Returns undefined if the record is missing or hidden from `viewerId`. */
+export async function findSharedRecord(
+  db: Database,
+  viewerId: string,
+  type: SharedRecordType,
+  id: string,
+): Promise<SharedRecord | undefined> {
+  const condition = and(eq(records.id, id), eq(records.type, type));
+  const [record] = await findSharedRecords(db, viewerId, condition, 1);
+  return record;
+}
+
+export async function listSharedRecords(
+  db: Database,
+  viewerId: string,
+  { scope, ownerId, cursor, limit }: FeedQuery & PageQuery,
+): Promise<Page<SharedRecord>> {
+  const conditions = [isBeforeCursor(records.approvedAt, records.id, cursor)];
+  if (scope === 'following') {
+    conditions.push(hasFollow(viewerId, records.ownerId));
+  }
+  if (ownerId !== undefined) {
+    const owner = await getVisibleProfile(db, viewerId, ownerId);
+    conditions.push(eq(records.ownerId, owner.id));
+  }
+  const sharedRecords = await findSharedRecords(db, viewerId, and(...conditions), limit + 1);
+  return createPage(sharedRecords, limit, ({ approvedAt, id }) => ({
+    time: new Date(approvedAt),
+    id,
+  }));
+}

@@ -1,0 +1,42 @@
+import { exists, sql, type Column, type SQL } from 'drizzle-orm';
+
+import { blocks, boardPosts, follows, records, users } from '../db/schema';
+
+// Who may see what, as SQL conditions. Every social query filters with these, so that hidden and
+// missing rows are indistinguishable.
+
+type UserId = string | Column;
+
+export function hasFollow(followerId: UserId, followeeId: UserId): SQL<boolean> {
+  return exists(sql`(select 1 from ${follows}
+    where ${follows.followerId} = ${followerId} and ${follows.followeeId} = ${followeeId})`).mapWith(
+    Boolean,
+  );
+}
+
+function hasBlock(blockerId: UserId, blockedId: UserId): SQL {
+  return exists(sql`(select 1 from ${blocks}
+    where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`);
+}
+
+/** A user is visible unless they are suspended or there is a block in either direction. */
+export function isUserVisibleTo(viewerId: string): SQL {
+  return sql`(${users.suspendedAt} is null
+    and not ${hasBlock(viewerId, users.id)} and not ${hasBlock(users.id, viewerId)})`;
+}
+
+/** The query must join the record's owner as `users`. */
+export function isRecordSharedWith(viewerId: string): SQL {
+  return sql`(${records.reviewStatus} = 'approved' and ${isUserVisibleTo(viewerId)})`;
+}
+
+/** An owner has the board until the record is deleted. The query must join the owner as `users`. */
+export function isBoardVisibleTo(viewerId: string): SQL {
+  return sql`(${isRecordSharedWith(viewerId)}
+    or (${records.ownerId} = ${viewerId} and ${records.change} ->> 'deletedAt' is null))`;
+}
+
+/** Applies within a visible board. The query must join the post's author as `users`. */
+export function isPostVisibleTo(viewerId: string): SQL {
+  return sql`(not ${boardPosts.hidden} and ${isUserVisibleTo(viewerId)})`;
+}
