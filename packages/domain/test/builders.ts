@@ -6,7 +6,12 @@ import {
   INITIAL_PUBLICATION,
   type Issue,
   type PracticeSession,
+  type RecordChange,
   type Round,
+  toClubChange,
+  toIssueChange,
+  toPracticeChange,
+  toRoundChange,
 } from '../src/index';
 
 /** The `updatedAt` of every built record. */
@@ -111,4 +116,25 @@ export function buildIssue(overrides: Partial<Issue> = {}): Issue {
     updatedAt: BUILD_TIMESTAMP,
     ...overrides,
   };
+}
+
+export type TestRecords = {
+  rounds?: Round[];
+  practiceSessions?: PracticeSession[];
+  clubs?: Club[];
+  issues?: Issue[];
+};
+
+export function buildChanges({
+  rounds = [],
+  practiceSessions = [],
+  clubs = [],
+  issues = [],
+}: TestRecords): RecordChange[] {
+  return [
+    ...clubs.map(toClubChange),
+    ...rounds.map(toRoundChange),
+    ...issues.map(toIssueChange),
+    ...practiceSessions.map(toPracticeChange),
+  ];
 }

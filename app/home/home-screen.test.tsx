@@ -1,0 +1,99 @@
+import {
+  buildHoles,
+  buildIssue,
+  buildPlayedRound,
+  buildRound,
+  repeatValue,
+} from '@niblick/domain/test/builders';
+import { screen, userEvent } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
+
+import { renderApp } from '@/test/render-app';
+
+function getTeeTime(dayOffset: number) {
+  return addDays(new Date(), dayOffset).toISOString();
+}
+
+it('invites a new golfer to book a round', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('button', { name: 'Book your first round' })).toBeOnTheScreen();
+});
+
+it('counts down to the earliest booked round', async () => {
+  await renderApp({
+    rounds: [buildRound({ teeTime: getTeeTime(20) }), buildRound({ teeTime: getTeeTime(10) })],
+  });
+
+  expect(await screen.findByText('10 days')).toBeOnTheScreen();
+});
+
+it('offers to start a round on its day', async () => {
+  await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(0) })] });
+
+  expect(await screen.findByRole('button', { name: 'Start round' })).toBeOnTheScreen();
+});
+
+it('offers to resume a round that has a score', async () => {
+  const holes = buildHoles([{ strokes: 5 }, ...repeatValue({}, 17)]);
+
+  await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(0), holes })] });
+
+  expect(await screen.findByRole('button', { name: 'Resume round' })).toBeOnTheScreen();
+});
+
+it('asks about an unfinished round from an earlier day', async () => {
+  await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(-2) })] });
+
+  expect(await screen.findByText('Did you play Heron Marsh?')).toBeOnTheScreen();
+});
+
+it('deletes an unfinished round from its prompt', async () => {
+  await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(-2) })] });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  expect(await screen.findByRole('button', { name: 'Book your first round' })).toBeOnTheScreen();
+});
+
+it('leaves overcome issues out', async () => {
+  await renderApp({
+    issues: [buildIssue({ title: 'Slice' }), buildIssue({ title: 'Shanks', stage: 'overcome' })],
+  });
+
+  await screen.findByText('Slice');
+
+  expect(screen.queryByText('Shanks')).toBeNull();
+});
+
+it('flags an average that includes a doubled nine', async () => {
+  await renderApp({
+    rounds: [
+      buildPlayedRound({ totalStrokes: 90 }),
+      buildPlayedRound({ holeCount: 9, totalStrokes: 44, totalPutts: 18 }),
+    ],
+  });
+
+  expect(await screen.findByLabelText('2-round avg: 89.0*')).toBeOnTheScreen();
+});
+
+describe('when the database cannot commit', () => {
+  async function tickGloveOnFullDisk() {
+    const { services } = await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(3) })] });
+    services.databaseFiles.isDiskFull = true;
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Glove' }));
+  }
+
+  it('says that the tick was not saved', async () => {
+    await tickGloveOnFullDisk();
+
+    expect(await screen.findByText('That wasn’t saved')).toBeOnTheScreen();
+  });
+
+  it('leaves the item unticked', async () => {
+    await tickGloveOnFullDisk();
+    await screen.findByText('That wasn’t saved');
+
+    expect(screen.getByRole('checkbox', { name: 'Glove' })).not.toBeChecked();
+  });
+});
