@@ -2,6 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { TabNavigator } from '@/app/navigation/tab-navigator';
+import { RecapScreen } from '@/app/rounds/recap-screen';
+import { RoundDetailScreen } from '@/app/rounds/round-detail-screen';
+import { RoundFormScreen } from '@/app/rounds/round-form-screen';
+import { ScorecardScreen } from '@/app/rounds/scorecard-screen';
 import type { StackParamList } from '@/lib/navigation/routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -11,6 +15,19 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="RoundDetail" component={RoundDetailScreen} />
+      <Stack.Screen
+        name="RoundForm"
+        component={RoundFormScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      {/* A swipe to the right selects the previous hole, so it must not also go back. */}
+      <Stack.Screen
+        name="Scorecard"
+        component={ScorecardScreen}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
+      <Stack.Screen name="Recap" component={RecapScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FLAG_CLEARANCE } from '@/components/home/round-panel';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { ContourPanel } from '@/components/ui/contour-panel';
+import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
 import { SPACING } from '@/constants/theme';
 import { useStackNavigation } from '@/lib/navigation/routes';
 

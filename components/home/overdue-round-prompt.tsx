@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { confirmRoundDeletion } from '@/components/rounds/confirm-round-deletion';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -12,7 +13,7 @@ import type { RoundSummary } from '@/lib/db/round-summary';
 import { useDeviceServices } from '@/lib/device/device-services';
 import { formatRecordDate } from '@/lib/format/dates';
 import { ROUND_STAGE_LABELS } from '@/lib/format/round';
-import { formatCount, joinDetails } from '@/lib/format/text';
+import { joinDetails } from '@/lib/format/text';
 import { useStackNavigation } from '@/lib/navigation/routes';
 
 /** Asks what became of an unfinished round from an earlier day. */
@@ -23,17 +24,9 @@ export function OverdueRoundPrompt({ round }: { round: RoundSummary }): ReactEle
   const hasScores = round.scoredHoleCount > 0;
 
   async function handleDelete(): Promise<void> {
-    const lostContent = hasScores
-      ? `the scores of ${formatCount(round.scoredHoleCount, 'hole')}`
-      : 'its packing list';
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete this round?',
-      message: `Your round at ${round.course} and ${lostContent} will be deleted.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await applyEdit(deleteRound(round.id, 'keep'));
+    const issuePolicy = await confirmRoundDeletion(dialogs, { ...round, issueCount: 0 });
+    if (issuePolicy !== null) {
+      await applyEdit(deleteRound(round.id, issuePolicy));
     }
   }
 

@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RoundPanelText } from '@/components/rounds/round-panel-text';
 import { AppPressable } from '@/components/ui/app-pressable';
-import { AppText } from '@/components/ui/app-text';
 import { ContourPanel } from '@/components/ui/contour-panel';
 import { SPACING } from '@/constants/theme';
 import type { RoundSummary } from '@/lib/db/round-summary';
 import { useStackNavigation } from '@/lib/navigation/routes';
-
-/** Keeps text off the flag in the panel's corner. */
-export const FLAG_CLEARANCE = 64;
 
 type RoundPanelProps = {
   round: RoundSummary;
@@ -32,18 +29,7 @@ export function RoundPanel({
   return (
     <ContourPanel style={styles.panel}>
       <AppPressable onPress={() => navigation.navigate('RoundDetail', { roundId: round.id })}>
-        <AppText variant="label" color="onBrandSecondary">
-          {kicker}
-        </AppText>
-        <AppText variant="display" color="onBrand">
-          {headline}
-        </AppText>
-        <AppText variant="listTitle" color="onBrand" numberOfLines={2} style={styles.text}>
-          {round.course}
-        </AppText>
-        <AppText variant="detail" color="onBrandSecondary" style={styles.text}>
-          {detail}
-        </AppText>
+        <RoundPanelText kicker={kicker} headline={headline} course={round.course} detail={detail} />
       </AppPressable>
       {action}
     </ContourPanel>
@@ -52,5 +38,4 @@ export function RoundPanel({
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.lg },
-  text: { marginRight: FLAG_CLEARANCE },
 });

@@ -12,24 +12,31 @@ const MARK_SIZES = {
   lg: { side: SIZE.stepperButton + 8, ringGap: 4, textVariant: 'display' },
 } satisfies Record<string, { side: number; ringGap: number; textVariant: TextVariant }>;
 
-type ScoreMarkProps = { strokes: number | null; par: number; size?: keyof typeof MARK_SIZES };
+type ScoreMarkProps = {
+  strokes: number | null;
+  par: number;
+  size?: keyof typeof MARK_SIZES;
+  /** Shows a faint number without a mark, for a score that is not recorded. */
+  isMuted?: boolean;
+};
 
 /** A score in a circle when under par and a square when over, doubled for two strokes or more. */
-export function ScoreMark({ strokes, par, size = 'sm' }: ScoreMarkProps): ReactElement {
+export function ScoreMark({
+  strokes,
+  par,
+  size = 'sm',
+  isMuted = false,
+}: ScoreMarkProps): ReactElement {
   const styles = useStyles();
   const { side, ringGap, textVariant } = MARK_SIZES[size];
-  const scoreToPar = strokes === null ? 0 : strokes - par;
+  const scoreToPar = strokes === null || isMuted ? 0 : strokes - par;
   const ringStyle = [StyleSheet.absoluteFill, scoreToPar < 0 ? styles.circle : styles.square];
 
   return (
     <View style={[styles.mark, { width: side }]}>
       {Math.abs(scoreToPar) >= 1 && <View style={[ringStyle, { margin: ringGap }]} />}
       {Math.abs(scoreToPar) >= 2 && <View style={ringStyle} />}
-      <AppText
-        variant={textVariant}
-        color={strokes === null ? 'tertiaryText' : 'text'}
-        allowFontScaling={false}
-      >
+      <AppText variant={textVariant} color={isMuted ? 'outline' : 'text'} allowFontScaling={false}>
         {strokes ?? '·'}
       </AppText>
     </View>

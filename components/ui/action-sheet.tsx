@@ -48,8 +48,8 @@ export function ActionSheet({
 
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onClosed={handleClosed}>
-      {children}
       <View>
+        {children}
         {actions.map((action, index) => (
           <ListRow
             key={action.label}

@@ -6,6 +6,9 @@ import { ContourRings, Flagstick } from '@/components/ui/contour-motif';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
+/** The right margin that keeps text off the flag in a card's corner. */
+export const FLAG_CLEARANCE = 64;
+
 type ContourPanelProps = {
   /** `card` is rounded, with the green in its corner; `hero` is square, and the green fills it. */
   variant?: 'card' | 'hero';

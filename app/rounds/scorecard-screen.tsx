@@ -1,0 +1,177 @@
+import {
+  calculateRoundTotals,
+  type Club,
+  findFirstUnscoredHoleNumber,
+  getHole,
+  isPlayed,
+  markRoundPlayed,
+  type Round,
+} from '@niblick/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { RoundSkeleton } from '@/components/rounds/round-skeleton';
+import { HoleHeading } from '@/components/rounds/scorecard/hole-heading';
+import { HoleSteppers } from '@/components/rounds/scorecard/hole-steppers';
+import { HoleStrip } from '@/components/rounds/scorecard/hole-strip';
+import { HoleSwipeArea } from '@/components/rounds/scorecard/hole-swipe-area';
+import { ScorecardFooter } from '@/components/rounds/scorecard/scorecard-footer';
+import {
+  ScorecardHeader,
+  type ScorecardSheetName,
+} from '@/components/rounds/scorecard/scorecard-header';
+import { ScorecardMenu } from '@/components/rounds/scorecard/scorecard-menu';
+import { TeeClubPicker } from '@/components/rounds/scorecard/tee-club-picker';
+import { WholeCardSheet } from '@/components/rounds/scorecard/whole-card-sheet';
+import { RecordFallbackScreen } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { SPACING } from '@/constants/theme';
+import { useClubs } from '@/lib/data/clubs';
+import { type EditRound, useEditableRound } from '@/lib/data/editable-round';
+import { useTypicalScoreToPar } from '@/lib/data/rounds';
+import { useApplyEdit } from '@/lib/data/use-apply-edit';
+import { updateRound } from '@/lib/db/round-edits';
+import { useDeviceServices } from '@/lib/device/device-services';
+import { formatCount } from '@/lib/format/text';
+import { playSuccessHaptic } from '@/lib/haptics';
+import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
+import { useScorecardSettings } from '@/lib/scorecard-settings';
+
+/** Below this window height the heading shrinks, so that both steppers fit without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 780;
+
+export function ScorecardScreen({ route }: StackScreenProps<'Scorecard'>): ReactElement {
+  const { query: roundQuery, round, editRound } = useEditableRound(route.params.roundId);
+  const clubsQuery = useClubs();
+  const typicalScoreQuery = useTypicalScoreToPar();
+  const { data: clubs } = clubsQuery;
+  const { data: typicalScoreToPar } = typicalScoreQuery;
+
+  if (!round || !clubs || typicalScoreToPar === undefined) {
+    return (
+      <RecordFallbackScreen
+        title="Scorecard"
+        subject="round"
+        queries={[roundQuery, clubsQuery, typicalScoreQuery]}
+        skeleton={<RoundSkeleton />}
+      />
+    );
+  }
+  return (
+    <Scorecard
+      round={round}
+      clubs={clubs}
+      typicalScoreToPar={typicalScoreToPar}
+      initialHoleNumber={route.params.holeNumber ?? getResumeHoleNumber(round)}
+      editRound={editRound}
+    />
+  );
+}
+
+function getResumeHoleNumber(round: Round): number {
+  if (isPlayed(round)) return 1;
+  return findFirstUnscoredHoleNumber(round) ?? round.holeCount;
+}
+
+type ScorecardProps = {
+  round: Round;
+  clubs: Club[];
+  typicalScoreToPar: number;
+  initialHoleNumber: number;
+  editRound: EditRound;
+};
+
+function Scorecard({
+  round,
+  clubs,
+  typicalScoreToPar,
+  initialHoleNumber,
+  editRound,
+}: ScorecardProps): ReactElement {
+  const navigation = useStackNavigation();
+  const { dialogs } = useDeviceServices();
+  const applyEdit = useApplyEdit();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCountingPutts = useScorecardSettings((settings) => settings.isCountingPutts);
+  const [visibleSheet, setVisibleSheet] = useState<ScorecardSheetName | null>(null);
+  const [selectedHoleNumber, selectHole] = useState(initialHoleNumber);
+  // The round can shrink to nine holes while a later hole is selected.
+  const hole = getHole(round, Math.min(selectedHoleNumber, round.holeCount));
+  const swipeProps = { holeNumber: hole.number, holeCount: round.holeCount, onSelect: selectHole };
+  const entryProps = { hole, typicalScoreToPar, isCountingPutts, editRound };
+
+  async function finishRound(): Promise<void> {
+    if (await applyEdit(updateRound(round.id, markRoundPlayed))) {
+      playSuccessHaptic();
+      navigation.replace('Recap', { roundId: round.id });
+    }
+  }
+
+  async function endRoundEarly(): Promise<void> {
+    const { scoredHoleCount } = calculateRoundTotals(round.holes);
+    const isConfirmed = await dialogs.confirm({
+      title: `End after ${formatCount(scoredHoleCount, 'hole')}?`,
+      message:
+        'Your scores are kept, but the round won’t count towards your average or best score.',
+      confirmLabel: 'End round',
+      cancelLabel: 'Keep playing',
+    });
+    if (isConfirmed) await finishRound();
+  }
+
+  return (
+    <Screen
+      header={<ScorecardHeader course={round.course} onOpenSheet={setVisibleSheet} />}
+      footer={
+        <ScorecardFooter
+          {...entryProps}
+          round={round}
+          onSelectHole={selectHole}
+          onFinish={finishRound}
+          onDone={navigation.goBack}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      <HoleSwipeArea {...swipeProps}>
+        <HoleHeading round={round} hole={hole} isCompact={isCompact} editRound={editRound} />
+      </HoleSwipeArea>
+      <HoleStrip
+        holes={round.holes}
+        firstHoleNumber={round.firstHoleNumber}
+        selectedHoleNumber={hole.number}
+        onSelect={selectHole}
+      />
+      <TeeClubPicker
+        clubs={clubs}
+        holeNumber={hole.number}
+        teeClubId={hole.teeClubId}
+        isCompact={isCompact}
+        editRound={editRound}
+      />
+      <HoleSwipeArea {...swipeProps} style={styles.steppers}>
+        <HoleSteppers {...entryProps} />
+      </HoleSwipeArea>
+      <WholeCardSheet
+        visible={visibleSheet === 'card'}
+        round={round}
+        onSelectHole={selectHole}
+        onFinish={finishRound}
+        onClose={() => setVisibleSheet(null)}
+      />
+      <ScorecardMenu
+        visible={visibleSheet === 'menu'}
+        round={round}
+        isCountingPutts={isCountingPutts}
+        onEditBooking={() => navigation.navigate('RoundForm', { mode: 'edit', roundId: round.id })}
+        onEndEarly={() => void endRoundEarly()}
+        onClose={() => setVisibleSheet(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs, paddingBottom: 0 },
+  steppers: { flexGrow: 1, justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,59 @@
+import {
+  getCountdownDays,
+  hasScoredHole,
+  isPlayed,
+  type Round,
+  updateFields,
+} from '@niblick/domain';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import type { EditRound } from '@/lib/data/editable-round';
+import { useDeviceServices } from '@/lib/device/device-services';
+import { getDeviceTimeZone } from '@/lib/format/dates';
+import { formatTeeDateTime } from '@/lib/format/round';
+import { useStackNavigation } from '@/lib/navigation/routes';
+import { useNow } from '@/lib/use-now';
+
+type RoundMainButtonProps = { round: Round; editRound: EditRound };
+
+/** The button that leads to the next step of `round`: its scorecard or its recap. */
+export function RoundMainButton({ round, editRound }: RoundMainButtonProps): ReactElement {
+  const navigation = useStackNavigation();
+  const { dialogs } = useDeviceServices();
+  const dayCount = getCountdownDays(new Date(round.teeTime), useNow());
+
+  function openScorecard(): void {
+    navigation.navigate('Scorecard', { roundId: round.id });
+  }
+
+  /** Moves the tee time first, because statistics order played rounds by it. */
+  async function startBeforeBookedDay(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Playing today?',
+      message: `This round is booked for ${formatTeeDateTime(round)}. Starting now moves it to today.`,
+      confirmLabel: 'Start now',
+    });
+    if (!isConfirmed) return;
+    const fields = { teeTime: new Date().toISOString(), timeZone: getDeviceTimeZone() };
+    if (await editRound((latestRound, now) => updateFields(latestRound, fields, now))) {
+      openScorecard();
+    }
+  }
+
+  if (isPlayed(round)) {
+    const isReviewed = round.stage === 'reviewed';
+    return (
+      <Button
+        label={isReviewed ? 'See recap' : 'Review round'}
+        variant={isReviewed ? 'secondary' : 'primary'}
+        onPress={() => navigation.navigate('Recap', { roundId: round.id })}
+      />
+    );
+  }
+  if (hasScoredHole(round.holes)) return <Button label="Resume round" onPress={openScorecard} />;
+  if (dayCount < 0) return <Button label="Enter scores" onPress={openScorecard} />;
+  return (
+    <Button label="Start round" onPress={dayCount > 0 ? startBeforeBookedDay : openScorecard} />
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  FULL_ROUND_HOLE_COUNT,
+  type HoleScore,
+  type Par,
+  type RatingFields,
+} from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type BookingForm,
+  type RoundFormMode,
+  toRatingInput,
+} from '@/components/rounds/form/booking-form';
+import { CourseField } from '@/components/rounds/form/course-field';
+import { HoleRangeFields } from '@/components/rounds/form/hole-range-fields';
+import { PackingEditor } from '@/components/rounds/form/packing-editor';
+import { ParGrid } from '@/components/rounds/form/par-grid';
+import { TeeTimeFields } from '@/components/rounds/form/tee-time-fields';
+import { useRememberedCourse } from '@/components/rounds/form/use-remembered-course';
+import { RatingRow } from '@/components/rounds/rating-row';
+import { SPACING } from '@/constants/theme';
+
+type BookingFieldsProps = {
+  form: BookingForm;
+  mode: RoundFormMode;
+  courseNames: string[];
+  /** The holes of the round being edited; empty for a new round. */
+  existingHoles: HoleScore[];
+};
+
+export function BookingFields({
+  form,
+  mode,
+  courseNames,
+  existingHoles,
+}: BookingFieldsProps): ReactElement {
+  const { isRemembered, fillFromLatestRound, keepValues } = useRememberedCourse(
+    form,
+    existingHoles,
+  );
+  const [holeCount, firstHoleNumber, pars, packing, courseRating, slopeRating] = useWatch({
+    control: form.control,
+    name: ['holeCount', 'firstHoleNumber', 'pars', 'packing', 'courseRating', 'slopeRating'],
+  });
+
+  function handleHoleRangeChange(): void {
+    keepValues();
+    void fillFromLatestRound();
+  }
+
+  function handleParsChange(visiblePars: Par[]): void {
+    keepValues();
+    form.setValue('pars', [...visiblePars, ...pars.slice(holeCount)], { shouldDirty: true });
+  }
+
+  function handleRatingSave(rating: RatingFields): void {
+    const input = toRatingInput(rating);
+    keepValues();
+    form.setValue('courseRating', input.courseRating, { shouldDirty: true });
+    form.setValue('slopeRating', input.slopeRating, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <View style={styles.fields}>
+        <CourseField
+          form={form}
+          courseNames={courseNames}
+          onCourseChange={() => void fillFromLatestRound()}
+        />
+        {mode !== 'play' && <TeeTimeFields form={form} mode={mode} />}
+        <HoleRangeFields
+          form={form}
+          existingHoles={existingHoles}
+          onChange={handleHoleRangeChange}
+        />
+      </View>
+      <ParGrid
+        pars={pars.slice(0, holeCount)}
+        firstHoleNumber={firstHoleNumber}
+        isRemembered={isRemembered}
+        onChange={handleParsChange}
+      />
+      {(mode === 'book' || mode === 'edit') && (
+        <PackingEditor
+          items={packing}
+          onChange={(items) => form.setValue('packing', items, { shouldDirty: true })}
+        />
+      )}
+      {holeCount === FULL_ROUND_HOLE_COUNT && (
+        <RatingRow values={{ courseRating, slopeRating }} onSave={handleRatingSave} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.lg, paddingTop: SPACING.sm } });

@@ -1,0 +1,79 @@
+import { type PackItem, packingSchema } from '@niblick/domain';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+
+type PackingEditorProps = { items: PackItem[]; onChange: (items: PackItem[]) => void };
+
+/** A summary row that opens a sheet for adding and removing packing items. */
+export function PackingEditor({ items, onChange }: PackingEditorProps): ReactElement {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [newLabel, setNewLabel] = useState('');
+  const [error, setError] = useState<string>();
+
+  /** Returns false, and shows why, when `newLabel` cannot be added. */
+  function addItem(): boolean {
+    const label = newLabel.trim();
+    if (items.some((item) => item.label.toLowerCase() === label.toLowerCase())) {
+      setError('That’s already on the list');
+      return false;
+    }
+    const result = packingSchema.safeParse([...items, { label, done: false }]);
+    if (!result.success) {
+      setError(result.error.issues[0]?.message);
+      return false;
+    }
+    onChange(result.data);
+    setNewLabel('');
+    return true;
+  }
+
+  function handleLabelChange(text: string): void {
+    setNewLabel(text);
+    setError(undefined);
+  }
+
+  function handleDone(): void {
+    if (newLabel.trim() === '' || addItem()) setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        title="Packing list"
+        subtitle={items.map((item) => item.label).join(', ') || 'Nothing to pack'}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet visible={isSheetVisible} title="Packing list" onClose={() => setIsSheetVisible(false)}>
+        <ChipRow wrap>
+          {items.map((item, index) => (
+            <Chip
+              key={index}
+              role="button"
+              icon="x"
+              label={item.label}
+              aria-label={`Remove ${item.label}`}
+              onPress={() => onChange(items.filter((otherItem) => otherItem !== item))}
+            />
+          ))}
+        </ChipRow>
+        <TextField
+          label="New item"
+          placeholder="Sunscreen, snacks, towel…"
+          value={newLabel}
+          error={error}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={handleLabelChange}
+          onSubmitEditing={addItem}
+          trailing={<Button label="Add" variant="text" onPress={addItem} />}
+        />
+        <Button label="Done" onPress={handleDone} />
+      </Sheet>
+    </>
+  );
+}

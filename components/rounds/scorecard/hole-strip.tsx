@@ -1,0 +1,118 @@
+import { getDisplayHoleNumber, type HoleResult } from '@niblick/domain';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ScoreMark } from '@/components/rounds/score-mark';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
+import { describeHole } from '@/lib/format/hole';
+import { createThemedStyles } from '@/lib/theme';
+
+const CELL_WIDTH = SIZE.touchTarget;
+
+type HoleStripProps = {
+  holes: HoleResult[];
+  firstHoleNumber: number;
+  selectedHoleNumber: number;
+  onSelect: (holeNumber: number) => void;
+};
+
+/** Every hole's score in one scrolling line, centred on the selected hole. */
+export function HoleStrip({
+  holes,
+  firstHoleNumber,
+  selectedHoleNumber,
+  onSelect,
+}: HoleStripProps): ReactElement {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+
+  useEffect(() => {
+    if (width === 0) return;
+    const cellCenter = (selectedHoleNumber - 0.5) * CELL_WIDTH;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, cellCenter - width / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedHoleNumber, width, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.strip}
+    >
+      <View role="tablist" style={styles.cells}>
+        {holes.map((hole) => (
+          <HoleCell
+            key={hole.number}
+            hole={hole}
+            displayNumber={getDisplayHoleNumber(hole.number, firstHoleNumber)}
+            isSelected={hole.number === selectedHoleNumber}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+type HoleCellProps = {
+  hole: HoleResult;
+  displayNumber: number;
+  isSelected: boolean;
+  onSelect: (holeNumber: number) => void;
+};
+
+const HoleCell = memo(function HoleCell({
+  hole,
+  displayNumber,
+  isSelected,
+  onSelect,
+}: HoleCellProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <AppPressable
+      role="tab"
+      aria-label={describeHole(hole, displayNumber)}
+      aria-selected={isSelected}
+      onPress={() => onSelect(hole.number)}
+      style={[styles.cell, isSelected && styles.selected]}
+    >
+      <AppText
+        variant="caption"
+        color={isSelected ? 'primary' : 'tertiaryText'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      >
+        {displayNumber}
+      </AppText>
+      <ScoreMark strokes={hole.strokes} par={hole.par} />
+    </AppPressable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderTopWidth: SIZE.border,
+    borderBottomWidth: SIZE.border,
+    borderColor: colors.divider,
+  },
+  cells: { flexDirection: 'row' },
+  cell: {
+    width: CELL_WIDTH,
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  selected: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,82 @@
+import {
+  areAllHolesScored,
+  getNextHoleNumber,
+  getStepperValues,
+  type HoleScore,
+  isPlayed,
+  type Round,
+  stepPutts,
+  stepStrokes,
+} from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { SPACING } from '@/constants/theme';
+import type { EditRound } from '@/lib/data/editable-round';
+import { formatCount } from '@/lib/format/text';
+import { playLightHaptic } from '@/lib/haptics';
+
+type ScorecardFooterProps = {
+  round: Round;
+  hole: HoleScore;
+  typicalScoreToPar: number;
+  isCountingPutts: boolean;
+  editRound: EditRound;
+  onSelectHole: (holeNumber: number) => void;
+  onFinish: () => Promise<void>;
+  onDone: () => void;
+};
+
+export function ScorecardFooter({
+  round,
+  hole,
+  typicalScoreToPar,
+  isCountingPutts,
+  editRound,
+  onSelectHole,
+  onFinish,
+  onDone,
+}: ScorecardFooterProps): ReactElement {
+  const { strokes, putts } = getStepperValues(hole, typicalScoreToPar);
+  const isHoleRecorded = hole.strokes !== null && (hole.putts !== null || !isCountingPutts);
+
+  function handleSave(): void {
+    playLightHaptic();
+    const target = { holeNumber: hole.number, typicalScoreToPar };
+    const stepScore = isCountingPutts ? stepPutts : stepStrokes;
+    // A step of 0 records the values as shown.
+    void editRound((latestRound, now) => stepScore(latestRound, target, 0, now));
+    onSelectHole(getNextHoleNumber(round.holes, hole.number));
+  }
+
+  function getMainAction(): ButtonProps {
+    if (isHoleRecorded && isPlayed(round)) return { label: 'Done', onPress: onDone };
+    if (isHoleRecorded && areAllHolesScored(round.holes)) {
+      return { label: 'Finish', icon: 'flag-triangle-right', onPress: onFinish };
+    }
+    const label = isCountingPutts
+      ? `Save ${strokes}, ${formatCount(putts, 'putt')}`
+      : `Save ${strokes}`;
+    return { label, trailingIcon: 'arrow-right', onPress: handleSave };
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        label="Previous hole"
+        variant="outlined"
+        disabled={hole.number === 1}
+        onPress={() => onSelectHole(hole.number - 1)}
+      />
+      <Button {...getMainAction()} style={styles.mainButton} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  mainButton: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { areAllHolesScored, calculateRoundTotals, isPlayed, type Round } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ScoreHeadline } from '@/components/rounds/score-headline';
+import { ScorecardTable } from '@/components/rounds/scorecard-table';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { formatCount } from '@/lib/format/text';
+
+type WholeCardSheetProps = {
+  visible: boolean;
+  round: Round;
+  onSelectHole: (holeNumber: number) => void;
+  onFinish: () => Promise<void>;
+  onClose: () => void;
+};
+
+export function WholeCardSheet({
+  visible,
+  round,
+  onSelectHole,
+  onFinish,
+  onClose,
+}: WholeCardSheetProps): ReactElement {
+  const { scoredHoleCount, totalPutts } = calculateRoundTotals(round.holes);
+
+  function handleHolePress(holeNumber: number): void {
+    onClose();
+    onSelectHole(holeNumber);
+  }
+
+  function handleFinish(): Promise<void> {
+    onClose();
+    return onFinish();
+  }
+
+  return (
+    <Sheet visible={visible} title="Whole card" onClose={onClose}>
+      <View>
+        {scoredHoleCount > 0 && (
+          <ScoreHeadline
+            kicker={`${scoredHoleCount} of ${round.holeCount} holes`}
+            holes={round.holes}
+          >
+            {totalPutts !== null && (
+              <AppText variant="detail" color="secondaryText">
+                {formatCount(totalPutts, 'putt')}
+              </AppText>
+            )}
+          </ScoreHeadline>
+        )}
+        <ScorecardTable
+          holes={round.holes}
+          firstHoleNumber={round.firstHoleNumber}
+          onHolePress={handleHolePress}
+        />
+      </View>
+      {!isPlayed(round) && (
+        <Button label="Finish" disabled={!areAllHolesScored(round.holes)} onPress={handleFinish} />
+      )}
+    </Sheet>
+  );
+}
