@@ -5,14 +5,17 @@ import { StackNavigator } from '@/app/navigation/stack-navigator';
 import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-container';
 import type { Session } from '@/lib/auth/session';
 import { SessionContext } from '@/lib/auth/session-context';
+import { RealtimeProvider } from '@/lib/realtime/realtime-context';
 
 export function SignedInApp({ session }: { session: Session }): ReactElement {
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
-        <ThemedNavigationContainer>
-          <StackNavigator />
-        </ThemedNavigationContainer>
+        <RealtimeProvider>
+          <ThemedNavigationContainer>
+            <StackNavigator />
+          </ThemedNavigationContainer>
+        </RealtimeProvider>
       </QueryClientProvider>
     </SessionContext>
   );

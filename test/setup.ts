@@ -1,7 +1,14 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { FakeWebSocket } from '@/test/fake-web-socket';
+
 setUpTests();
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});
 
 // The first render of a screen also loads its modules.
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,4 +1,4 @@
-import type { RecordType } from '@niblick/domain';
+import type { RecordType, SharedRecordKey } from '@niblick/domain';
 import {
   createNavigationContainerRef,
   type NavigatorScreenParams,
@@ -36,6 +36,10 @@ export type StackParamList = {
   IssueDetail: { issueId: string };
   Settings: undefined;
   BlockedProfiles: undefined;
+  ProfileSearch: undefined;
+  Profile: { profileId: string };
+  Thread: { threadId: string };
+  SharedRecord: SharedRecordKey;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
