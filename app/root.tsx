@@ -8,6 +8,8 @@ import { useStore } from 'zustand';
 
 import { CrashScreen } from '@/app/crash-screen';
 import { ErrorBoundary } from '@/app/error-boundary';
+import { AuthNavigator } from '@/app/navigation/auth-navigator';
+import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-container';
 import { SignedInApp } from '@/app/signed-in-app';
 import { ToastHost } from '@/components/ui/toast-host';
 import { createPublicApiClient } from '@/lib/api/api-client';
@@ -67,5 +69,9 @@ function SessionRouter(): ReactElement | null {
   if (state.status === 'signed_in') {
     return <SignedInApp key={state.session.initialProfile.id} session={state.session} />;
   }
-  return null;
+  return (
+    <ThemedNavigationContainer>
+      <AuthNavigator />
+    </ThemedNavigationContainer>
+  );
 }

@@ -3,7 +3,7 @@ import { Controller, type Control, type FieldPath, type FieldValues } from 'reac
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+export type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
   'value' | 'error' | 'onBlur' | 'ref'
 > & {

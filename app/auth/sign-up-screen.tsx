@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signUpRequestSchema } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AuthFormScreen } from '@/components/auth/auth-form-screen';
+import { EmailField, PasswordField } from '@/components/auth/credential-fields';
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { useAuthActions } from '@/lib/data/auth';
+import { useRequestSubmit } from '@/lib/forms/use-request-submit';
+import type { AuthScreenProps } from '@/lib/navigation/auth-routes';
+
+export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactElement {
+  const { signUp } = useAuthActions();
+  const form = useForm({
+    resolver: zodResolver(signUpRequestSchema),
+    defaultValues: { displayName: '', email: route.params.email, password: '' },
+  });
+  const { submit, isSubmitting, formError } = useRequestSubmit(form, signUp, {
+    code: 'email_taken',
+    field: 'email',
+  });
+
+  return (
+    <AuthFormScreen
+      title="New account"
+      headline="Start your log"
+      message="Your rounds stay private unless you choose to share them."
+      formError={formError}
+      submitButton={<Button label="Create account" loading={isSubmitting} onPress={submit} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="name"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={submit}
+      />
+    </AuthFormScreen>
+  );
+}
