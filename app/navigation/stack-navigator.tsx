@@ -6,6 +6,7 @@ import { RecapScreen } from '@/app/rounds/recap-screen';
 import { RoundDetailScreen } from '@/app/rounds/round-detail-screen';
 import { RoundFormScreen } from '@/app/rounds/round-form-screen';
 import { ScorecardScreen } from '@/app/rounds/scorecard-screen';
+import { HandicapScreen } from '@/app/stats/handicap-screen';
 import type { StackParamList } from '@/lib/navigation/routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -28,6 +29,7 @@ export function StackNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="Handicap" component={HandicapScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '@/app/home/home-screen';
+import { StatsScreen } from '@/app/stats/stats-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { TabParamList } from '@/lib/navigation/routes';
@@ -39,6 +40,11 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={getTabOptions('Home', 'flag-triangle-right')}
+      />
+      <Tab.Screen
+        name="Stats"
+        component={StatsScreen}
+        options={getTabOptions('Stats', 'chart-column')}
       />
     </Tab.Navigator>
   );

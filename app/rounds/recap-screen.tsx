@@ -14,6 +14,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { IssueProgressRecap } from '@/components/issues/issue-progress-recap';
 import {
   IssueProposalCard,
   PROPOSED_ISSUE_TITLES,
@@ -22,6 +23,7 @@ import { StrokeLossesSection } from '@/components/rounds/recap/stroke-losses-sec
 import { RoundIssuesSection } from '@/components/rounds/round-issues-section';
 import { RoundScoreSection } from '@/components/rounds/round-score-section';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
+import { DerivedStatsSections } from '@/components/stats/derived-stats-sections';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -161,6 +163,8 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
         />
       )}
       <RoundIssuesSection issueSummaries={roundIssues} />
+      <IssueProgressRecap roundId={round.id} />
+      <DerivedStatsSections rounds={[round]} />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export function ActiveIssuesSection({
     <>
       <SectionHeader title="Working on" />
       {summaries.slice(0, MAX_VISIBLE_ISSUE_COUNT).map((summary) => (
-        <IssueRow key={summary.issue.id} summary={summary} />
+        <IssueRow key={summary.issue.id} summary={summary} showsDirection />
       ))}
       {summaries.length > MAX_VISIBLE_ISSUE_COUNT && (
         <ListRow

@@ -34,6 +34,7 @@ export type StackParamList = {
   ClubDetail: { clubId: string };
   IssueForm: { issueId?: string };
   IssueDetail: { issueId: string };
+  Handicap: undefined;
   Settings: undefined;
   BlockedProfiles: undefined;
   ProfileSearch: undefined;

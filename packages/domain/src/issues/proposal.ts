@@ -30,9 +30,13 @@ function sumLoss(holes: HoleScore[], countLostStrokes: (hole: HoleScore) => numb
   return loss;
 }
 
+export function isDriverOrWood(club: TeeClub): boolean {
+  return club.type === 'driver' || club.type === 'wood';
+}
+
 /** Returns the scored holes whose tee club is a driver or a wood. */
 export function getDriverOrWoodHoles(holes: HoleScore[], clubs: TeeClub[]): HoleScore[] {
-  const longClubs = clubs.filter((club) => club.type === 'driver' || club.type === 'wood');
+  const longClubs = clubs.filter(isDriverOrWood);
   return holes.filter(
     (hole) => hole.strokes !== null && longClubs.some((club) => club.id === hole.teeClubId),
   );

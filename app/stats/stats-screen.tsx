@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BAR_CHART_3D_HEIGHT } from '@/components/stats/bar-chart-3d/bar-chart-3d';
+import { DerivedStatsSections } from '@/components/stats/derived-stats-sections';
+import { HandicapLink } from '@/components/stats/handicap-panel';
+import { ParAveragesSection } from '@/components/stats/par-averages-section';
+import { PodiumSection } from '@/components/stats/podium-section';
+import { PuttsSection } from '@/components/stats/putts-section';
+import { RecentRoundsSection } from '@/components/stats/recent-rounds-section';
+import { WeeklyPracticeSection } from '@/components/stats/weekly-practice-section';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton, SkeletonList } from '@/components/ui/skeleton';
+import { TabHeader } from '@/components/ui/tab-header';
+import { SPACING } from '@/constants/theme';
+import { useScoringOverview } from '@/lib/data/rounds';
+import { useHandicapEstimate, useParAverages } from '@/lib/data/stats';
+import { useIsFirstSyncRunning, useSyncNow } from '@/lib/data/sync-status';
+import { formatLastRounds } from '@/lib/format/stats';
+import { useStackNavigation } from '@/lib/navigation/routes';
+
+export function StatsScreen(): ReactElement {
+  const syncNow = useSyncNow();
+
+  return (
+    <Screen header={<TabHeader kicker="Your game" title="Stats" />} onRefresh={syncNow}>
+      <StatsContent />
+    </Screen>
+  );
+}
+
+function StatsContent(): ReactElement {
+  const navigation = useStackNavigation();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
+  const overview = useScoringOverview();
+  const parAverages = useParAverages();
+  const handicap = useHandicapEstimate();
+  const hasNoRounds = overview.data?.playedRoundCount === 0;
+
+  if (
+    !overview.data ||
+    !parAverages.data ||
+    !handicap.data ||
+    (hasNoRounds && isFirstSyncRunning)
+  ) {
+    return (
+      <QueryFallback queries={[overview, parAverages, handicap]} skeleton={<StatsSkeleton />} />
+    );
+  }
+
+  if (hasNoRounds) {
+    return (
+      <>
+        <EmptyState
+          title="No scores yet"
+          message="Finish one round and your charts, averages and best scores start here."
+        >
+          <Button
+            label="Log a past round"
+            onPress={() => navigation.navigate('RoundForm', { mode: 'past' })}
+          />
+        </EmptyState>
+        <WeeklyPracticeSection />
+      </>
+    );
+  }
+
+  const { trendPoints, podiumRounds, playedRoundCount } = overview.data;
+  const parAveragesSection = (
+    <ParAveragesSection parAverages={parAverages.data} roundCount={playedRoundCount} />
+  );
+  if (trendPoints.length === 0) {
+    return (
+      <>
+        <Notice message="A round that ended early counts only in your par averages. Score every hole of one to start the charts." />
+        {parAveragesSection}
+        <WeeklyPracticeSection />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <RecentRoundsSection points={trendPoints} />
+      {parAveragesSection}
+      <PuttsSection points={trendPoints} />
+      <PodiumSection rounds={podiumRounds} />
+      <WeeklyPracticeSection />
+      <HandicapLink estimate={handicap.data} />
+      <DerivedStatsSections
+        rounds={trendPoints.map((point) => point.round)}
+        detail={formatLastRounds(trendPoints.length)}
+      />
+    </>
+  );
+}
+
+function StatsSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={BAR_CHART_3D_HEIGHT} radius="lg" style={styles.chartSkeleton} />
+      <SkeletonList rowCount={3} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chartSkeleton: { marginTop: SPACING.md } });
