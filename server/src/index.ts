@@ -7,9 +7,13 @@ import { readSettings } from './settings';
 
 await runServerProcess(() => {
   const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  if (settings.turnUrls === undefined) {
+    logger.warn('TURN_URLS is not set, so calls connect only between devices on one network');
+  }
   return startServer({
     settings,
-    logger: createLogger(settings.logLevel),
+    logger,
     mailer: createSmtpMailer(settings),
     createPushGateway: createSocketPushGateway,
   });

@@ -7,6 +7,7 @@ import type { Hono } from 'hono';
 import { createApp } from './app';
 import { createAuthRateLimiter } from './auth/rate-limiter';
 import { createTokenSigner } from './auth/token-signer';
+import { startCallSignalling } from './calls/call-signalling';
 import { createPool, getDatabase } from './db/client';
 import { migrateDatabase } from './db/migrate';
 import type { Dependencies, ExternalDependencies } from './dependencies';
@@ -58,12 +59,14 @@ export async function startServer(
     hostname: settings.host,
     port: settings.port,
   });
+  const callSignalling = startCallSignalling(dependencies);
   httpServer.on('upgrade', socketServer.handleUpgrade);
   logger.info({ port }, 'server started');
 
   async function close(): Promise<void> {
     httpServer.close();
     await Promise.all([once(httpServer, 'close'), socketServer.close()]);
+    await callSignalling.stop();
     await pool.end();
     logger.info('server stopped');
   }

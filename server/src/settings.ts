@@ -11,11 +11,23 @@ const settingsSchema = z
     TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }),
     MAIL_FROM: z.string().includes('@', 'must contain an email address'),
+    TURN_URLS: z
+      .string()
+      .regex(/^turns?:[^\s,]+(, *turns?:[^\s,]+)*$/, 'must be comma-separated turn: or turns: URLs')
+      .optional(),
+    TURN_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+    ICE_TRANSPORT_POLICY: z.enum(['all', 'relay']).default('all'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     AUTH_LIMIT_PER_ADDRESS: positiveInteger.default(1000),
     AUTH_LIMIT_PER_ACCOUNT: positiveInteger.default(10),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
+  .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET, { path: ['TURN_SECRET'] })
+  .refine(
+    ({ TURN_URLS, TURN_SECRET, ICE_TRANSPORT_POLICY }) =>
+      TURN_URLS || (!TURN_SECRET && ICE_TRANSPORT_POLICY === 'all'),
+    { path: ['TURN_URLS'] },
+  )
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: environment.DATABASE_POOL_SIZE,
@@ -24,6 +36,9 @@ const settingsSchema = z
     tokenSecret: environment.TOKEN_SECRET,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
+    turnUrls: environment.TURN_URLS?.split(/, */),
+    turnSecret: environment.TURN_SECRET,
+    iceTransportPolicy: environment.ICE_TRANSPORT_POLICY,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     authLimitPerAddress: environment.AUTH_LIMIT_PER_ADDRESS,
     authLimitPerAccount: environment.AUTH_LIMIT_PER_ACCOUNT,

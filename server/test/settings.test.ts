@@ -15,6 +15,9 @@ describe('readSettings', () => {
     [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET: must have at least 32 characters'],
     [{ DATABASE_URL: 'localhost' }, 'DATABASE_URL: must start with postgres://'],
     [{ SMTP_URL: 'mail.example.com' }, 'SMTP_URL: must start with smtp:// or smtps://'],
+    [{ TURN_URLS: 'relay.invalid' }, 'TURN_URLS: must be comma-separated turn: or turns: URLs'],
+    [{ TURN_URLS: 'turn:relay.invalid' }, 'TURN_SECRET is not set'],
+    [{ ICE_TRANSPORT_POLICY: 'relay' }, 'TURN_URLS is not set'],
     [{ PORT: 'http' }, 'PORT: '],
   ])('explains the invalid value in %o', (overrides, expectedMessage) => {
     expect(() => readSettings({ ...DEV_ENVIRONMENT, ...overrides })).toThrow(expectedMessage);

@@ -17,17 +17,22 @@ import {
 } from './profiles';
 import { isUserVisibleTo } from './visibility';
 
+/** Locks the users until `tx` ends. The fixed order prevents a deadlock. */
+export async function lockUsers(tx: Database, userIds: string[]): Promise<void> {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for('no key update');
+}
+
 /** Locks both users until `tx` ends, so that a follow cannot commit beside a block. */
 async function lockUserPair(tx: Database, userId: string, profileId: string): Promise<void> {
   if (userId === profileId) {
     throw new ApiError(400, 'invalid_request', 'That’s your own profile.');
   }
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, [userId, profileId]))
-    .orderBy(users.id)
-    .for('no key update');
+  await lockUsers(tx, [userId, profileId]);
 }
 
 function matchBlock(blockerId: string, blockedId: string): SQL | undefined {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { callClientEventSchemas, callServerEventSchemas } from '../calls/call-events';
 import { idSchema } from '../field-schemas';
 import { messageSchema } from '../social/messages';
 import { SHARED_RECORD_TYPES, sharedRecordKeySchema } from '../social/shared-records';
@@ -14,6 +15,7 @@ export const clientEventSchema = z.discriminatedUnion('type', [
   // The first event of a connection. Sent again with a new token, it extends the connection.
   z.object({ type: z.literal('auth'), token: z.string().max(2048) }),
   z.object({ type: z.literal('ping') }),
+  ...callClientEventSchemas,
 ]);
 
 export const serverEventSchema = z.discriminatedUnion('type', [
@@ -54,6 +56,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
     body: z.string(),
     link: notificationLinkSchema.optional(),
   }),
+  ...callServerEventSchemas,
 ]);
 
 export type NotificationLink = z.infer<typeof notificationLinkSchema>;

@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './calls';
 export * from './guides';
 export * from './media';
 export * from './messages';
