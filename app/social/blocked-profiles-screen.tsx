@@ -1,0 +1,64 @@
+import { formatFriendId, type PublicProfile } from '@niblick/domain';
+import type { ReactElement } from 'react';
+
+import { PagedList } from '@/components/social/paged-list';
+import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/stack-header';
+import { StateIcon, StateLayout } from '@/components/ui/state-layout';
+import { useBlockedProfiles, useUnblockProfile } from '@/lib/data/social-profiles';
+import { useDeviceServices } from '@/lib/device/device-services';
+
+export function BlockedProfilesScreen(): ReactElement {
+  const query = useBlockedProfiles();
+
+  return (
+    <Screen header={<StackHeader title="Blocked golfers" />} scroll={false} padded={false}>
+      <PagedList
+        query={query}
+        renderItem={(profile) => <BlockedProfileRow profile={profile} />}
+        emptyState={
+          <StateLayout
+            illustration={<StateIcon name="shield" />}
+            title="You haven’t blocked anyone"
+            message="You can block a golfer from their profile, or from any of their posts or messages."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BlockedProfileRow({ profile }: { profile: PublicProfile }): ReactElement {
+  const { dialogs } = useDeviceServices();
+  const unblockProfile = useUnblockProfile();
+
+  async function confirmUnblock(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: `Unblock ${profile.displayName}?`,
+      message:
+        'You’ll see each other’s profile, shared golf and posts again. To message or call, you’ll need to follow each other.',
+      confirmLabel: 'Unblock',
+    });
+    if (isConfirmed) await unblockProfile(profile.id);
+  }
+
+  return (
+    <ListRow
+      title={profile.displayName}
+      subtitle={formatFriendId(profile.friendId)}
+      leading={<ProfileAvatar profile={profile} />}
+      trailing={
+        <Button
+          key={profile.id}
+          label="Unblock"
+          aria-label={`Unblock ${profile.displayName}`}
+          variant="text"
+          onPress={confirmUnblock}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import type { PublicProfile } from '@niblick/domain';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import { useMediaUrl } from '@/lib/api/use-media-url';
+
+type ProfileAvatarProps = { profile: PublicProfile } & Pick<ComponentProps<typeof Avatar>, 'size'>;
+
+export function ProfileAvatar({ profile, size }: ProfileAvatarProps): ReactElement {
+  const uri = useMediaUrl(profile.avatarUrl);
+  return <Avatar name={profile.displayName} uri={uri} size={size} />;
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type CreateReportRequest,
+  createReportRequestSchema,
+  type PublicProfile,
+  type ReportTargetType,
+} from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { QuotedText } from '@/components/social/safety/quoted-text';
+import { ReportReasonPicker } from '@/components/social/safety/report-reason-picker';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { getErrorMessage } from '@/lib/api/api-error';
+import { useCreateReport } from '@/lib/data/reports';
+import { showToast } from '@/lib/toast';
+
+/** The `author` of a profile is that profile. */
+export type ReportTarget = {
+  type: ReportTargetType;
+  id: string;
+  author: PublicProfile;
+  text?: string;
+};
+
+type ReportSheetProps = { visible: boolean; target: ReportTarget; onClose: () => void };
+
+export function ReportSheet({ visible, target, onClose }: ReportSheetProps): ReactElement {
+  const createReport = useCreateReport();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createReportRequestSchema),
+    defaultValues: { targetType: target.type, targetId: target.id, note: '' },
+  });
+
+  function handleSuccess(): void {
+    onClose();
+    showToast('A moderator will take a look.', { tone: 'success', title: 'Report sent' });
+  }
+
+  function submitReport(request: CreateReportRequest): void {
+    createReport.mutate(request, { onSuccess: handleSuccess });
+  }
+
+  return (
+    <Sheet visible={visible} title={`Report ${target.type}`} onClose={onClose}>
+      {target.text !== undefined && <QuotedText text={target.text} />}
+      <Controller
+        control={control}
+        name="reason"
+        render={({ field, fieldState }) => (
+          <Field label="What’s wrong?" error={fieldState.error?.message}>
+            <ReportReasonPicker value={field.value} onChange={field.onChange} />
+          </Field>
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        hint={`${target.author.displayName} won’t be told who sent this report.`}
+        multiline
+      />
+      {createReport.isError && (
+        <Notice tone="error" message={getErrorMessage(createReport.error)} />
+      )}
+      <Button
+        label="Send report"
+        loading={createReport.isPending}
+        onPress={handleSubmit(submitReport)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { isMutualFollow, sendMessageRequestSchema, type Thread } from '@niblick/domain';
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+
+import { Composer } from '@/components/social/composer';
+import { FollowButton } from '@/components/social/profile/follow-button';
+import { Notice } from '@/components/ui/notice';
+import { useDraft } from '@/lib/data/drafts';
+import { useSendMessage } from '@/lib/data/unsent-messages';
+
+type ThreadFooterProps = { thread: Thread; onSend: () => void };
+
+/** The composer, or the reason why the thread is read-only. */
+export function ThreadFooter({ thread, onSend }: ThreadFooterProps): ReactElement {
+  const [draft, setDraft] = useDraft(thread.id);
+  const sendMessage = useSendMessage(thread.id);
+  const { profile } = thread;
+
+  function handleSubmit(text: string): void {
+    sendMessage({ id: randomUUID(), text });
+    setDraft('');
+    onSend();
+  }
+
+  if (!isMutualFollow(profile)) {
+    return (
+      <>
+        <Notice
+          icon="lock"
+          message="This conversation is read-only until you follow each other again."
+        />
+        {!profile.isFollowing && <FollowButton profile={profile} icon="user-plus" />}
+      </>
+    );
+  }
+  return (
+    <Composer
+      label="Write a message"
+      submitLabel="Send message"
+      schema={sendMessageRequestSchema.shape.text}
+      text={draft}
+      onChangeText={setDraft}
+      onSubmit={handleSubmit}
+    />
+  );
+}
