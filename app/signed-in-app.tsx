@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { StackNavigator } from '@/app/navigation/stack-navigator';
 import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-container';
+import { SocialEventListener } from '@/components/social/social-event-listener';
 import type { Session } from '@/lib/auth/session';
 import { SessionContext } from '@/lib/auth/session-context';
 import { RealtimeProvider } from '@/lib/realtime/realtime-context';
@@ -12,6 +13,7 @@ export function SignedInApp({ session }: { session: Session }): ReactElement {
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
         <RealtimeProvider>
+          <SocialEventListener />
           <ThemedNavigationContainer>
             <StackNavigator />
           </ThemedNavigationContainer>

@@ -6,6 +6,11 @@ import { RecapScreen } from '@/app/rounds/recap-screen';
 import { RoundDetailScreen } from '@/app/rounds/round-detail-screen';
 import { RoundFormScreen } from '@/app/rounds/round-form-screen';
 import { ScorecardScreen } from '@/app/rounds/scorecard-screen';
+import { BlockedProfilesScreen } from '@/app/social/blocked-profiles-screen';
+import { ProfileScreen } from '@/app/social/profile-screen';
+import { ProfileSearchScreen } from '@/app/social/profile-search-screen';
+import { SharedRecordScreen } from '@/app/social/shared-record-screen';
+import { ThreadScreen } from '@/app/social/thread-screen';
 import { HandicapScreen } from '@/app/stats/handicap-screen';
 import type { StackParamList } from '@/lib/navigation/routes';
 
@@ -30,6 +35,11 @@ export function StackNavigator(): ReactElement {
       />
       <Stack.Screen name="Recap" component={RecapScreen} />
       <Stack.Screen name="Handicap" component={HandicapScreen} />
+      <Stack.Screen name="BlockedProfiles" component={BlockedProfilesScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
+      <Stack.Screen name="SharedRecord" component={SharedRecordScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
     </Stack.Navigator>
   );
 }

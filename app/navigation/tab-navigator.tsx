@@ -6,9 +6,11 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '@/app/home/home-screen';
+import { SocialScreen } from '@/app/social/social-screen';
 import { StatsScreen } from '@/app/stats/stats-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useUnreadTotals } from '@/lib/data/threads';
 import type { TabParamList } from '@/lib/navigation/routes';
 import { useTheme } from '@/lib/theme';
 
@@ -24,6 +26,7 @@ function getTabOptions(title: string, icon: IconName): BottomTabNavigationOption
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { threadCount: unreadCount } = useUnreadTotals();
 
   return (
     <Tab.Navigator
@@ -45,6 +48,16 @@ export function TabNavigator(): ReactElement {
         name="Stats"
         component={StatsScreen}
         options={getTabOptions('Stats', 'chart-column')}
+      />
+      <Tab.Screen
+        name="Social"
+        component={SocialScreen}
+        options={{
+          ...getTabOptions('Fairway', 'users'),
+          tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
+          tabBarBadgeStyle: { color: colors.onPrimary, fontSize: TYPOGRAPHY.caption.fontSize },
+          tabBarAccessibilityLabel: unreadCount > 0 ? `Fairway, ${unreadCount} unread` : undefined,
+        }}
       />
     </Tab.Navigator>
   );

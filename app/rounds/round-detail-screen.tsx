@@ -16,6 +16,7 @@ import { RatingRow } from '@/components/rounds/rating-row';
 import { RoundIssuesSection } from '@/components/rounds/round-issues-section';
 import { RoundScoreSection } from '@/components/rounds/round-score-section';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
+import { RoundSocialSections } from '@/components/social/publish/own-record-sections';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
@@ -97,6 +98,7 @@ function RoundDetail({ round, issueSummaries, editRound }: RoundDetailProps): Re
         <UnfinishedRoundSection round={round} editRound={editRound} />
       )}
       <RoundIssuesSection issueSummaries={issueSummaries} />
+      <RoundSocialSections round={round} editRound={editRound} />
       <SectionHeader title="More" />
       {round.holeCount === FULL_ROUND_HOLE_COUNT && (
         <RatingRow values={toRatingInput(round)} onSave={handleRatingSave} />

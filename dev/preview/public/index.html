@@ -21,6 +21,11 @@
         scrollbar-width: none;
       }
 
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* Roboto is the first entry of react-native-web's system font stack that applies on Linux. */
       @font-face {
         font-family: Roboto;
