@@ -10,6 +10,12 @@ export interface TestLogin {
 export const TEST_LOGINS = {
   alex: { email: 'alex@niblick.test', displayName: 'Alex Morgan', description: 'a full season' },
   empty: { email: 'new@niblick.test', displayName: 'Jamie Lee', description: 'an empty log' },
+  robin: { email: 'robin@niblick.test', displayName: 'Robin Hale', description: 'Alex’s friend' },
+  moderator: {
+    email: 'moderator@niblick.test',
+    displayName: 'Morgan Marshall',
+    description: 'the moderator, at /moderation',
+  },
 } satisfies Record<string, TestLogin>;
 
 export function formatTestLogins(): string {

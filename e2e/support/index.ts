@@ -4,4 +4,5 @@ export * from './api';
 export * from './capture-screen';
 export * from './device';
 export * from './fixtures';
+export * from './moderation';
 export * from './urls';

@@ -11,6 +11,7 @@ import { createErrorHandler, createNotFoundError } from './http/errors';
 import { logRequests } from './http/request-log';
 import { createMediaFileRoutes, createMediaUploadRoutes } from './media/routes';
 import { createMessageRoutes } from './messages/routes';
+import { createModerationSite } from './moderation/site';
 import { createProfileRoutes } from './social/profile-routes';
 import { createSharedRecordRoutes } from './social/record-routes';
 import { createReportRoutes } from './social/report-routes';
@@ -25,6 +26,7 @@ export function createApp(dependencies: Dependencies): Hono {
   app.route('/', createAuthRoutes(dependencies));
   app.route('/', createMediaFileRoutes(dependencies));
   app.route('/', createGuideFileRoutes(dependencies));
+  app.route('/moderation', createModerationSite(dependencies));
 
   // Every route below this line needs an access token.
   app.use(requireUser(dependencies));

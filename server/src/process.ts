@@ -10,6 +10,11 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   });
 }
 
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof ConfigurationError ? error.message : error);
+  process.exit(1);
+}
+
 /** Runs the server that `start` returns until SIGINT or SIGTERM, then shuts it down gracefully. */
 export async function runServerProcess(start: () => Promise<RunningServer>): Promise<void> {
   try {
@@ -19,7 +24,6 @@ export async function runServerProcess(start: () => Promise<RunningServer>): Pro
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
     await server.close();
   } catch (error) {
-    console.error(error instanceof ConfigurationError ? error.message : error);
-    process.exit(1);
+    exitWithError(error);
   }
 }

@@ -1,5 +1,5 @@
 import type { ErrorCode, ErrorResponse } from '@niblick/domain';
-import type { ErrorHandler } from 'hono';
+import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
@@ -36,23 +36,21 @@ export function requireFound<Value>(value: Value | undefined): Value {
   return value;
 }
 
-function toApiError(error: Error): ApiError | null {
+/** Returns the ApiError to respond with, and logs `error` if it is unexpected. */
+export function resolveApiError(error: Error, c: Context, logger: Logger): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(error.status, 'invalid_request', error.message || 'Request refused.');
   }
-  return null;
+  logger.error({ err: error, method: c.req.method, path: c.req.path }, 'request failed');
+  return createInternalError();
 }
 
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, c) => {
-    let apiError = toApiError(error);
-    if (!apiError) {
-      logger.error({ err: error, method: c.req.method, path: c.req.path }, 'request failed');
-      apiError = createInternalError();
-    }
+    const apiError = resolveApiError(error, c, logger);
     const body: ErrorResponse = { error: { code: apiError.code, message: apiError.message } };
     return c.json(body, apiError.status, apiError.headers);
   };

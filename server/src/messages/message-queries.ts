@@ -57,12 +57,13 @@ export async function listMessages(
 export async function appendMessage(
   tx: Database,
   newMessage: NewMessage,
+  now: Date = new Date(),
 ): Promise<Message | undefined> {
   const { threadId, senderId, recipientId } = newMessage;
   const [thread] = await tx.select().from(threads).where(eq(threads.id, threadId)).for('update');
   const { lastMessageAt, lastSenderId } = requireFound(thread);
   const previousTimestamp = lastMessageAt?.toISOString() ?? EPOCH_TIMESTAMP;
-  const sentAt = new Date(getNextTimestamp(previousTimestamp, new Date()));
+  const sentAt = new Date(getNextTimestamp(previousTimestamp, now));
 
   const [row] = await tx
     .insert(messages)

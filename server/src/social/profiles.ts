@@ -19,7 +19,7 @@ export const publicProfileColumns = {
   avatarId: users.avatarId,
 };
 
-type PublicProfileRow = Pick<UserRow, keyof typeof publicProfileColumns>;
+export type PublicProfileRow = Pick<UserRow, keyof typeof publicProfileColumns>;
 type SocialProfileColumns = typeof publicProfileColumns & Record<keyof Relationship, SQL<boolean>>;
 
 export function getSocialProfileColumns(viewerId: string): SocialProfileColumns {

@@ -1,0 +1,42 @@
+import type { Page } from '@niblick/domain';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import type { Database } from '../db/client';
+import { moderationActions, users, type ModerationActionRow } from '../db/schema';
+import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
+import { publicProfileColumns, type PublicProfileRow } from '../social/profiles';
+
+export interface AuditEntry extends ModerationActionRow {
+  /** Null once the moderator's account is deleted. */
+  moderatorEmail: string | null;
+  targetUser: PublicProfileRow;
+}
+
+const moderators = alias(users, 'moderators');
+
+export async function recordAction(
+  tx: Database,
+  action: typeof moderationActions.$inferInsert,
+): Promise<void> {
+  await tx.insert(moderationActions).values(action);
+}
+
+export async function listAuditEntries(
+  db: Database,
+  { cursor, limit }: PageQuery,
+): Promise<Page<AuditEntry>> {
+  const rows = await db
+    .select({
+      ...getTableColumns(moderationActions),
+      moderatorEmail: moderators.email,
+      targetUser: publicProfileColumns,
+    })
+    .from(moderationActions)
+    .innerJoin(users, eq(users.id, moderationActions.targetUserId))
+    .leftJoin(moderators, eq(moderators.id, moderationActions.moderatorId))
+    .where(isBeforeCursor(moderationActions.createdAt, moderationActions.id, cursor))
+    .orderBy(desc(moderationActions.createdAt), desc(moderationActions.id))
+    .limit(limit + 1);
+  return createPage(rows, limit, ({ createdAt, id }) => ({ time: createdAt, id }));
+}

@@ -1,0 +1,55 @@
+import { Hono } from 'hono';
+import { csrf } from 'hono/csrf';
+import { secureHeaders } from 'hono/secure-headers';
+import { trimTrailingSlash } from 'hono/trailing-slash';
+
+import type { Dependencies } from '../dependencies';
+import { createNotFoundError, resolveApiError } from '../http/errors';
+import { createAssetRoutes } from './asset-routes';
+import { createReportHandlingRoutes } from './report-routes';
+import { createReviewRoutes } from './review-routes';
+import { createSessionRoutes } from './session-routes';
+import { requireModerator } from './sessions';
+import { renderErrorPage } from './views/layout';
+
+/** The pages run no script, and load nothing from another origin. */
+const setSecurityHeaders = secureHeaders({
+  contentSecurityPolicy: {
+    defaultSrc: ["'none'"],
+    styleSrc: ["'self'"],
+    fontSrc: ["'self'"],
+    imgSrc: ["'self'"],
+    formAction: ["'self'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+  // Under the default, no-referrer, a form sends `Origin: null`, which `csrf` cannot check.
+  referrerPolicy: 'same-origin',
+});
+
+/** The moderators' web pages, to be mounted at `/moderation`. */
+export function createModerationSite(dependencies: Dependencies): Hono {
+  const site = new Hono();
+  site.onError((error, c) => {
+    const { status, message } = resolveApiError(error, c, dependencies.logger);
+    return c.html(renderErrorPage(status, message), status);
+  });
+  site.use(setSecurityHeaders, csrf(), trimTrailingSlash());
+  site.route('/', createAssetRoutes());
+
+  site.use((c, next) => {
+    c.header('Cache-Control', 'no-store');
+    return next();
+  });
+  site.route('/', createSessionRoutes(dependencies));
+
+  // Every route below this line needs a moderator's session.
+  site.use(requireModerator(dependencies));
+  site.route('/', createReviewRoutes(dependencies));
+  site.route('/', createReportHandlingRoutes(dependencies));
+
+  site.all('*', () => {
+    throw createNotFoundError();
+  });
+  return site;
+}
