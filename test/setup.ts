@@ -38,3 +38,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('@/test/fake-modal').FakeModal,
+}));

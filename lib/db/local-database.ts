@@ -56,6 +56,8 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
   const mutex = new Mutex();
   const db = drizzle(
     async (sql, parameters) => ({ rows: await connection.query(sql, parameters) }),
+    // The driver reads `casing` only from its third parameter, which follows the batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
   return {
