@@ -1,6 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { CalendarScreen } from '@/app/log/calendar-screen';
+import { ClubDetailScreen } from '@/app/log/club-detail-screen';
+import { ClubFormScreen } from '@/app/log/club-form-screen';
+import { IssueDetailScreen } from '@/app/log/issue-detail-screen';
+import { IssueFormScreen } from '@/app/log/issue-form-screen';
+import { PracticeDetailScreen } from '@/app/log/practice-detail-screen';
+import { PracticeFormScreen } from '@/app/log/practice-form-screen';
 import { TabNavigator } from '@/app/navigation/tab-navigator';
 import { RecapScreen } from '@/app/rounds/recap-screen';
 import { RoundDetailScreen } from '@/app/rounds/round-detail-screen';
@@ -22,11 +29,16 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RoundDetail" component={RoundDetailScreen} />
-      <Stack.Screen
-        name="RoundForm"
-        component={RoundFormScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
+      <Stack.Screen name="Calendar" component={CalendarScreen} />
+      <Stack.Screen name="ClubDetail" component={ClubDetailScreen} />
+      <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="PracticeDetail" component={PracticeDetailScreen} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="RoundForm" component={RoundFormScreen} />
+        <Stack.Screen name="ClubForm" component={ClubFormScreen} />
+        <Stack.Screen name="IssueForm" component={IssueFormScreen} />
+        <Stack.Screen name="PracticeForm" component={PracticeFormScreen} />
+      </Stack.Group>
       {/* A swipe to the right selects the previous hole, so it must not also go back. */}
       <Stack.Screen
         name="Scorecard"

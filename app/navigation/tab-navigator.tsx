@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '@/app/home/home-screen';
+import { LogScreen } from '@/app/log/log-screen';
 import { SocialScreen } from '@/app/social/social-screen';
 import { StatsScreen } from '@/app/stats/stats-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -43,6 +44,11 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={getTabOptions('Home', 'flag-triangle-right')}
+      />
+      <Tab.Screen
+        name="Log"
+        component={LogScreen}
+        options={getTabOptions('Log', 'notebook-text')}
       />
       <Tab.Screen
         name="Stats"

@@ -17,8 +17,7 @@ import { RoundIssuesSection } from '@/components/rounds/round-issues-section';
 import { RoundScoreSection } from '@/components/rounds/round-score-section';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
 import { RoundSocialSections } from '@/components/social/publish/own-record-sections';
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { DeleteRow } from '@/components/ui/delete-row';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -103,12 +102,7 @@ function RoundDetail({ round, issueSummaries, editRound }: RoundDetailProps): Re
       {round.holeCount === FULL_ROUND_HOLE_COUNT && (
         <RatingRow values={toRatingInput(round)} onSave={handleRatingSave} />
       )}
-      <ListRow
-        title="Delete round"
-        titleColor="error"
-        trailing={<Icon name="trash" size="md" color="error" />}
-        onPress={() => void handleDelete()}
-      />
+      <DeleteRow title="Delete round" onPress={handleDelete} />
     </Screen>
   );
 }

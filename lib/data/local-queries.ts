@@ -28,6 +28,11 @@ type LiveListOptions<Item> = {
   read: (db: Database, range: RowRange) => Promise<Item[]>;
 };
 
+export type LiveList<Item> = Pick<
+  UseInfiniteQueryResult<Item[]>,
+  'data' | 'isError' | 'refetch'
+> & { loadMore: () => Promise<void> };
+
 /**
  * Reads SQLite, and again when one of `sources` changes. A covered screen waits until it is focused,
  * so that a tap on the scorecard does not recompute the screens under it.
@@ -53,13 +58,9 @@ function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {
 }
 
 /** A paged `useLiveQuery`, whose data is the items of all loaded pages. */
-export function useLiveList<Item>({
-  key,
-  sources,
-  read,
-}: LiveListOptions<Item>): UseInfiniteQueryResult<Item[]> {
+export function useLiveList<Item>({ key, sources, read }: LiveListOptions<Item>): LiveList<Item> {
   const { records } = useSession();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) =>
       records.read((db) => read(db, { limit: PAGE_SIZE, offset: pageParam })),
@@ -70,6 +71,13 @@ export function useLiveList<Item>({
     meta: { sources },
     subscribed: useIsFocused(),
   });
+
+  async function loadMore(): Promise<void> {
+    // Fetching the next page would otherwise cancel a refetch, and leave the loaded pages stale.
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data: query.data, isError: query.isError, refetch: query.refetch, loadMore };
 }
 
 /** One record, which is never stale. The data is null when `recordId` is null or was deleted. */

@@ -1,8 +1,9 @@
 import type { PracticeSession } from '@niblick/domain';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
 import {
+  type LiveList,
   useLiveList,
   useLiveQuery,
   useRecordQuery,
@@ -24,7 +25,7 @@ export function usePracticeSession(
   return useRecordQuery(sessionId, findPracticeSession);
 }
 
-export function usePracticeSessions(): UseInfiniteQueryResult<PracticeSession[]> {
+export function usePracticeSessions(): LiveList<PracticeSession> {
   return useLiveList({
     key: ['practice-sessions'],
     sources: ['practice'],

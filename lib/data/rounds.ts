@@ -10,11 +10,12 @@ import {
   TREND_ROUND_COUNT,
   type TrendPoint,
 } from '@niblick/domain';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useSession } from '@/lib/auth/session-context';
 import {
+  type LiveList,
   useLiveList,
   useLiveQuery,
   useRecordQuery,
@@ -58,7 +59,7 @@ export function useUnfinishedRounds(): UseQueryResult<RoundSummary[]> {
   });
 }
 
-export function usePlayedRounds(): UseInfiniteQueryResult<RoundSummary[]> {
+export function usePlayedRounds(): LiveList<RoundSummary> {
   return useLiveList({
     key: ['played-rounds'],
     sources: ['round'],
@@ -66,7 +67,7 @@ export function usePlayedRounds(): UseInfiniteQueryResult<RoundSummary[]> {
   });
 }
 
-export function useClubRounds(clubId: string): UseInfiniteQueryResult<RoundSummary[]> {
+export function useClubRounds(clubId: string): LiveList<RoundSummary> {
   return useLiveList({
     key: ['club-rounds', clubId],
     sources: ['round'],

@@ -26,6 +26,7 @@ export * from './records/shared-content';
 export * from './records/update-fields';
 export * from './rounds/booking';
 export * from './rounds/course-pars';
+export * from './rounds/calendar';
 export * from './rounds/packing';
 export * from './rounds/round-schema';
 export * from './rounds/schedule';

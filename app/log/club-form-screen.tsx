@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Club, CLUB_TYPES, clubFormSchema } from '@niblick/domain';
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ClubLimitNotice } from '@/components/clubs/club-limit-notice';
+import { RecordFormScreen } from '@/components/log/record-form-screen';
+import { FormChipField } from '@/components/ui/form-chip-field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { RecordFallbackScreen } from '@/components/ui/query-fallback';
+import { useClub, useClubs } from '@/lib/data/clubs';
+import { addClub, updateClub } from '@/lib/db/club-edits';
+import { CLUB_TYPE_LABELS } from '@/lib/format/club';
+import type { StackScreenProps } from '@/lib/navigation/routes';
+
+const TYPE_OPTIONS = CLUB_TYPES.map((type) => ({ value: type, label: CLUB_TYPE_LABELS[type] }));
+
+export function ClubFormScreen({ route }: StackScreenProps<'ClubForm'>): ReactElement {
+  const { clubId = null } = route.params;
+  const club = useClub(clubId);
+
+  if (clubId !== null && !club.data) {
+    return <RecordFallbackScreen title="Edit club" subject="club" queries={[club]} />;
+  }
+  return <ClubForm club={club.data ?? null} />;
+}
+
+/** `club` is null for a new club. */
+function ClubForm({ club }: { club: Club | null }): ReactElement {
+  const activeClubCount = useClubs().data?.filter(({ active }) => active).length ?? 0;
+  const form = useForm({
+    resolver: zodResolver(clubFormSchema),
+    defaultValues: {
+      name: club?.name ?? '',
+      type: club?.type ?? 'iron',
+      loft: String(club?.loft ?? ''),
+    },
+  });
+
+  return (
+    <RecordFormScreen
+      title={club === null ? 'Add a club' : 'Edit club'}
+      submitLabel="Save club"
+      form={form}
+      createEdit={(fields) =>
+        club === null ? addClub(randomUUID(), fields) : updateClub(club.id, fields)
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="7 iron"
+        returnKeyType="done"
+      />
+      <FormChipField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <FormTextField
+        control={form.control}
+        name="loft"
+        label="Loft in degrees"
+        placeholder="Optional"
+        inputMode="decimal"
+      />
+      {club === null && <ClubLimitNotice activeClubCount={activeClubCount + 1} />}
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { getDisplayStage } from '@niblick/domain';
+import type { ReactElement } from 'react';
+
+import { groupByMonth } from '@/components/log/group-by-month';
+import { ListFallback } from '@/components/log/list-fallback';
+import { LogEmptyState } from '@/components/log/log-empty-state';
+import { RoundRow } from '@/components/log/round-row';
+import { NewRoundButtons } from '@/components/rounds/new-round-buttons';
+import { SectionedList } from '@/components/ui/sectioned-list';
+import { usePlayedRounds, useScoringOverview, useUnfinishedRounds } from '@/lib/data/rounds';
+import { useSyncNow } from '@/lib/data/sync-status';
+import { ROUND_STAGE_LABELS } from '@/lib/format/round';
+import { useNow } from '@/lib/use-now';
+
+export function RoundList(): ReactElement {
+  const now = useNow();
+  const syncNow = useSyncNow();
+  const unfinishedRounds = useUnfinishedRounds();
+  const playedRounds = usePlayedRounds();
+  const bestRoundId = useScoringOverview().data?.podiumRounds[0]?.id;
+
+  if (!unfinishedRounds.data || !playedRounds.data) {
+    return <ListFallback queries={[unfinishedRounds, playedRounds]} />;
+  }
+  const overdueRounds = unfinishedRounds.data.filter(
+    (round) => getDisplayStage(round, now) === 'overdue',
+  );
+  const upcomingRounds = unfinishedRounds.data.filter((round) => !overdueRounds.includes(round));
+
+  return (
+    <SectionedList
+      sections={[
+        { title: 'Coming up', items: upcomingRounds },
+        { title: ROUND_STAGE_LABELS.overdue, items: overdueRounds },
+        ...groupByMonth(playedRounds.data),
+      ]}
+      getItemKey={(round) => round.id}
+      renderItem={(round) => <RoundRow round={round} isBest={round.id === bestRoundId} />}
+      emptyState={
+        <LogEmptyState title="No rounds yet" message="Every round you book or play is kept here.">
+          <NewRoundButtons />
+        </LogEmptyState>
+      }
+      onRefresh={syncNow}
+      onEndReached={playedRounds.loadMore}
+    />
+  );
+}
