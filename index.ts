@@ -10,6 +10,7 @@ import { nativeDialogs } from '@/lib/device/native-dialogs';
 import { createNativeNotifications } from '@/lib/device/native-notifications';
 import { nativeSecureStore } from '@/lib/device/native-secure-store';
 import { nativeSharing } from '@/lib/device/native-sharing';
+import { createNativeJpegUpload } from '@/lib/device/native-upload-file';
 
 const services: DeviceServices = {
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
@@ -19,6 +20,7 @@ const services: DeviceServices = {
   DateTimePicker: NativeDateTimePicker,
   notifications: createNativeNotifications(),
   sharing: nativeSharing,
+  createJpegUpload: createNativeJpegUpload,
 };
 
 registerRootComponent(() => createElement(Root, { services }));

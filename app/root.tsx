@@ -18,6 +18,7 @@ import { createSessionManager } from '@/lib/auth/session-manager';
 import { observeDeviceState } from '@/lib/data/connectivity';
 import { type DeviceServices, DeviceServicesContext } from '@/lib/device/device-services';
 import { useAppFonts } from '@/lib/fonts';
+import { useReminderScheduler } from '@/lib/reminders/use-reminder-scheduler';
 
 export function Root({ services }: { services: DeviceServices }): ReactElement {
   const [sessionManager] = useState(() =>
@@ -53,6 +54,7 @@ function SessionRouter(): ReactElement | null {
   const sessionManager = useSessionManager();
   const state = useStore(sessionManager.state);
   const isReady = useAppFonts() && state.status !== 'loading';
+  useReminderScheduler(state);
 
   useEffect(() => {
     if (isReady) {

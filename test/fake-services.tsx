@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FakeDatabaseFiles } from '@/dev/fakes/fake-database-files';
 import type { DateTimePickerProps } from '@/lib/device/date-time-picker';
 import type { DeviceServices } from '@/lib/device/device-services';
+import { createNativeJpegUpload } from '@/lib/device/native-upload-file';
 
 function createFakeSecureStore() {
   const items = new Map<string, string>();
@@ -35,6 +36,7 @@ export function createFakeServices() {
       replaceScheduled: jest.fn().mockResolvedValue(undefined),
       addPressListener: jest.fn().mockReturnValue(() => undefined),
     },
+    createJpegUpload: createNativeJpegUpload,
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareCsvFile: jest.fn().mockResolvedValue(undefined),

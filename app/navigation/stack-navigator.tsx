@@ -19,6 +19,8 @@ import { ProfileSearchScreen } from '@/app/social/profile-search-screen';
 import { SharedRecordScreen } from '@/app/social/shared-record-screen';
 import { ThreadScreen } from '@/app/social/thread-screen';
 import { HandicapScreen } from '@/app/stats/handicap-screen';
+import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
+import { SettingsScreen } from '@/app/settings/settings-screen';
 import type { StackParamList } from '@/lib/navigation/routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -28,6 +30,8 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="RoundDetail" component={RoundDetailScreen} />
       <Stack.Screen name="Calendar" component={CalendarScreen} />
       <Stack.Screen name="ClubDetail" component={ClubDetailScreen} />

@@ -13,6 +13,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useUnreadTotals } from '@/lib/data/threads';
 import type { TabParamList } from '@/lib/navigation/routes';
+import { useReminderNavigation } from '@/lib/reminders/use-reminder-navigation';
 import { useTheme } from '@/lib/theme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { threadCount: unreadCount } = useUnreadTotals();
+  useReminderNavigation();
 
   return (
     <Tab.Navigator

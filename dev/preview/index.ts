@@ -11,6 +11,7 @@ import { BrowserDialogHost, browserDialogs } from './browser-dialogs';
 import { browserNotifications } from './browser-notifications';
 import { browserSecureStore } from './browser-secure-store';
 import { browserSharing } from './browser-sharing';
+import { createBrowserJpegUpload } from './browser-upload-file';
 import { API_URL_STORAGE_KEY } from './storage-keys';
 
 const services: DeviceServices = {
@@ -21,6 +22,7 @@ const services: DeviceServices = {
   DateTimePicker: BrowserDateTimePicker,
   notifications: browserNotifications,
   sharing: browserSharing,
+  createJpegUpload: createBrowserJpegUpload,
 };
 
 registerRootComponent(() =>

@@ -6,6 +6,7 @@ import type { Dialogs } from '@/lib/device/dialogs';
 import type { Notifications } from '@/lib/device/notifications';
 import type { SecureStore } from '@/lib/device/secure-store';
 import type { Sharing } from '@/lib/device/sharing';
+import type { CreateJpegUpload } from '@/lib/device/upload-file';
 
 /** The dependencies that an entry point passes to the root component. */
 export type DeviceServices = {
@@ -17,6 +18,7 @@ export type DeviceServices = {
   DateTimePicker: DateTimePicker;
   notifications: Notifications;
   sharing: Sharing;
+  createJpegUpload: CreateJpegUpload;
 };
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

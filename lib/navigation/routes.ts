@@ -36,6 +36,7 @@ export type StackParamList = {
   IssueDetail: { issueId: string };
   Handicap: undefined;
   Settings: undefined;
+  DeleteAccount: undefined;
   BlockedProfiles: undefined;
   ProfileSearch: undefined;
   Profile: { profileId: string };

@@ -28,6 +28,7 @@ export * from './rounds/booking';
 export * from './rounds/course-pars';
 export * from './rounds/calendar';
 export * from './rounds/packing';
+export * from './rounds/reminders';
 export * from './rounds/round-schema';
 export * from './rounds/schedule';
 export * from './rounds/score-entry';

@@ -7,7 +7,7 @@ const PREPARING_LEAD_HOURS = 48;
 /** The stage as shown. `in_play` and `overdue` are never stored. */
 export type DisplayStage = RoundStage | 'in_play' | 'overdue';
 
-type ScheduledRound = Pick<RoundRecord, 'stage' | 'teeTime'> & { scoredHoleCount: number };
+export type ScheduledRound = Pick<RoundRecord, 'stage' | 'teeTime'> & { scoredHoleCount: number };
 
 export type RoundSchedule<Item> = {
   /** Unfinished rounds with a score, from today or later. */

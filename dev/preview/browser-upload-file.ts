@@ -1,0 +1,6 @@
+import type { UploadFile } from '@/lib/device/upload-file';
+
+export async function createBrowserJpegUpload(uri: string): Promise<UploadFile> {
+  const response = await fetch(uri);
+  return response.blob();
+}
