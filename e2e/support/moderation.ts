@@ -5,8 +5,8 @@ import { API_URL } from './urls';
 
 export const MODERATION_URL = `${API_URL}/moderation`;
 
-export async function signInModerator(page: Page): Promise<void> {
-  await page.goto(MODERATION_URL);
+export async function signInModerator(page: Page, siteUrl = MODERATION_URL): Promise<void> {
+  await page.goto(siteUrl);
   await page.getByLabel('Email').fill(TEST_LOGINS.moderator.email);
   await page.getByLabel('Password').fill(TEST_LOGIN_PASSWORD);
   await page.getByRole('button', { name: 'Sign in' }).click();

@@ -303,6 +303,14 @@
     font-size: clamp(0.8125rem, 4vw, 1.0625rem);
   }
 
+  .count {
+    min-width: 0;
+    margin-left: -2px;
+    padding: 0;
+    background: none;
+    color: var(--primary);
+  }
+
   .moderator-name {
     display: none;
   }

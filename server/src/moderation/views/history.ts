@@ -29,7 +29,7 @@ function renderEntry({ type, reason, targetUser, moderatorEmail, createdAt }: Au
         <span class="detail">ID ${formatFriendId(targetUser.friendId)}</span>
       </td>
       <td>
-        ${moderatorEmail ?? 'Deleted account'}
+        By ${moderatorEmail ?? 'a deleted account'}
         <span class="detail">${formatUtcDateTime(createdAt)}</span>
       </td>
     </tr>
