@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Root } from '@/app/root';
 import { parseApiUrl } from '@/lib/device/api-url';
 import type { DeviceServices } from '@/lib/device/device-services';
+import { createNativeCallAudio } from '@/lib/device/native-call-audio';
 import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
 import { NativeDateTimePicker } from '@/lib/device/native-date-time-picker';
 import { nativeDialogs } from '@/lib/device/native-dialogs';
@@ -11,6 +12,7 @@ import { createNativeNotifications } from '@/lib/device/native-notifications';
 import { nativeSecureStore } from '@/lib/device/native-secure-store';
 import { nativeSharing } from '@/lib/device/native-sharing';
 import { createNativeJpegUpload } from '@/lib/device/native-upload-file';
+import { nativeWebRtc } from '@/lib/device/native-webrtc';
 
 const services: DeviceServices = {
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
@@ -21,6 +23,8 @@ const services: DeviceServices = {
   notifications: createNativeNotifications(),
   sharing: nativeSharing,
   createJpegUpload: createNativeJpegUpload,
+  webRtc: nativeWebRtc,
+  callAudio: createNativeCallAudio(),
 };
 
 registerRootComponent(() => createElement(Root, { services }));

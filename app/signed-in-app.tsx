@@ -6,6 +6,7 @@ import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-co
 import { SocialEventListener } from '@/components/social/social-event-listener';
 import type { Session } from '@/lib/auth/session';
 import { SessionContext } from '@/lib/auth/session-context';
+import { CallProvider } from '@/lib/calls/call-context';
 import { RealtimeProvider } from '@/lib/realtime/realtime-context';
 
 export function SignedInApp({ session }: { session: Session }): ReactElement {
@@ -13,10 +14,12 @@ export function SignedInApp({ session }: { session: Session }): ReactElement {
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
         <RealtimeProvider>
-          <SocialEventListener />
-          <ThemedNavigationContainer>
-            <StackNavigator />
-          </ThemedNavigationContainer>
+          <CallProvider>
+            <SocialEventListener />
+            <ThemedNavigationContainer>
+              <StackNavigator />
+            </ThemedNavigationContainer>
+          </CallProvider>
         </RealtimeProvider>
       </QueryClientProvider>
     </SessionContext>

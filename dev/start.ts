@@ -1,7 +1,9 @@
+import { lookup } from 'node:dns/promises';
 import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
+import { type RelayProcess, startRelayProcess } from './relay-process';
 import { startDevServerProcess } from './server-process';
 
 const metroPort = process.env.METRO_PORT || '8081';
@@ -19,10 +21,25 @@ function getLanHost(): string {
   return 'localhost';
 }
 
-// The server starts first and prints its own failure, so that Metro's output cannot bury it.
-const server = await startDevServerProcess({ stdout: 'inherit' }).catch(() => process.exit(1));
+async function startOptionalRelay(host: string): Promise<RelayProcess | null> {
+  try {
+    const { address } = await lookup(host, { family: 4 });
+    return await startRelayProcess(address);
+  } catch (error) {
+    console.log(`coturn did not start (${error}), so calls connect only directly.`);
+    return null;
+  }
+}
 
 const lanHost = process.env.LAN_HOST || getLanHost();
+const relay = await startOptionalRelay(lanHost);
+
+// The server starts first and prints its own failure, so that Metro's output cannot bury it.
+const server = await startDevServerProcess({
+  stdout: 'inherit',
+  environment: relay?.environment,
+}).catch(() => process.exit(1));
+
 const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL || `http://${lanHost}:${server.port}`;
 
 console.log(`
@@ -30,6 +47,7 @@ Browser preview:  http://localhost:${previewPort}/phone.html
   Full window:    http://localhost:${previewPort}
 Phone (Metro):    http://${lanHost}:${metroPort}, opened in a development build
 Phone (API):      ${phoneApiUrl}
+Call relay:       ${relay?.environment.TURN_URLS ?? 'none'}
 `);
 
 const { result } = concurrently(
@@ -59,3 +77,4 @@ await result.catch(() => {
   process.exitCode = 1;
 });
 await server.stop();
+await relay?.stop();

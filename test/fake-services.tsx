@@ -4,6 +4,7 @@ import { FakeDatabaseFiles } from '@/dev/fakes/fake-database-files';
 import type { DateTimePickerProps } from '@/lib/device/date-time-picker';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { createNativeJpegUpload } from '@/lib/device/native-upload-file';
+import { FakeWebRtc } from '@/test/fake-webrtc';
 
 function createFakeSecureStore() {
   const items = new Map<string, string>();
@@ -41,6 +42,8 @@ export function createFakeServices() {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareCsvFile: jest.fn().mockResolvedValue(undefined),
     },
+    webRtc: new FakeWebRtc(),
+    callAudio: { setMode: jest.fn() },
   } satisfies DeviceServices;
 }
 

@@ -8,6 +8,8 @@ import { IssueDetailScreen } from '@/app/log/issue-detail-screen';
 import { IssueFormScreen } from '@/app/log/issue-form-screen';
 import { PracticeDetailScreen } from '@/app/log/practice-detail-screen';
 import { PracticeFormScreen } from '@/app/log/practice-form-screen';
+import { CallScreen } from '@/app/calls/call-screen';
+import { useCallRoute } from '@/app/calls/use-call-route';
 import { TabNavigator } from '@/app/navigation/tab-navigator';
 import { RecapScreen } from '@/app/rounds/recap-screen';
 import { RoundDetailScreen } from '@/app/rounds/round-detail-screen';
@@ -27,6 +29,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 /** Every screen is a card: a native iOS modal would cover the toast and the mini player. */
 export function StackNavigator(): ReactElement {
+  const hasCall = useCallRoute();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -56,6 +60,13 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
       <Stack.Screen name="SharedRecord" component={SharedRecordScreen} />
       <Stack.Screen name="Thread" component={ThreadScreen} />
+      {hasCall && (
+        <Stack.Screen
+          name="Call"
+          component={CallScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+      )}
     </Stack.Navigator>
   );
 }

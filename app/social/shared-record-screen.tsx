@@ -2,6 +2,7 @@ import type { SharedRecordType } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CallAboutButton } from '@/components/calls/call-buttons';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
 import { Board } from '@/components/social/board/board';
 import { PostComposer } from '@/components/social/board/post-composer';
@@ -49,6 +50,7 @@ export function SharedRecordScreen({ route }: StackScreenProps<'SharedRecord'>):
       <View style={styles.record}>
         <ProfileRow profile={record.owner} />
         <SharedContentView shared={record} />
+        <CallAboutButton record={record} />
       </View>
       <Board recordKey={recordKey} emptyMessage="No posts yet. Be the first to say something." />
     </Screen>

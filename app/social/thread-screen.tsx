@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import type { FlatList } from 'react-native';
 
+import { CallIconButton } from '@/components/calls/call-buttons';
 import { ProfileMenuButton } from '@/components/social/profile/profile-menu-button';
 import { SocialFallbackScreen } from '@/components/social/query-states';
 import { MessageList, MessagesSkeleton } from '@/components/social/thread/message-list';
@@ -38,7 +39,15 @@ export function ThreadScreen({ route }: StackScreenProps<'Thread'>): ReactElemen
     <Screen
       key={thread.id}
       header={
-        <StackHeader title={profile.displayName} action={<ProfileMenuButton profile={profile} />} />
+        <StackHeader
+          title={profile.displayName}
+          action={
+            <>
+              <CallIconButton profile={profile} />
+              <ProfileMenuButton profile={profile} />
+            </>
+          }
+        />
       }
       footer={<ThreadFooter thread={thread} onSend={scrollToNewest} />}
       scroll={false}

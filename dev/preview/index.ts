@@ -6,12 +6,14 @@ import { parseApiUrl } from '@/lib/device/api-url';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
 
+import { browserCallAudio } from './browser-call-audio';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { BrowserDialogHost, browserDialogs } from './browser-dialogs';
 import { browserNotifications } from './browser-notifications';
 import { browserSecureStore } from './browser-secure-store';
 import { browserSharing } from './browser-sharing';
 import { createBrowserJpegUpload } from './browser-upload-file';
+import { browserWebRtc } from './browser-webrtc';
 import { API_URL_STORAGE_KEY } from './storage-keys';
 
 const services: DeviceServices = {
@@ -23,6 +25,8 @@ const services: DeviceServices = {
   notifications: browserNotifications,
   sharing: browserSharing,
   createJpegUpload: createBrowserJpegUpload,
+  webRtc: browserWebRtc,
+  callAudio: browserCallAudio,
 };
 
 registerRootComponent(() =>

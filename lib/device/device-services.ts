@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { CallAudio } from '@/lib/device/call-audio';
 import type { DatabaseFiles } from '@/lib/device/database-files';
 import type { DateTimePicker } from '@/lib/device/date-time-picker';
 import type { Dialogs } from '@/lib/device/dialogs';
@@ -7,6 +8,7 @@ import type { Notifications } from '@/lib/device/notifications';
 import type { SecureStore } from '@/lib/device/secure-store';
 import type { Sharing } from '@/lib/device/sharing';
 import type { CreateJpegUpload } from '@/lib/device/upload-file';
+import type { WebRtc } from '@/lib/device/webrtc';
 
 /** The dependencies that an entry point passes to the root component. */
 export type DeviceServices = {
@@ -19,6 +21,8 @@ export type DeviceServices = {
   notifications: Notifications;
   sharing: Sharing;
   createJpegUpload: CreateJpegUpload;
+  webRtc: WebRtc;
+  callAudio: CallAudio;
 };
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -42,6 +42,7 @@ export type StackParamList = {
   Profile: { profileId: string };
   Thread: { threadId: string };
   SharedRecord: SharedRecordKey;
+  Call: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

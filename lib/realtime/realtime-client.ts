@@ -15,6 +15,8 @@ export type RealtimeClient = {
   send(event: ClientEvent): boolean;
   /** Calls `listener` with every server event. Returns the function that unsubscribes. */
   subscribe(listener: (event: ServerEvent) => void): () => void;
+  /** Replaces the socket if it no longer answers. */
+  checkConnection(): void;
   /** Connects, and reconnects until `stop` is called. */
   start(): void;
   stop(): void;
@@ -126,5 +128,12 @@ export function createRealtimeClient(
     closeConnection();
   }
 
-  return { state, send: sendEvent, subscribe: addListener, start: startClient, stop: stopClient };
+  return {
+    state,
+    send: sendEvent,
+    subscribe: addListener,
+    checkConnection: () => connection?.sendPing(),
+    start: startClient,
+    stop: stopClient,
+  };
 }

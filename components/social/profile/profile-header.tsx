@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
 import { SPACING } from '@/constants/theme';
+import { useStartCall } from '@/lib/calls/call-context';
 import { useOwnProfileId, useSetFollowing } from '@/lib/data/social-profiles';
 import { useOpenThread } from '@/lib/data/threads';
 import { describeRelationship } from '@/lib/format/social';
@@ -44,12 +45,19 @@ export function ProfileHeader({ profile }: { profile: SocialProfile }): ReactEle
 function ProfileActions({ profile }: { profile: SocialProfile }): ReactElement {
   const navigation = useStackNavigation();
   const setFollowing = useSetFollowing();
+  const startCall = useStartCall();
   const openThread = useOpenThread((threadId) => navigation.navigate('Thread', { threadId }));
 
   if (isMutualFollow(profile)) {
     return (
       <ButtonRow>
         <Button label="Message" icon="message-circle" onPress={() => openThread(profile.id)} />
+        <Button
+          label="Video call"
+          icon="video"
+          variant="secondary"
+          onPress={() => startCall(profile)}
+        />
       </ButtonRow>
     );
   }

@@ -96,7 +96,9 @@ function reduceOutgoing(call: Call, input: CallInput, now: number): CallTransiti
     return moveTo(markEnded(call, 'offline', now));
   }
   if (input.type === 'error' && input.eventType === 'call:ring') {
-    return moveTo({ ...markEnded(call, 'refused', now), refusalMessage: input.message });
+    // The message of `not_found`, which a hidden profile returns, explains nothing here.
+    const refusalMessage = input.code === 'not_found' ? undefined : input.message;
+    return moveTo({ ...markEnded(call, 'refused', now), refusalMessage });
   }
   return reduceJoined(call, input, now);
 }

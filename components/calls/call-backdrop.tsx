@@ -1,0 +1,69 @@
+import type { Call } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useStore } from 'zustand';
+
+import { PeerPortrait } from '@/components/calls/peer-portrait';
+import type { CallMedia } from '@/lib/calls/call-media';
+import { useDeviceServices } from '@/lib/device/device-services';
+import { createThemedStyles, useTheme } from '@/lib/theme';
+
+const HEADER_GRADIENT_HEIGHT = 260;
+
+/** The full-screen picture: the user's own video until the call connects, and then the peer's. */
+export function CallBackdrop({ call, media }: { call: Call; media: CallMedia }): ReactElement {
+  const styles = useStyles();
+  const { VideoView } = useDeviceServices().webRtc;
+  const state = useStore(media.state);
+  const showsPeer = call.connectedAt !== undefined;
+  const streamId = showsPeer ? state.remoteStreamId : state.localStreamId;
+  const isCameraOff = showsPeer ? state.isPeerCameraOff : state.isCameraOff;
+
+  return (
+    <>
+      {streamId !== null && (
+        <VideoView
+          key={streamId}
+          streamId={streamId}
+          isMirrored={!showsPeer && state.facingMode === 'user'}
+        />
+      )}
+      {streamId === null || isCameraOff ? (
+        <View style={[StyleSheet.absoluteFill, styles.portrait]}>
+          <PeerPortrait peer={call.peer} isPulsing={!showsPeer} />
+        </View>
+      ) : (
+        <HeaderGradient />
+      )}
+      {call.phase === 'reconnecting' && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
+    </>
+  );
+}
+
+/** Keeps the header readable over a bright picture. */
+function HeaderGradient(): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden>
+      <Svg width="100%" height={HEADER_GRADIENT_HEIGHT}>
+        <Defs>
+          <LinearGradient id="call-header" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.media} stopOpacity={0.75} />
+            <Stop offset="0.45" stopColor={colors.media} stopOpacity={0.58} />
+            <Stop offset="0.8" stopColor={colors.media} stopOpacity={0.13} />
+            <Stop offset="1" stopColor={colors.media} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#call-header)" />
+      </Svg>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The padding lifts the portrait clear of the self view and the controls.
+  portrait: { justifyContent: 'center', paddingBottom: '40%', backgroundColor: colors.brand },
+  scrim: { backgroundColor: colors.scrim },
+}));

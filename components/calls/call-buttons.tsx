@@ -1,0 +1,79 @@
+import {
+  getCallTopic,
+  isMutualFollow,
+  type SharedRecord,
+  type SocialProfile,
+} from '@niblick/domain';
+import { type ReactElement, useState } from 'react';
+
+import { FollowButton } from '@/components/social/profile/follow-button';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { useStartCall } from '@/lib/calls/call-context';
+import { useOwnProfileId } from '@/lib/data/social-profiles';
+
+/** For a header. Renders nothing without a mutual follow. */
+export function CallIconButton({ profile }: { profile: SocialProfile }): ReactElement | null {
+  const startCall = useStartCall();
+  if (!isMutualFollow(profile)) return null;
+  return <IconButton icon="video" label="Video call" onPress={() => startCall(profile)} />;
+}
+
+function describeCallRequirement(owner: SocialProfile): string {
+  if (isMutualFollow(owner)) {
+    return `You and ${owner.displayName} now follow each other.`;
+  }
+  if (owner.isFollowing) {
+    return `You follow ${owner.displayName}. You can call as soon as they follow you back.`;
+  }
+  return owner.isFollower
+    ? `${owner.displayName} already follows you. Follow back and you can call.`
+    : `Follow ${owner.displayName}, and you can call once they follow you back.`;
+}
+
+/** Calls the owner of `record`. Without a mutual follow it explains why not, and offers Follow. */
+export function CallAboutButton({ record }: { record: SharedRecord }): ReactElement | null {
+  const startCall = useStartCall();
+  const ownProfileId = useOwnProfileId();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { owner } = record;
+  const canCall = isMutualFollow(owner);
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+  }
+
+  function callOwner(): void {
+    closeSheet();
+    startCall(owner, getCallTopic(record));
+  }
+
+  function renderSheetAction(): ReactElement {
+    if (canCall) return <Button label="Call now" icon="video" onPress={callOwner} />;
+    if (owner.isFollowing)
+      return <Button label="Got it" variant="secondary" onPress={closeSheet} />;
+    return <FollowButton profile={owner} icon="user-plus" />;
+  }
+
+  if (owner.id === ownProfileId) return null;
+  return (
+    <>
+      <Button
+        label="Call about this"
+        icon="video"
+        variant="secondary"
+        onPress={canCall ? callOwner : () => setIsSheetOpen(true)}
+      />
+      <Sheet
+        visible={isSheetOpen}
+        title={canCall ? 'Ready to call' : 'Follow each other to call'}
+        onClose={closeSheet}
+      >
+        <AppText color="secondaryText">{describeCallRequirement(owner)}</AppText>
+        {renderSheetAction()}
+      </Sheet>
+    </>
+  );
+}

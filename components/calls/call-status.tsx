@@ -1,0 +1,38 @@
+import type { Call } from '@niblick/domain';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { formatElapsedTime } from '@/lib/format/call';
+
+const TICK_INTERVAL_MS = 1000;
+
+function getStatusText({ phase, role }: Call): string {
+  if (phase === 'reconnecting') return 'Reconnecting…';
+  return role === 'caller' && phase !== 'connecting' ? 'Calling…' : 'Connecting…';
+}
+
+export function CallStatus({ call }: { call: Call }): ReactElement {
+  if (call.phase === 'active' && call.connectedAt !== undefined) {
+    return <CallTimer connectedAt={call.connectedAt} />;
+  }
+  return (
+    <AppText aria-live="polite" color="onMedia">
+      {getStatusText(call)}
+    </AppText>
+  );
+}
+
+function CallTimer({ connectedAt }: { connectedAt: number }): ReactElement {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <AppText role="timer" color="onMedia" style={{ fontVariant: ['tabular-nums'] }}>
+      {formatElapsedTime(now - connectedAt)}
+    </AppText>
+  );
+}

@@ -1,0 +1,70 @@
+import type { PublicProfile } from '@niblick/domain';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { CallControlRow } from '@/components/calls/call-control';
+import { CallSurface } from '@/components/calls/call-surface';
+import { PeerPortrait } from '@/components/calls/peer-portrait';
+import { AppText } from '@/components/ui/app-text';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+
+type PortraitLayoutProps = {
+  peer: PublicProfile;
+  kicker: string;
+  title: string;
+  isRinging?: boolean;
+  detail: ReactNode;
+  /** CallControls. */
+  children: ReactNode;
+};
+
+/** The layout of a call that shows no video: incoming or ended. */
+export function PortraitLayout({
+  peer,
+  kicker,
+  title,
+  isRinging,
+  detail,
+  children,
+}: PortraitLayoutProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${kicker}, ${title}`);
+  }, [kicker, title]);
+
+  return (
+    <CallSurface>
+      <View style={styles.summary}>
+        <PeerPortrait peer={peer} isPulsing={isRinging} />
+        <AppText
+          variant="label"
+          color="flag"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          style={styles.kicker}
+        >
+          {kicker}
+        </AppText>
+        <AppText role="heading" variant="title" color="onBrand" align="center" numberOfLines={2}>
+          {title}
+        </AppText>
+        {detail}
+      </View>
+      <View style={styles.controls}>
+        <CallControlRow>{children}</CallControlRow>
+      </View>
+    </CallSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+  kicker: { marginTop: SPACING.xxl },
+  controls: { paddingBottom: SPACING.lg },
+});

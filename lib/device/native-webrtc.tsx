@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import {
+  mediaDevices,
+  type MediaStream,
+  permissions,
+  RTCPeerConnection,
+  RTCView,
+} from 'react-native-webrtc';
+
+import {
+  getVideoConstraints,
+  type LocalMedia,
+  type VideoViewProps,
+  type WebRtc,
+} from '@/lib/device/webrtc';
+
+function NativeVideoView({ streamId, isMirrored, isOverlay }: VideoViewProps): ReactElement {
+  return (
+    <RTCView
+      streamURL={streamId}
+      mirror={isMirrored}
+      objectFit="cover"
+      zOrder={isOverlay ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function createLocalMedia(stream: MediaStream): LocalMedia {
+  return {
+    streamId: stream.toURL(),
+
+    setTrackEnabled(kind, isEnabled) {
+      for (const track of stream.getTracks()) {
+        if (track.kind === kind) track.enabled = isEnabled;
+      }
+    },
+
+    async setFacingMode(facingMode) {
+      await stream.getVideoTracks()[0]?.applyConstraints(getVideoConstraints(facingMode));
+    },
+
+    createPeerConnection(configuration, listeners) {
+      const connection = new RTCPeerConnection(configuration);
+      for (const track of stream.getTracks()) connection.addTrack(track, stream);
+
+      connection.addEventListener('icecandidate', ({ candidate }) => {
+        if (candidate) listeners.onCandidate(candidate.toJSON());
+      });
+      connection.addEventListener('track', ({ track, streams: [remoteStream] }) => {
+        // RTCView looks for the stream's video track only when `streamURL` changes.
+        if (remoteStream && track?.kind === 'video') listeners.onRemoteStream(remoteStream.toURL());
+      });
+      connection.addEventListener('connectionstatechange', () => {
+        listeners.onStateChange(connection.connectionState);
+      });
+      return connection;
+    },
+
+    // `track.stop()` only disables a track. `release` frees the camera and the microphone.
+    release: () => stream.release(),
+  };
+}
+
+export const nativeWebRtc: WebRtc = {
+  // Android reports a denied permission as `prompt`, so a denial shows only in a request's result.
+  getPermission: (device) => permissions.query({ name: device }),
+
+  async requestPermission(device) {
+    return (await permissions.request({ name: device })) === true;
+  },
+
+  openPermissionSettings: () => Linking.openSettings(),
+
+  async openLocalMedia() {
+    const stream = await mediaDevices.getUserMedia({
+      audio: true,
+      video: getVideoConstraints('user'),
+    });
+    // getUserMedia omits the track of a denied device and still resolves.
+    if (stream.getAudioTracks().length === 0 || stream.getVideoTracks().length === 0) {
+      stream.release();
+      throw new Error('getUserMedia must return an audio track and a video track');
+    }
+    return createLocalMedia(stream);
+  },
+
+  VideoView: NativeVideoView,
+};
