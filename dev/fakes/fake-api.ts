@@ -104,10 +104,10 @@ export class FakeApi {
     const { changes, rejected } = parseChanges(request.data.changes);
     const push = resolvePush({ userId, previousVersion, changes }, [...this.recordsById.values()]);
 
-    account.syncVersion += changes.length;
     for (const write of push.writes) {
       const { id } = write.change;
       this.recordsById.set(id, write);
+      account.syncVersion = write.version;
       if (isReviewedRoundChange(write.change) && !account.awardedRoundIds.has(id)) {
         account.awardedRoundIds.add(id);
         account.points += REVIEWED_ROUND_POINTS;

@@ -1,14 +1,7 @@
-import {
-  isReviewedRoundChange,
-  type SyncChange,
-  type SyncRejection,
-  type SyncRequest,
-  type SyncResponse,
-} from '@niblick/domain';
+import type { SyncChange, SyncRejection, SyncRequest, SyncResponse } from '@niblick/domain';
 
-import { runTransaction } from '../db/client';
 import type { Dependencies } from '../dependencies';
-import { awardPoints } from './points';
+import { commitPush } from './commit-push';
 import {
   createPullPage,
   getStartCursor,
@@ -16,8 +9,7 @@ import {
   resolvePush,
   type StoredRecord,
 } from './protocol';
-import { findRecordsAfterCursor, findRecordsByIds, saveRecords } from './record-queries';
-import { advanceSyncVersion, getSyncState } from './version';
+import { findRecordsAfterCursor, getSyncSnapshot } from './record-queries';
 
 type SyncDependencies = Pick<Dependencies, 'db' | 'pool'>;
 
@@ -28,30 +20,20 @@ interface PushResult {
   points: number;
 }
 
-async function pushChanges(
+/** Merges `changes` into a snapshot and commits the result. Returns null if the snapshot was stale. */
+async function attemptPush(
   { db, pool }: SyncDependencies,
   userId: string,
   changes: SyncChange[],
-): Promise<PushResult> {
-  if (changes.length === 0) {
-    const { syncVersion, points } = await getSyncState(db, userId);
-    return { previousVersion: syncVersion, writes: [], rejected: [], points };
-  }
+): Promise<PushResult | null> {
+  const recordIds = changes.map((change) => change.id);
+  const snapshot = await getSyncSnapshot(db, userId, recordIds);
+  const { version: previousVersion, storedRecords } = snapshot;
+  const { writes, rejected } = resolvePush({ userId, previousVersion, changes }, storedRecords);
 
-  return runTransaction(pool, async (tx) => {
-    const state = await advanceSyncVersion(tx, userId, changes.length);
-    const previousVersion = state.syncVersion - changes.length;
-    const ids = changes.map((change) => change.id);
-    const storedRecords = await findRecordsByIds(tx, ids);
-    const { writes, rejected } = resolvePush({ userId, previousVersion, changes }, storedRecords);
-    await saveRecords(tx, writes);
-
-    const roundIds = writes
-      .filter((write) => isReviewedRoundChange(write.change))
-      .map((write) => write.change.id);
-    const points = roundIds.length > 0 ? await awardPoints(tx, userId, roundIds) : state.points;
-    return { previousVersion, writes, rejected, points };
-  });
+  const points =
+    writes.length > 0 ? await commitPush(pool, userId, previousVersion, writes) : snapshot.points;
+  return points === null ? null : { previousVersion, writes, rejected, points };
 }
 
 /** Stores the valid changes in `request`, and returns a page of what changed after its cursor. */
@@ -61,7 +43,12 @@ export async function syncRecords(
   request: SyncRequest,
 ): Promise<SyncResponse> {
   const parsed = parseChanges(request.changes);
-  const push = await pushChanges(dependencies, userId, parsed.changes);
+
+  // An attempt fails only because another write succeeded, so the retries always make progress.
+  let push: PushResult | null = null;
+  while (push === null) {
+    push = await attemptPush(dependencies, userId, parsed.changes);
+  }
 
   const cursor = getStartCursor(request.cursor, push.previousVersion);
   const wasUpToDate = cursor === push.previousVersion;
