@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { toRoundChange } from '@niblick/domain';
@@ -9,6 +8,7 @@ import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { passwordResets } from '../src/db/schema';
+import { getListeningPort } from '../src/http/http-server';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
 import { createTestEmail, createTestUser, startTestServer, TEST_PASSWORD } from './support';
 import { syncChanges } from './support/sync';
@@ -160,7 +160,7 @@ describe('password reset over SMTP', () => {
     const listener = smtp.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     onTestFinished(() => smtp.close());
-    const smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+    const smtpUrl = `smtp://127.0.0.1:${getListeningPort(listener)}`;
     const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'Niblick <no-reply@niblick.test>' });
     return startTestServer({ ...server.settings, logLevel: 'silent' }, { mailer });
   }

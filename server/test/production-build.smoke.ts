@@ -1,0 +1,103 @@
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+import { toRoundChange } from '@niblick/domain';
+import { buildPlayedRound } from '@niblick/domain/test/builders';
+import { afterAll, describe, expect, it } from 'vitest';
+
+import { startProductionProcess } from '../../dev/production-process';
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
+import {
+  createRequestSender,
+  createTestDatabase,
+  createTestEmail,
+  TEST_ENVIRONMENT,
+  TEST_PASSWORD,
+} from './support';
+import { syncChanges } from './support/sync';
+
+const databaseUrl = await createTestDatabase();
+const server = await startProductionProcess('build', { DATABASE_URL: databaseUrl });
+const request = createRequestSender(server.url);
+
+afterAll(() => server.stop());
+
+function getBuildPath(fileName: string): string {
+  return fileURLToPath(new URL(`../dist/${fileName}`, import.meta.url));
+}
+
+async function signUp() {
+  const email = createTestEmail();
+  const { body } = await request('POST', '/auth/signup', {
+    email,
+    password: TEST_PASSWORD,
+    displayName: 'Alex',
+  });
+  return { email, request: createRequestSender(server.url, body.accessToken) };
+}
+
+describe('the production build', () => {
+  it('syncs a round for a new account', async () => {
+    const change = toRoundChange(buildPlayedRound({ stage: 'reviewed' }));
+
+    const page = await syncChanges(await signUp(), [change]);
+
+    expect(page).toMatchObject({ changes: [change], points: 260 });
+  });
+
+  it('serves the video of an unlocked guide', async () => {
+    const user = await signUp();
+    await user.request('POST', '/videos/plan-for-bogey/unlock');
+    const { videoUrl } = (await user.request('GET', '/videos/plan-for-bogey')).body;
+
+    const response = await request('GET', videoUrl, undefined, { Range: 'bytes=0-1' });
+
+    expect(response.status).toBe(206);
+  });
+
+  it('serves the sign-in page for moderators', async () => {
+    const response = await request('GET', '/moderation/sign-in');
+
+    expect(response).toMatchObject({ status: 200, body: expect.stringContaining('<form') });
+  });
+
+  it('has the command that appoints a moderator', async () => {
+    const { email } = await signUp();
+    const env = { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl };
+
+    const output = execFileSync(
+      process.execPath,
+      [getBuildPath('set-role.js'), email, 'moderator'],
+      { env },
+    );
+
+    expect(output.toString()).toBe(`${email} now has the role moderator.\n`);
+  });
+
+  it('has no test login', async () => {
+    const login = { email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD };
+
+    expect((await request('POST', '/auth/signin', login)).status).toBe(401);
+  });
+
+  it('bundles no development or test file', async () => {
+    const { sources } = JSON.parse(await readFile(getBuildPath('index.js.map'), 'utf8'));
+
+    expect(sources.filter((path: string) => /\/(dev|test)\//.test(path))).toEqual([]);
+  });
+
+  it('allows no cross-origin request', async () => {
+    const response = await request('GET', '/health', undefined, { Origin: 'https://niblick.test' });
+
+    expect(response.headers.has('Access-Control-Allow-Origin')).toBe(false);
+  });
+
+  it('exits with the name of each missing setting', async () => {
+    const start = startProductionProcess('build', { DATABASE_URL: '', TOKEN_SECRET: '' });
+
+    await expect(start).rejects.toThrow(
+      'Invalid settings:\n  DATABASE_URL is not set\n  TOKEN_SECRET is not set\n',
+    );
+  });
+});
