@@ -1,28 +1,17 @@
-import {
-  calculateRoundTotals,
-  getPodiumRounds,
-  getRoundDate,
-  type Round,
-  type TrendPoint,
-} from '@niblick/domain';
+import { getPodiumRounds, type Round, type TrendPoint } from '@niblick/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RoundRow } from '@/components/log/round-row';
 import { BAR_CHART_3D_HEIGHT, BarChart3D } from '@/components/stats/bar-chart-3d/bar-chart-3d';
 import type { BarItem } from '@/components/stats/bar-chart-3d/types';
 import { ChartContainer } from '@/components/stats/chart-container';
 import { Footnote } from '@/components/stats/footnote';
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
-import { formatRecordDate } from '@/lib/format/dates';
-import { formatScoreToPar } from '@/lib/format/hole';
+import { summarizeRound } from '@/lib/db/round-summary';
 import { formatAxisDate, formatLastRounds } from '@/lib/format/stats';
-import { formatCount, joinDetails } from '@/lib/format/text';
 import { playLightHaptic } from '@/lib/haptics';
-import { useStackNavigation } from '@/lib/navigation/routes';
 
 function buildBarItems(points: TrendPoint<Round>[]): BarItem[] {
   const [bestRound] = getPodiumRounds(points.map((point) => point.round));
@@ -71,40 +60,11 @@ export function RecentRoundsSection({
           />
         )}
       </ChartContainer>
-      <SelectedRoundRow point={selectedPoint} />
+      <RoundRow round={summarizeRound(selectedPoint.round)} />
       {points.some((point) => point.isNineHoleRound) && (
         <Footnote>* Nine-hole rounds are doubled.</Footnote>
       )}
     </>
-  );
-}
-
-function SelectedRoundRow({ point }: { point: TrendPoint<Round> }): ReactElement {
-  const navigation = useStackNavigation();
-  const { round, isNineHoleRound } = point;
-  const { totalStrokes, totalPutts, scoreToPar } = calculateRoundTotals(round.holes);
-
-  return (
-    <ListRow
-      title={round.course}
-      subtitle={joinDetails(
-        formatRecordDate(getRoundDate(round), 'shortDate'),
-        isNineHoleRound && '9 holes',
-        totalPutts !== null && formatCount(totalPutts, 'putt'),
-      )}
-      trailing={
-        <>
-          <AppText variant="metricSmall">
-            {totalStrokes}{' '}
-            <AppText variant="detail" color="secondaryText">
-              {formatScoreToPar(scoreToPar)}
-            </AppText>
-          </AppText>
-          <Icon name="chevron-right" size="md" color="secondaryText" />
-        </>
-      }
-      onPress={() => navigation.navigate('RoundDetail', { roundId: round.id })}
-    />
   );
 }
 

@@ -19,11 +19,11 @@ import type { Point } from '@/lib/contour';
 
 export const BAR_CHART_3D_HEIGHT = 244;
 const ORIGIN_Y = 178;
-const MAX_BAR_HEIGHT = 120;
+const MAX_BAR_HEIGHT = 124;
 /** A wider scene would not fit BAR_CHART_3D_HEIGHT when it is seen end-on. */
 const MAX_SCENE_WIDTH = 390;
-const ROW_LENGTH_FRACTION = 0.79;
-const GROUND_RADIUS_FRACTION = 0.455;
+const ROW_LENGTH_FRACTION = 0.77;
+const GROUND_RADIUS_FRACTION = 0.445;
 const ROTATION_STEP_DEGREES = 30;
 
 type BarChart3DProps = {

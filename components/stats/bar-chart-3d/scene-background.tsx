@@ -11,10 +11,10 @@ const SHADOW_OPACITY = { light: 0.13, dark: 0.5 };
 
 /** From the outside in. `scale` is a fraction of the ground's radius. */
 const GROUND_RINGS = [
-  { scale: 1, aspectRatio: 0.66, strokeOpacity: 0.14, isFilled: false },
-  { scale: 0.93, aspectRatio: 0.56, strokeOpacity: 0.22, isFilled: true },
-  { scale: 0.74, aspectRatio: 0.52, strokeOpacity: 0.2, isFilled: false },
-  { scale: 0.52, aspectRatio: 0.48, strokeOpacity: 0.2, isFilled: false },
+  { scale: 1, aspectRatio: 0.86, strokeOpacity: 0.14, isFilled: false },
+  { scale: 0.95, aspectRatio: 0.76, strokeOpacity: 0.22, isFilled: true },
+  { scale: 0.76, aspectRatio: 0.72, strokeOpacity: 0.2, isFilled: false },
+  { scale: 0.55, aspectRatio: 0.68, strokeOpacity: 0.2, isFilled: false },
 ];
 
 /** Everything behind the bars: a contoured green, the shadows on it, and the grid lines. */

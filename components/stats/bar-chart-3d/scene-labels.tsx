@@ -19,10 +19,10 @@ import {
 import { createThemedStyles } from '@/lib/theme';
 
 const LABEL_BOX = { width: 72, height: 20 };
-const CHARACTER_WIDTH = 8.5;
-const MIN_LABEL_SCALE = 0.72;
-/** The projected bar spacings, in points, between which labels fade as the row turns end-on. */
-const FADE_SPACING_RANGE = [12, 18];
+const CHARACTER_WIDTH = 10.5;
+const MIN_LABEL_SCALE = 0.78;
+/** Labels fade out before the bars overlap: while the row shortens between these fractions. */
+const FADE_RANGE = [0.62, 0.74];
 
 type SceneLabelsProps = SceneProps & { selectedIndex: number };
 
@@ -40,7 +40,6 @@ export function SceneLabels({ layout, camera, selectedIndex }: SceneLabelsProps)
         <SceneLabel
           key={value}
           camera={camera}
-          spacing={spacing}
           getPosition={(yaw) => {
             'worklet';
             return { x: -getNearSigns(yaw).z * (rowLength / 2 + SPACING.lg), y: height, z: 0 };
@@ -53,7 +52,6 @@ export function SceneLabels({ layout, camera, selectedIndex }: SceneLabelsProps)
         <SceneLabel
           key={item.id}
           camera={camera}
-          spacing={spacing}
           getPosition={() => {
             'worklet';
             return { x, y: -width * DEPTH_SCALE - SPACING.sm, z: 0 };
@@ -68,8 +66,7 @@ export function SceneLabels({ layout, camera, selectedIndex }: SceneLabelsProps)
           <SceneLabel
             key={item.id}
             camera={camera}
-            spacing={spacing}
-            textWidth={valueWidth}
+            spacingRatio={spacing / valueWidth}
             isSelected={isSelected}
             getPosition={() => {
               'worklet';
@@ -102,21 +99,19 @@ function AxisText({ children }: { children: ReactNode }): ReactElement {
 
 type SceneLabelProps = {
   camera: DerivedValue<Camera>;
-  spacing: number;
   /** A worklet that returns the label's centre in the scene. */
   getPosition: (yaw: number) => Point3D;
-  /** When given, the label shrinks to fit the projected bar spacing. */
-  textWidth?: number;
-  /** A selected label neither shrinks nor fades. */
+  /** The bar spacing divided by the text width. The label shrinks when the text would not fit. */
+  spacingRatio?: number;
+  /** A selected label never fades. */
   isSelected?: boolean;
   children: ReactNode;
 };
 
 function SceneLabel({
   camera,
-  spacing,
   getPosition,
-  textWidth,
+  spacingRatio,
   isSelected = false,
   children,
 }: SceneLabelProps): ReactElement {
@@ -124,11 +119,11 @@ function SceneLabel({
   const animatedStyle = useAnimatedStyle(() => {
     const currentCamera = camera.get();
     const { x, y } = projectPoint(getPosition(currentCamera.yaw), currentCamera);
-    const projectedSpacing = spacing * Math.abs(Math.cos(currentCamera.yaw));
-    const fitScale = textWidth === undefined || isSelected ? 1 : projectedSpacing / textWidth;
+    const rowScale = Math.abs(Math.cos(currentCamera.yaw));
+    const fitScale = spacingRatio === undefined ? 1 : spacingRatio * rowScale;
     const scale = Math.min(1, Math.max(MIN_LABEL_SCALE, fitScale));
     return {
-      opacity: isSelected ? 1 : interpolate(projectedSpacing, FADE_SPACING_RANGE, [0, 1], 'clamp'),
+      opacity: isSelected ? 1 : interpolate(rowScale, FADE_RANGE, [0, 1], 'clamp'),
       transform: [{ translateX: x }, { translateY: y }, { scale }],
     };
   });

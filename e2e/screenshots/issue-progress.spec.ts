@@ -1,0 +1,73 @@
+import { buildIssue, type TestRecords } from '@niblick/domain/test/builders';
+import { buildPuttingHistory } from '@niblick/domain/test/history-builders';
+
+import { captureScreen, createTestUser, expect, pushRecords, test } from '../support';
+import { openStats } from '../support/stats';
+
+const TITLE = 'Three-putts from long range';
+const PUTTS_BEFORE = [42, 41, 43, 41, 43];
+
+const STATES: { name: string; records: TestRecords; expectedText: string }[] = [
+  {
+    name: 'no-rounds',
+    records: { issues: [buildIssue({ title: TITLE })] },
+    expectedText: 'to set your mark',
+  },
+  {
+    name: 'no-practice',
+    records: { ...buildPuttingHistory(PUTTS_BEFORE, [], { stage: 'found' }), practiceSessions: [] },
+    expectedText: 'your mark to beat',
+  },
+  {
+    name: 'no-baseline',
+    records: buildPuttingHistory([], [38, 39]),
+    expectedText: 'nothing to compare',
+  },
+  {
+    name: 'too-early',
+    records: buildPuttingHistory([42, 40], [38]),
+    expectedText: 'Too early to say',
+  },
+  {
+    name: 'worse',
+    records: buildPuttingHistory(PUTTS_BEFORE, [44, 43]),
+    expectedText: 'No better yet',
+  },
+  {
+    name: 'better',
+    records: buildPuttingHistory(PUTTS_BEFORE, [42, 41, 40, 39, 36]),
+    expectedText: 'mark it overcome',
+  },
+];
+
+for (const { name, records, expectedText } of STATES) {
+  test(`issue progress: ${name}`, async ({ openApp }) => {
+    const user = await createTestUser();
+    await pushRecords(user, records);
+    const page = await openApp(user);
+    await page.getByRole('button', { name: TITLE }).click();
+    await expect(page.getByText(expectedText)).toBeVisible();
+
+    await captureScreen(page, `issue-progress-${name}`);
+  });
+}
+
+test('issue progress on Home', async ({ openApp }) => {
+  const user = await createTestUser();
+  await pushRecords(user, buildPuttingHistory(PUTTS_BEFORE, [40, 38]));
+  const page = await openApp(user);
+  await expect(page.getByText('Better')).toBeVisible();
+
+  await captureScreen(page, 'issue-progress-home');
+});
+
+test('issue progress on the recap', async ({ openApp }) => {
+  const page = await openStats(openApp, buildPuttingHistory(PUTTS_BEFORE, [38]));
+  await page.getByRole('button', { name: '38 putts' }).click();
+  await page.getByRole('button', { name: /recap|^Review/i }).click();
+  await page
+    .getByRole('heading', { name: 'What you’re working on' })
+    .evaluate((element) => element.scrollIntoView());
+
+  await captureScreen(page, 'issue-progress-recap');
+});

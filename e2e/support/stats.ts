@@ -1,0 +1,50 @@
+import type { TestRecords } from '@niblick/domain/test/builders';
+import { type BrowserContextOptions, expect, type Locator, type Page } from '@playwright/test';
+
+import { createTestUser, pushRecords } from './api';
+import type { OpenApp } from './fixtures';
+
+const DRAG_STEP_COUNT = 10;
+
+export async function openStatsTab(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Stats' }).click();
+}
+
+/** Opens the Stats tab of a new account that has `records`. */
+export async function openStats(
+  openApp: OpenApp,
+  records: TestRecords,
+  options?: BrowserContextOptions,
+) {
+  const user = await createTestUser();
+  await pushRecords(user, records);
+  const page = await openApp(user, options);
+  await openStatsTab(page);
+  await expect(page.getByRole('button', { name: 'Previous week' })).toBeVisible();
+  return page;
+}
+
+export function getBarChart(page: Page): Locator {
+  return page.getByRole('slider', { name: /^Strokes per round/ });
+}
+
+export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  return locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+}
+
+/** Drags one finger by `offset`, across the centre of `locator`. Returns a function that lifts it. */
+export async function startTouchDrag(locator: Locator, offset: { x: number; y: number }) {
+  const center = await getCenter(locator);
+  const session = await locator.page().context().newCDPSession(locator.page());
+  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+    const fraction = step / DRAG_STEP_COUNT - 0.5;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: center.x + offset.x * fraction, y: center.y + offset.y * fraction }],
+    });
+  }
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
