@@ -1,0 +1,35 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Button } from '@/components/ui/button';
+import { pressButton } from '@/test/interactions';
+
+it('ignores a second press in the same frame while onPress is pending', () => {
+  const onPress = jest.fn(() => new Promise(() => undefined));
+  render(<Button label="Save" onPress={onPress} />);
+  const button = screen.getByRole('button', { name: 'Save' });
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('is busy while onPress is pending', async () => {
+  render(<Button label="Save" onPress={() => new Promise(() => undefined)} />);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+});
+
+it('accepts another press after onPress settles', async () => {
+  const onPress = jest.fn().mockResolvedValue(undefined);
+  render(<Button label="Save" onPress={onPress} />);
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
