@@ -1,6 +1,15 @@
 import { buildPlayedRound, buildRound, repeatValue } from '@niblick/domain/test/builders';
 
-import { API_URL, createTestUser, expect, pullChanges, pushRecords, reloadOffline, setOffline, test } from './support';
+import {
+  API_URL,
+  createTestUser,
+  expect,
+  pullChanges,
+  pushRecords,
+  reloadOffline,
+  setOffline,
+  test,
+} from './support';
 import { enterScores, startRound, swipeHole } from './support/scorecard';
 
 const BOGEY = { strokes: 5, putts: 2 };
@@ -21,7 +30,9 @@ test('a round with seven scores resumes at hole 8 after a restart', async ({ ope
   await expect(page.getByRole('tab', { name: 'score 5, putts 2' })).toHaveCount(7);
 });
 
-test('a round scored offline uploads in one request and reaches a second phone', async ({ openApp }) => {
+test('a round scored offline uploads in one request and reaches a second phone', async ({
+  openApp,
+}) => {
   const user = await createTestUser();
   const page = await openApp(user);
   await expect(page.getByRole('button', { name: 'Play now' })).toBeVisible();
@@ -32,7 +43,8 @@ test('a round scored offline uploads in one request and reaches a second phone',
   await expect(page.getByLabel('Total 90, +18')).toBeVisible();
   let uploadCount = 0;
   page.on('requestfinished', (request) => {
-    if (request.url() === `${API_URL}/sync` && request.postDataJSON()?.changes.length > 0) uploadCount += 1;
+    if (request.url() === `${API_URL}/sync` && request.postDataJSON()?.changes.length > 0)
+      uploadCount += 1;
   });
 
   await setOffline(page, false);
@@ -45,7 +57,12 @@ test('a round scored offline uploads in one request and reaches a second phone',
 
 test('a bogey golfer enters a 91 with 36 putts in 45 taps or fewer', async ({ openApp }) => {
   const user = await createTestUser();
-  await pushRecords(user, { rounds: [buildPlayedRound({ totalStrokes: 90 }), buildRound({ teeTime: new Date().toISOString() })] });
+  await pushRecords(user, {
+    rounds: [
+      buildPlayedRound({ totalStrokes: 90 }),
+      buildRound({ teeTime: new Date().toISOString() }),
+    ],
+  });
   const page = await openApp(user);
   await page.getByRole('button', { name: 'Start round' }).click();
   const strokeCounts = [5, 6, 4, 5, 7, 4, 5, 6, 5, 3, 5, 6, 4, 5, 5, 7, 4, 5];

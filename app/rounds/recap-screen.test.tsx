@@ -1,11 +1,21 @@
 import type { Round } from '@niblick/domain';
-import { buildClub, buildHoles, buildIssue, buildPlayedRound, repeatValue, type TestRecords } from '@niblick/domain/test/builders';
+import {
+  buildClub,
+  buildHoles,
+  buildIssue,
+  buildPlayedRound,
+  repeatValue,
+  type TestRecords,
+} from '@niblick/domain/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 
-async function openRecap(round: Round = buildPlayedRound({ totalPutts: 40 }), records: TestRecords = {}) {
+async function openRecap(
+  round: Round = buildPlayedRound({ totalPutts: 40 }),
+  records: TestRecords = {},
+) {
   const app = await renderApp({ rounds: [round], ...records });
   await navigateTo('Recap', { roundId: round.id });
   await screen.findByText('Where the strokes went');
@@ -32,7 +42,9 @@ it('shows each loss with its holes, numbered as on the course', async () => {
     ...repeatValue({ strokes: 4, putts: 2 }, 5),
   ]);
 
-  await openRecap(buildPlayedRound({ holeCount: 9, firstHoleNumber: 10, holes }), { clubs: [driver] });
+  await openRecap(buildPlayedRound({ holeCount: 9, firstHoleNumber: 10, holes }), {
+    clubs: [driver],
+  });
 
   expect(screen.getByLabelText('Putting: 1 stroke. Hole 10')).toBeOnTheScreen();
   expect(screen.getByLabelText('Off the tee: 2 strokes. Hole 11')).toBeOnTheScreen();
@@ -76,16 +88,20 @@ describe('proposal', () => {
   });
 
   it('lets the golfer keep working on an open issue of the category', async () => {
-    await openRecap(undefined, { issues: [buildIssue({ title: 'Lag putting', category: 'putting' })] });
+    await openRecap(undefined, {
+      issues: [buildIssue({ title: 'Lag putting', category: 'putting' })],
+    });
 
-    await pressButton('Keep working on that');
+    await pressButton('Keep at it');
 
-    expect(screen.getByRole('button', { name: /Lag putting/ })).toBeOnTheScreen();
+    expect(screen.getByText('Taken to practice')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Mark reviewed' })).toBeOnTheScreen();
   });
 
   it('does not mention an issue that was overcome', async () => {
-    await openRecap(undefined, { issues: [buildIssue({ category: 'putting', stage: 'overcome' })] });
+    await openRecap(undefined, {
+      issues: [buildIssue({ category: 'putting', stage: 'overcome' })],
+    });
 
     expect(screen.queryByText(/already working on/)).toBeNull();
   });

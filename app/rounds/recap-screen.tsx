@@ -3,7 +3,6 @@ import {
   calculateStrokeLosses,
   type Club,
   type IssueFields,
-  isActiveIssue,
   issueFormSchema,
   markRoundReviewed,
   proposeIssue,
@@ -15,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { IssueProgressRecap } from '@/components/issues/issue-progress-recap';
+import { ActiveIssueNotice } from '@/components/rounds/recap/active-issue-notice';
 import {
   IssueProposalCard,
   PROPOSED_ISSUE_TITLES,
@@ -106,10 +106,17 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
   function renderFooter(): ReactElement | null {
     if (isProposing) {
       return (
-        <ButtonRow>
-          <Button label="Skip" variant="secondary" onPress={() => setIsProposalClosed(true)} />
-          <Button label="Create issue" onPress={form.handleSubmit(createRoundIssue)} />
-        </ButtonRow>
+        <>
+          <ActiveIssueNotice
+            control={form.control}
+            issueSummaries={issueSummaries}
+            onKeepIssue={setKeptIssueId}
+          />
+          <ButtonRow>
+            <Button label="Skip" variant="secondary" onPress={() => setIsProposalClosed(true)} />
+            <Button label="Create issue" onPress={form.handleSubmit(createRoundIssue)} />
+          </ButtonRow>
+        </>
       );
     }
     if (!wasReviewed) {
@@ -155,13 +162,7 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
         losses={calculateStrokeLosses(round.holes, clubs)}
         proposedCategory={category}
       />
-      {isProposing && (
-        <IssueProposalCard
-          form={form}
-          activeIssues={issueSummaries.map(({ issue }) => issue).filter(isActiveIssue)}
-          onKeepIssue={(issue) => setKeptIssueId(issue.id)}
-        />
-      )}
+      {isProposing && <IssueProposalCard form={form} proposedCategory={category} />}
       <RoundIssuesSection issueSummaries={roundIssues} />
       <IssueProgressRecap roundId={round.id} />
       <DerivedStatsSections rounds={[round]} />

@@ -1,5 +1,10 @@
 import type { HoleScore, Round } from '@niblick/domain';
-import { buildHoles, buildPlayedRound, buildRound, repeatValue } from '@niblick/domain/test/builders';
+import {
+  buildHoles,
+  buildPlayedRound,
+  buildRound,
+  repeatValue,
+} from '@niblick/domain/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '@/test/interactions';
@@ -145,7 +150,11 @@ describe('packing list', () => {
 
 describe('editing', () => {
   it('refuses nine holes once the tenth is scored', async () => {
-    await openEditForm(buildRound({ holes: buildHoles([...repeatValue({ strokes: 5 }, 10), ...repeatValue({}, 8)]) }));
+    await openEditForm(
+      buildRound({
+        holes: buildHoles([...repeatValue({ strokes: 5 }, 10), ...repeatValue({}, 8)]),
+      }),
+    );
 
     await pressControl('radio', '9 holes');
 
@@ -164,7 +173,10 @@ describe('editing', () => {
   });
 
   it('keeps the pars of scored holes when a course is remembered', async () => {
-    const round = buildRound({ course: 'Oak Hollow', holes: buildHoles(repeatValue({ strokes: 5 }, 9)) });
+    const round = buildRound({
+      course: 'Oak Hollow',
+      holes: buildHoles(repeatValue({ strokes: 5 }, 9)),
+    });
     await openEditForm(round, [buildOakHollowRound()]);
 
     await pressControl('radio', '18 holes');

@@ -1,5 +1,12 @@
 import type { HoleScore, Round } from '@niblick/domain';
-import { buildClub, buildHoles, buildPlayedRound, buildRound, repeatValue, type TestRecords } from '@niblick/domain/test/builders';
+import {
+  buildClub,
+  buildHoles,
+  buildPlayedRound,
+  buildRound,
+  repeatValue,
+  type TestRecords,
+} from '@niblick/domain/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setIsCountingPutts } from '@/lib/scorecard-settings';
@@ -94,7 +101,9 @@ describe('steppers', () => {
     await openScorecard(buildNine());
     const stepper = await findStepper('Strokes');
 
-    await act(async () => fireEvent(stepper, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
+    await act(async () =>
+      fireEvent(stepper, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+    );
 
     expect(await findHoleTab('Hole 1, par 4, score 5')).toBeOnTheScreen();
   });

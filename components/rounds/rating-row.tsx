@@ -48,7 +48,7 @@ export function RatingRow({ values, onSave }: RatingRowProps): ReactElement {
             control={control}
             name="courseRating"
             label="Course rating"
-            hint="Like 71.5"
+            placeholder="e.g. 71.5"
             keyboardType="decimal-pad"
             containerStyle={styles.field}
           />
@@ -56,7 +56,7 @@ export function RatingRow({ values, onSave }: RatingRowProps): ReactElement {
             control={control}
             name="slopeRating"
             label="Slope"
-            hint="Like 128"
+            placeholder="e.g. 128"
             keyboardType="number-pad"
             containerStyle={styles.field}
           />

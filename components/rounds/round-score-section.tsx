@@ -3,7 +3,6 @@ import {
   calculateParTotals,
   calculateRoundTotals,
   getRoundDate,
-  type HoleResult,
   PARS,
   type Round,
 } from '@niblick/domain';
@@ -16,37 +15,30 @@ import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
 import { formatRecordDate } from '@/lib/format/dates';
-import { formatCount, formatOneDecimal, joinDetails } from '@/lib/format/text';
+import { formatOneDecimal, joinDetails } from '@/lib/format/text';
 import { useStackNavigation } from '@/lib/navigation/routes';
-
-/** Returns, for example, "Par 3s 3.3 · 4s 5.0 · 5s 6.3". A line never breaks inside a pair. */
-function formatParAverages(holes: HoleResult[]): string {
-  const averages = calculateParAverages(calculateParTotals(holes));
-  const parts: string[] = [];
-  for (const par of PARS) {
-    const average = averages[par];
-    if (average !== null) parts.push(`${par}s\u00A0${formatOneDecimal(average)}`);
-  }
-  return `Par ${joinDetails(...parts)}`;
-}
 
 /** The totals and the whole card of one of the user's rounds. A hole opens on the scorecard. */
 export function RoundScoreSection({ round }: { round: Round }): ReactElement {
   const navigation = useStackNavigation();
   const { totalPutts, scoredHoleCount } = calculateRoundTotals(round.holes);
+  const parAverages = calculateParAverages(calculateParTotals(round.holes));
   const date = formatRecordDate(getRoundDate(round), 'shortDate');
 
   return (
     <View>
       <ScoreHeadline kicker={joinDetails(round.course, date)} holes={round.holes}>
-        {totalPutts !== null && (
-          <AppText variant="detail" color="secondaryText">
-            {formatCount(totalPutts, 'putt')}
-          </AppText>
-        )}
-        <AppText variant="detail" color="secondaryText" align="right">
-          {formatParAverages(round.holes)}
-        </AppText>
+        <View style={styles.metrics}>
+          {totalPutts !== null && <SmallMetric label="Putts" value={String(totalPutts)} />}
+          {PARS.map((par) => {
+            const average = parAverages[par];
+            return (
+              average !== null && (
+                <SmallMetric key={par} label={`Par ${par}s`} value={formatOneDecimal(average)} />
+              )
+            );
+          })}
+        </View>
       </ScoreHeadline>
       <ScorecardTable
         holes={round.holes}
@@ -65,4 +57,20 @@ export function RoundScoreSection({ round }: { round: Round }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginTop: SPACING.md } });
+function SmallMetric({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`}>
+      <AppText variant="listTitle" align="right">
+        {value}
+      </AppText>
+      <AppText variant="caption" color="tertiaryText" align="right">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  notice: { marginTop: SPACING.md },
+});

@@ -42,7 +42,13 @@ export function ScoreHeadline({ kicker, holes, children }: ScoreHeadlineProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   score: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  details: { flex: 1, alignItems: 'flex-end', paddingBottom: SPACING.sm },
+  details: { maxWidth: '100%', alignItems: 'flex-end', paddingBottom: SPACING.md },
 });

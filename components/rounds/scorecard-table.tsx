@@ -14,7 +14,7 @@ import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 import { describeHole } from '@/lib/format/hole';
 import { createThemedStyles } from '@/lib/theme';
 
-const ROW_HEIGHT = 22;
+const ROW_HEIGHT = 20;
 const SCORE_ROW_HEIGHT = 28;
 
 type ScorecardTableProps = {

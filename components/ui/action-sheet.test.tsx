@@ -4,7 +4,14 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { pressButton } from '@/test/interactions';
 
 function buildSheet(visible: boolean, onPress: () => void) {
-  return <ActionSheet visible={visible} title="Options" actions={[{ label: 'Report', onPress }]} onClose={jest.fn()} />;
+  return (
+    <ActionSheet
+      visible={visible}
+      title="Options"
+      actions={[{ label: 'Report', onPress }]}
+      onClose={jest.fn()}
+    />
+  );
 }
 
 it('does not run the chosen action while the sheet is visible', async () => {

@@ -6,10 +6,13 @@ import { enterScores, startRound } from '../support/scorecard';
 test('40 putts propose a putting issue, which Home shows as found', async ({ openApp }) => {
   const page = await openApp(await createTestUser());
   await startRound(page);
-  await enterScores(page, [...repeatValue({ strokes: 5, putts: 3 }, 4), ...repeatValue({ strokes: 5, putts: 2 }, 14)]);
+  await enterScores(page, [
+    ...repeatValue({ strokes: 5, putts: 3 }, 4),
+    ...repeatValue({ strokes: 5, putts: 2 }, 14),
+  ]);
 
   await page.getByRole('button', { name: 'Finish' }).click();
-  await expect(page.getByText('40 putts', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('Putts: 40', { exact: true })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Putting' })).toBeChecked();
   await page.getByRole('button', { name: 'Create issue' }).click();
   await page.getByRole('button', { name: 'Mark reviewed' }).click();

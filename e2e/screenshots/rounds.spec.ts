@@ -12,12 +12,26 @@ const PUTTS = [2, 3, 2, 3, 2, 1, 2, 3, 2, 2, 3, 2, 2, 1, 3, 2, 3, 2];
 const DRIVER_HOLE_NUMBERS = [1, 5, 7, 13];
 
 function buildScoredRound(scoredHoleCount: number, overrides: Partial<Round> = {}): Round {
-  const holes = PARS.map((par, index) => (index < scoredHoleCount ? { par, strokes: STROKES[index], putts: PUTTS[index] } : { par }));
-  const packing = ['Balls', 'Glove', 'Tees', 'Rain gear'].map((label, index) => ({ label, done: index < 2 }));
-  return buildRound({ teeTime: new Date().toISOString(), holes: buildHoles(holes), packing, ...overrides });
+  const holes = PARS.map((par, index) =>
+    index < scoredHoleCount ? { par, strokes: STROKES[index], putts: PUTTS[index] } : { par },
+  );
+  const packing = ['Balls', 'Glove', 'Tees', 'Rain gear'].map((label, index) => ({
+    label,
+    done: index < 2,
+  }));
+  return buildRound({
+    teeTime: new Date().toISOString(),
+    holes: buildHoles(holes),
+    packing,
+    ...overrides,
+  });
 }
 
-async function openAppWithRounds(openApp: OpenApp, rounds: Round[], issues: Issue[] = []): Promise<Page> {
+async function openAppWithRounds(
+  openApp: OpenApp,
+  rounds: Round[],
+  issues: Issue[] = [],
+): Promise<Page> {
   const user = await createTestUser();
   const clubs = STANDARD_CLUBS.map((fields) => buildClub(fields));
   for (const hole of rounds.flatMap((round) => round.holes)) {
@@ -33,7 +47,11 @@ async function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 test('round form', async ({ openApp }) => {
   const rounds = ['Heron Marsh', 'Oak Hollow', 'Saltings'].map((course, index) =>
-    buildScoredRound(18, { course, stage: 'reviewed', teeTime: addDays(new Date(), -1 - index).toISOString() }),
+    buildScoredRound(18, {
+      course,
+      stage: 'reviewed',
+      teeTime: addDays(new Date(), -1 - index).toISOString(),
+    }),
   );
   const page = await openAppWithRounds(openApp, rounds);
   await pressButton(page, /^Book /);
@@ -113,7 +131,7 @@ test('recap with an open issue', async ({ openApp }) => {
   const page = await openAppWithRounds(openApp, [buildScoredRound(18)], [issue]);
   await pressButton(page, 'Resume round');
   await pressButton(page, 'Finish');
-  await page.getByRole('button', { name: 'Keep working on that' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('button', { name: 'Keep at it' })).toBeVisible();
   await captureScreen(page, 'recap-open-issue');
 });
 

@@ -13,7 +13,9 @@ export async function startRound(page: Page, course = 'Heron Marsh'): Promise<vo
 /** Taps the stepper named `name` until it shows `value`, and returns the tap count. */
 async function setStepper(page: Page, name: string, value: number): Promise<number> {
   const shownValue = Number(await page.getByRole('slider', { name }).getAttribute('aria-valuenow'));
-  const button = page.getByRole('button', { name: `${value > shownValue ? 'Increase' : 'Decrease'} ${name}` });
+  const button = page.getByRole('button', {
+    name: `${value > shownValue ? 'Increase' : 'Decrease'} ${name}`,
+  });
   const tapCount = Math.abs(value - shownValue);
   for (let index = 0; index < tapCount; index += 1) {
     await button.click();
@@ -42,7 +44,10 @@ export async function swipeHole(page: Page, distance: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
   for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x + fraction * distance, y }] });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: x + fraction * distance, y }],
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

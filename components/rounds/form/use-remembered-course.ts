@@ -60,13 +60,14 @@ export function useRememberedCourse(
       return;
     }
 
-    const currentValues = form.getValues();
     const pars = getCoursePars(latestRound, firstHoleNumber);
     for (const hole of existingHoles) {
       if (hole.strokes !== null) pars[hole.number - 1] = hole.par;
     }
-    valuesBeforeFillRef.current ??= currentValues;
-    setCourseValues({ pars, ...toRatingInput(latestRound) });
+    valuesBeforeFillRef.current ??= form.getValues();
+    const hasRating = latestRound.courseRating !== null;
+    const rating = hasRating ? toRatingInput(latestRound) : valuesBeforeFillRef.current;
+    setCourseValues({ ...rating, pars });
     setIsRemembered(true);
   }
 

@@ -1,15 +1,8 @@
-import {
-  type Issue,
-  ISSUE_CATEGORIES,
-  type IssueCategory,
-  type IssueFields,
-} from '@niblick/domain';
+import { ISSUE_CATEGORIES, type IssueCategory, type IssueFields } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -25,19 +18,14 @@ export const PROPOSED_ISSUE_TITLES: Record<IssueCategory, string> = {
   other: 'Save more pars',
 };
 
-type IssueProposalCardProps = {
-  form: UseFormReturn<IssueFields>;
-  activeIssues: Issue[];
-  onKeepIssue: (issue: Issue) => void;
-};
+type IssueProposalCardProps = { form: UseFormReturn<IssueFields>; proposedCategory: IssueCategory };
 
 export function IssueProposalCard({
   form,
-  activeIssues,
-  onKeepIssue,
+  proposedCategory,
 }: IssueProposalCardProps): ReactElement {
   const selectedCategory = useWatch({ control: form.control, name: 'category' });
-  const activeIssue = activeIssues.find((issue) => issue.category === selectedCategory);
+  const categories = [...new Set([proposedCategory, ...ISSUE_CATEGORIES])];
 
   function selectCategory(category: IssueCategory): void {
     const title = form.getValues('title').trim();
@@ -60,8 +48,8 @@ export function IssueProposalCard({
         returnKeyType="done"
         trailing={<Icon name="pencil" size="sm" color="secondaryText" />}
       />
-      <ChipRow wrap>
-        {ISSUE_CATEGORIES.map((category) => (
+      <ChipRow>
+        {categories.map((category) => (
           <Chip
             key={category}
             label={ISSUE_CATEGORY_LABELS[category]}
@@ -70,26 +58,11 @@ export function IssueProposalCard({
           />
         ))}
       </ChipRow>
-      {activeIssue && (
-        <View>
-          <AppText
-            variant="detail"
-            color="secondaryText"
-          >{`You’re already working on “${activeIssue.title}”.`}</AppText>
-          <Button
-            label="Keep working on that"
-            variant="text"
-            trailingIcon="arrow-right"
-            onPress={() => onKeepIssue(activeIssue)}
-            style={styles.keepButton}
-          />
-        </View>
-      )}
     </Card>
   );
 }
 
+// ChipRow extends by one page gutter on each side, so the card's padding matches it.
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.lg },
-  keepButton: { alignSelf: 'flex-start' },
+  card: { marginTop: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
 });

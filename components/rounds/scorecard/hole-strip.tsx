@@ -1,6 +1,6 @@
 import { getDisplayHoleNumber, type HoleResult } from '@niblick/domain';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScoreMark } from '@/components/rounds/score-mark';
@@ -9,8 +9,6 @@ import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 import { describeHole } from '@/lib/format/hole';
 import { createThemedStyles } from '@/lib/theme';
-
-const CELL_WIDTH = SIZE.touchTarget;
 
 type HoleStripProps = {
   holes: HoleResult[];
@@ -29,23 +27,25 @@ export function HoleStrip({
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  const stripWidth = useWindowDimensions().width - 2 * SPACING.gutter;
+  // Whole cells fill the strip, so that no hole number is cut at its edges.
+  const visibleCellCount = Math.floor(stripWidth / SIZE.touchTarget);
+  const cellWidth = stripWidth / visibleCellCount;
+  const scrollOffset =
+    Math.max(0, selectedHoleNumber - 1 - Math.floor(visibleCellCount / 2)) * cellWidth;
 
-  useEffect(() => {
-    if (width === 0) return;
-    const cellCenter = (selectedHoleNumber - 0.5) * CELL_WIDTH;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, cellCenter - width / 2),
-      animated: !isMotionReduced,
-    });
-  }, [selectedHoleNumber, width, isMotionReduced]);
+  const scrollToSelectedHole = useCallback(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
+
+  useEffect(scrollToSelectedHole, [scrollToSelectedHole]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={scrollToSelectedHole}
       style={styles.strip}
     >
       <View role="tablist" style={styles.cells}>
@@ -53,6 +53,7 @@ export function HoleStrip({
           <HoleCell
             key={hole.number}
             hole={hole}
+            width={cellWidth}
             displayNumber={getDisplayHoleNumber(hole.number, firstHoleNumber)}
             isSelected={hole.number === selectedHoleNumber}
             onSelect={onSelect}
@@ -65,6 +66,7 @@ export function HoleStrip({
 
 type HoleCellProps = {
   hole: HoleResult;
+  width: number;
   displayNumber: number;
   isSelected: boolean;
   onSelect: (holeNumber: number) => void;
@@ -72,6 +74,7 @@ type HoleCellProps = {
 
 const HoleCell = memo(function HoleCell({
   hole,
+  width,
   displayNumber,
   isSelected,
   onSelect,
@@ -84,7 +87,7 @@ const HoleCell = memo(function HoleCell({
       aria-label={describeHole(hole, displayNumber)}
       aria-selected={isSelected}
       onPress={() => onSelect(hole.number)}
-      style={[styles.cell, isSelected && styles.selected]}
+      style={[styles.cell, { width }, isSelected && styles.selected]}
     >
       <AppText
         variant="caption"
@@ -108,7 +111,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   cells: { flexDirection: 'row' },
   cell: {
-    width: CELL_WIDTH,
     alignItems: 'center',
     gap: SPACING.xxs,
     paddingTop: SPACING.sm,

@@ -52,7 +52,7 @@ export function ScorecardFooter({
   }
 
   function getMainAction(): ButtonProps {
-    if (isHoleRecorded && isPlayed(round)) return { label: 'Done', onPress: onDone };
+    if (hole.strokes !== null && isPlayed(round)) return { label: 'Done', onPress: onDone };
     if (isHoleRecorded && areAllHolesScored(round.holes)) {
       return { label: 'Finish', icon: 'flag-triangle-right', onPress: onFinish };
     }

@@ -10,7 +10,10 @@ it('limits the suggested putts to the recorded strokes', () => {
 });
 
 it('steps the strokes from their suggestion and leaves the putts unrecorded', () => {
-  expect(stepStrokes(buildRound(), TARGET, 1, NOW).holes[0]).toMatchObject({ strokes: 6, putts: null });
+  expect(stepStrokes(buildRound(), TARGET, 1, NOW).holes[0]).toMatchObject({
+    strokes: 6,
+    putts: null,
+  });
 });
 
 it('records the suggested strokes when the putts are stepped', () => {
