@@ -8,6 +8,7 @@ import { ContourPanel } from '@/components/ui/contour-panel';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
 import { useDeviceServices } from '@/lib/device/device-services';
+import { formatInvitation } from '@/lib/format/invitation';
 import { showToast } from '@/lib/toast';
 
 export function FriendIdCard({ friendId }: { friendId: string }): ReactElement {
@@ -19,7 +20,7 @@ export function FriendIdCard({ friendId }: { friendId: string }): ReactElement {
   }
 
   function shareFriendId(): Promise<void> {
-    return sharing.shareText(`Find me on Niblick. My friend ID is ${formatFriendId(friendId)}.`);
+    return sharing.shareText(formatInvitation(friendId));
   }
 
   return (

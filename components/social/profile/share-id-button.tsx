@@ -1,13 +1,13 @@
-import { formatFriendId } from '@niblick/domain';
 import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { useProfile } from '@/lib/data/profile';
 import { useDeviceServices } from '@/lib/device/device-services';
+import { formatInvitation } from '@/lib/format/invitation';
 
 export function ShareIdButton(props: Pick<ButtonProps, 'variant' | 'style'>): ReactElement {
   const { sharing } = useDeviceServices();
-  const invitation = `Follow me on Niblick. My friend ID is ${formatFriendId(useProfile().friendId)}.`;
+  const invitation = formatInvitation(useProfile().friendId);
 
   return (
     <Button

@@ -1,0 +1,117 @@
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+import { buildErrorResponse, FakeServer } from '@/test/fake-server';
+import { createFakeServices } from '@/test/fake-services';
+import { renderRoot } from '@/test/render-app';
+
+async function renderSignIn() {
+  const server = new FakeServer();
+  renderRoot(createFakeServices());
+  await fillField('Email', 'alex@example.com');
+  return server;
+}
+
+async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('sign-in', () => {
+  it('asks for a missing password', async () => {
+    await renderSignIn();
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter your password');
+  });
+
+  it('shows the server’s message for wrong credentials', async () => {
+    const server = await renderSignIn();
+    server.setRoute('POST /auth/signin', () => buildErrorResponse(401, 'invalid_credentials', 'That isn’t right.'));
+    await fillField('Password', 'wrong-password');
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t right.');
+  });
+
+  it('signs in with the same typed text after a network failure', async () => {
+    const server = await renderSignIn();
+    server.setRoute('POST /auth/signin', () => ({ status: 200, body: server.createAccount() }));
+    server.isReachable = false;
+    await fillField('Password', 'test-password');
+    await pressButton('Sign in');
+    await screen.findByText(/You’re offline/);
+    server.isReachable = true;
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Book your first round')).toBeOnTheScreen();
+  });
+
+  it('ignores the return key while a request is in flight', async () => {
+    const server = await renderSignIn();
+    server.setRoute('POST /auth/signin', () => new Promise(() => undefined));
+    await fillField('Password', 'test-password');
+    await pressButton('Sign in');
+
+    await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
+
+    expect(server.getRequests('POST /auth/signin')).toHaveLength(1);
+  });
+});
+
+describe('sign-up', () => {
+  it('starts with the email typed on the sign-in screen', async () => {
+    await renderSignIn();
+
+    await pressButton('Create an account');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@example.com');
+  });
+
+  it('attaches the error for a taken email to its field', async () => {
+    const server = await renderSignIn();
+    server.setRoute('POST /auth/signup', () => buildErrorResponse(409, 'email_taken', 'Already taken.'));
+    await pressButton('Create an account');
+    await fillField('Name', 'Alex');
+    await fillField('Password', 'test-password');
+
+    await pressButton('Create account');
+
+    expect(await screen.findByHintText('Already taken.')).toHaveAccessibleName('Email');
+  });
+});
+
+describe('password reset', () => {
+  async function renderCodeForm() {
+    const server = await renderSignIn();
+    server.setRoute('POST /auth/password-reset', () => ({ status: 204, body: null }));
+    await pressButton('Forgot it?');
+    await pressButton('Email me a code');
+    return server;
+  }
+
+  it('attaches the error for a wrong code to its field', async () => {
+    const server = await renderCodeForm();
+    server.setRoute('POST /auth/password-reset/confirm', () => buildErrorResponse(400, 'invalid_reset_code', 'Wrong code.'));
+    await fillField('Code', '123 456');
+    await fillField('New password', 'new-password');
+
+    await pressButton('Save and sign in');
+
+    expect(await screen.findByHintText('Wrong code.')).toHaveAccessibleName('Code');
+  });
+
+  it('sends a new code to the same address', async () => {
+    const server = await renderCodeForm();
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('A new code is on its way');
+    expect(server.getRequests('POST /auth/password-reset')[1]?.body).toEqual({ email: 'alex@example.com' });
+  });
+});

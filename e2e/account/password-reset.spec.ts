@@ -1,0 +1,32 @@
+import { formatFriendId } from '@niblick/domain';
+import { buildPlayedRound } from '@niblick/domain/test/builders';
+
+import { createTestUser, expect, pushRecords, test } from '../support';
+import { invalidateAccessToken, openSettings, requestResetCode, submitNewPassword } from '../support/account';
+
+test('a password reset keeps the rounds, friend ID and points', async ({ openApp }) => {
+  const user = await createTestUser();
+  await pushRecords(user, { rounds: [buildPlayedRound({ stage: 'reviewed', totalStrokes: 88 })] });
+  const page = await openApp(null);
+
+  await submitNewPassword(page, await requestResetCode(page, user.email));
+
+  await expect(page.getByText('88.0')).toBeVisible();
+  await openSettings(page);
+  await expect(page.getByText(formatFriendId(user.profile.friendId))).toBeVisible();
+  await expect(page.getByText('260', { exact: true })).toBeVisible();
+});
+
+test('a password reset signs out the other devices', async ({ openApp }) => {
+  const user = await createTestUser();
+  const otherPage = await openApp(user);
+  await expect(otherPage.getByRole('heading', { name: 'Welcome, Alex' })).toBeVisible();
+  await invalidateAccessToken(otherPage);
+  const page = await openApp(null);
+  await submitNewPassword(page, await requestResetCode(page, user.email));
+  await expect(page.getByRole('heading', { name: 'Welcome, Alex' })).toBeVisible();
+
+  await otherPage.reload();
+
+  await expect(otherPage.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});

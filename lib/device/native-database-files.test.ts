@@ -1,0 +1,34 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
+
+const mockStatement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => ({ prepareAsync: async () => mockStatement }),
+  deleteDatabaseAsync: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+it('returns the rows of a query as arrays', async () => {
+  mockStatement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [[7]] });
+  const connection = await nativeDatabaseFiles.open('a.db');
+
+  expect(await connection.query('SELECT ?', [7])).toEqual([[7]]);
+});
+
+it('finalizes a statement that fails', async () => {
+  mockStatement.executeForRawResultAsync.mockRejectedValue(new Error('disk full'));
+  const connection = await nativeDatabaseFiles.open('a.db');
+
+  await expect(connection.query('SELECT 1', [])).rejects.toThrow('disk full');
+
+  expect(mockStatement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+it('deletes a file by its name', async () => {
+  await nativeDatabaseFiles.delete('a.db');
+
+  expect(deleteDatabaseAsync).toHaveBeenCalledWith('a.db');
+});
