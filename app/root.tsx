@@ -25,8 +25,9 @@ export function Root({ services }: { services: DeviceServices }): ReactElement {
     createSessionManager(createPublicApiClient(services.apiUrl), services),
   );
 
+  useEffect(() => observeDeviceState(), []);
+
   useEffect(() => {
-    observeDeviceState();
     void sessionManager.restoreSession();
     return () => void sessionManager.closeSession();
   }, [sessionManager]);
