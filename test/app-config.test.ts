@@ -3,7 +3,10 @@ import { execFileSync } from 'node:child_process';
 type ManifestElement = { $: Record<string, string> };
 
 // Introspection runs every config plugin, and yields the native files that a build would contain.
-const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1' } });
+const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+  encoding: 'utf8',
+  env: { ...process.env, EXPO_OFFLINE: '1' },
+});
 const { ios, android } = JSON.parse(output)._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -29,7 +32,18 @@ it('declares only the iOS permissions that the app uses, each with its own reaso
 it('declares only the Android permissions that the app uses', () => {
   const names = manifest['uses-permission']
     .filter((element: ManifestElement) => element.$['tools:node'] !== 'remove')
-    .map((element: ManifestElement) => element.$['android:name'].replace('android.permission.', ''));
+    .map((element: ManifestElement) =>
+      element.$['android:name'].replace('android.permission.', ''),
+    );
 
-  expect(names.sort()).toEqual(['ACCESS_NETWORK_STATE', 'BLUETOOTH', 'CAMERA', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'RECORD_AUDIO', 'VIBRATE', 'WAKE_LOCK']);
+  expect(names.sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'BLUETOOTH',
+    'CAMERA',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'RECORD_AUDIO',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ]);
 });

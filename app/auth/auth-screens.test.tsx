@@ -30,7 +30,9 @@ describe('sign-in', () => {
 
   it('shows the server’s message for wrong credentials', async () => {
     const server = await renderSignIn();
-    server.setRoute('POST /auth/signin', () => buildErrorResponse(401, 'invalid_credentials', 'That isn’t right.'));
+    server.setRoute('POST /auth/signin', () =>
+      buildErrorResponse(401, 'invalid_credentials', 'That isn’t right.'),
+    );
     await fillField('Password', 'wrong-password');
 
     await pressButton('Sign in');
@@ -75,7 +77,9 @@ describe('sign-up', () => {
 
   it('attaches the error for a taken email to its field', async () => {
     const server = await renderSignIn();
-    server.setRoute('POST /auth/signup', () => buildErrorResponse(409, 'email_taken', 'Already taken.'));
+    server.setRoute('POST /auth/signup', () =>
+      buildErrorResponse(409, 'email_taken', 'Already taken.'),
+    );
     await pressButton('Create an account');
     await fillField('Name', 'Alex');
     await fillField('Password', 'test-password');
@@ -97,7 +101,9 @@ describe('password reset', () => {
 
   it('attaches the error for a wrong code to its field', async () => {
     const server = await renderCodeForm();
-    server.setRoute('POST /auth/password-reset/confirm', () => buildErrorResponse(400, 'invalid_reset_code', 'Wrong code.'));
+    server.setRoute('POST /auth/password-reset/confirm', () =>
+      buildErrorResponse(400, 'invalid_reset_code', 'Wrong code.'),
+    );
     await fillField('Code', '123 456');
     await fillField('New password', 'new-password');
 
@@ -112,6 +118,8 @@ describe('password reset', () => {
     await pressButton('Send a new code');
 
     await screen.findByText('A new code is on its way');
-    expect(server.getRequests('POST /auth/password-reset')[1]?.body).toEqual({ email: 'alex@example.com' });
+    expect(server.getRequests('POST /auth/password-reset')[1]?.body).toEqual({
+      email: 'alex@example.com',
+    });
   });
 });

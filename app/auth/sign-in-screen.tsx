@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
 import { AppText } from '@/components/ui/app-text';
@@ -18,9 +18,13 @@ import { useRequestSubmit } from '@/lib/forms/use-request-submit';
 import type { AuthScreenProps } from '@/lib/navigation/auth-routes';
 
 const MIN_HERO_HEIGHT = 208;
+/** In a shorter window, the large wordmark would cover the flag. */
+const LARGE_WORDMARK_MIN_WINDOW_HEIGHT = 660;
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
+  const wordmarkVariant = height < LARGE_WORDMARK_MIN_WINDOW_HEIGHT ? 'title' : 'display';
   const signOutNotice = useSignOutNotice();
   const { signIn } = useAuthActions();
   const form = useForm({
@@ -37,7 +41,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     <Screen padded={false} safeTop={false}>
       {isFocused && <StatusBar style="light" />}
       <ContourPanel variant="hero" style={styles.hero}>
-        <AppText role="heading" variant="display" color="onBrand">
+        <AppText role="heading" variant={wordmarkVariant} color="onBrand">
           Niblick
         </AppText>
         <AppText variant="listTitle" color="onBrandSecondary">

@@ -1,4 +1,10 @@
-import { buildClub, buildIssue, buildPlayedRound, buildPracticeSession, buildRound } from '@niblick/domain/test/builders';
+import {
+  buildClub,
+  buildIssue,
+  buildPlayedRound,
+  buildPracticeSession,
+  buildRound,
+} from '@niblick/domain/test/builders';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
@@ -30,7 +36,10 @@ async function submitName(name: string) {
 describe('profile', () => {
   it('shows the new name after saving it', async () => {
     const { server, credentials } = await renderSettings();
-    server.setRoute('PATCH /me', ({ body }) => ({ status: 200, body: Object.assign({}, credentials.profile, body) }));
+    server.setRoute('PATCH /me', ({ body }) => ({
+      status: 200,
+      body: Object.assign({}, credentials.profile, body),
+    }));
 
     await submitName('Sam Reed');
 
@@ -60,7 +69,9 @@ describe('profile', () => {
 
     await pressButton('Share friend ID');
 
-    expect(services.sharing.shareText).toHaveBeenCalledWith('Follow me on Niblick. My friend ID is K7RM 4XQ2.');
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      'Follow me on Niblick. My friend ID is K7RM 4XQ2.',
+    );
   });
 
   it('uploads nothing when the photo picker is cancelled', async () => {
@@ -75,7 +86,9 @@ describe('profile', () => {
   it('shows why the server refused a photo', async () => {
     jest.mocked(pickAvatarPhoto).mockResolvedValue('file:///cache/photo.jpg');
     const { server } = await renderSettings();
-    server.setRoute('POST /media', () => buildErrorResponse(413, 'payload_too_large', 'That photo is too large.'));
+    server.setRoute('POST /media', () =>
+      buildErrorResponse(413, 'payload_too_large', 'That photo is too large.'),
+    );
 
     await pressButton('Change photo');
 
@@ -86,8 +99,13 @@ describe('profile', () => {
 describe('a rejected change', () => {
   async function renderWithRejection() {
     const { server } = await renderApp({ rounds: [UPCOMING_ROUND] });
-    const rejected = [{ type: 'round', id: UPCOMING_ROUND.id, path: '', message: 'Enter a course' }];
-    server.setRoute('POST /sync', () => ({ status: 200, body: { cursor: 1, hasMore: false, changes: [], rejected, points: 250 } }));
+    const rejected = [
+      { type: 'round', id: UPCOMING_ROUND.id, path: '', message: 'Enter a course' },
+    ];
+    server.setRoute('POST /sync', () => ({
+      status: 200,
+      body: { cursor: 1, hasMore: false, changes: [], rejected, points: 250 },
+    }));
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Glove' }));
     await navigateTo('Settings');
     await pressButton('Sync now');
@@ -98,7 +116,9 @@ describe('a rejected change', () => {
   it('is listed with its reason', async () => {
     await renderWithRejection();
 
-    expect(await screen.findByRole('button', { name: /Round at Heron Marsh/ })).toHaveTextContent(/Enter a course/);
+    expect(await screen.findByRole('button', { name: /Round at Heron Marsh/ })).toHaveTextContent(
+      /Enter a course/,
+    );
   });
 
   it('syncs on Try again once the server accepts it', async () => {
@@ -123,7 +143,9 @@ describe('export', () => {
     await pressButton(/^Export/);
     await pressButton(label);
 
-    await waitFor(() => expect(services.sharing.shareCsvFile.mock.lastCall[0].content).toContain(expectedText));
+    await waitFor(() =>
+      expect(services.sharing.shareCsvFile.mock.lastCall[0].content).toContain(expectedText),
+    );
   });
 
   it('says when there is nothing to export', async () => {
@@ -142,7 +164,9 @@ describe('export', () => {
     await pressButton(/^Export/);
     await pressButton('Clubs');
 
-    expect(await screen.findByText('We couldn’t export your clubs. Please try again.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('We couldn’t export your clubs. Please try again.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -155,7 +179,9 @@ it('says in the sign-out dialog that unsynced changes are kept', async () => {
 
   await pressButton('Sign out');
 
-  expect(services.dialogs.confirm.mock.lastCall[0].message).toContain('We’ll keep 1 unsynced change on this phone');
+  expect(services.dialogs.confirm.mock.lastCall[0].message).toContain(
+    'We’ll keep 1 unsynced change on this phone',
+  );
 });
 
 it('erases the database file when the account is deleted', async () => {

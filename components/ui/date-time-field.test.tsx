@@ -12,21 +12,33 @@ jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
 
 async function openPicker(onChange = jest.fn()) {
   render(
-    <DeviceServicesContext value={{ ...createFakeServices(), DateTimePicker: NativeDateTimePicker }}>
-      <DateTimeField label="Tee time" mode="time" value={new Date(2027, 5, 13, 8, 40)} onChange={onChange} />
+    <DeviceServicesContext
+      value={{ ...createFakeServices(), DateTimePicker: NativeDateTimePicker }}
+    >
+      <DateTimeField
+        label="Tee time"
+        mode="time"
+        value={new Date(2027, 5, 13, 8, 40)}
+        onChange={onChange}
+      />
     </DeviceServicesContext>,
   );
   await userEvent.press(screen.getByRole('button', { name: /^Tee time: 8:40/ }));
 }
 
 function getSystemPickerProps() {
-  return Platform.OS === 'android' ? openAndroidDialog.mock.lastCall?.[0] : screen.UNSAFE_getByType(SystemPicker).props;
+  return Platform.OS === 'android'
+    ? openAndroidDialog.mock.lastCall?.[0]
+    : screen.UNSAFE_getByType(SystemPicker).props;
 }
 
 it('opens the system picker at the current value', async () => {
   await openPicker();
 
-  expect(getSystemPickerProps()).toMatchObject({ mode: 'time', value: new Date(2027, 5, 13, 8, 40) });
+  expect(getSystemPickerProps()).toMatchObject({
+    mode: 'time',
+    value: new Date(2027, 5, 13, 8, 40),
+  });
 });
 
 it('reports the selected value', async () => {

@@ -10,5 +10,7 @@ test('a fresh account has an empty Home, 250 points and an 8-character ID', asyn
   await openSettings(page);
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await expect(page.getByText('250', { exact: true }).filter({ visible: true })).toBeVisible();
-  await expect(page.getByText(/^[A-HJ-NP-Z2-9]{4} [A-HJ-NP-Z2-9]{4}$/).filter({ visible: true })).toBeVisible();
+  await expect(
+    page.getByText(/^[A-HJ-NP-Z2-9]{4} [A-HJ-NP-Z2-9]{4}$/).filter({ visible: true }),
+  ).toBeVisible();
 });

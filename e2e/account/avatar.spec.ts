@@ -35,7 +35,12 @@ test('a photo taken in portrait is stored upright', async ({ openApp }) => {
   await expect(page.getByText('Photo updated')).toBeVisible();
   const { avatarUrl } = await callApi<Profile>(user, 'GET', '/me');
   const response = await fetch(API_URL + avatarUrl);
-  const quadrants = await sharp(await response.arrayBuffer()).resize(2, 2).threshold().extractChannel('red').raw().toBuffer();
+  const quadrants = await sharp(await response.arrayBuffer())
+    .resize(2, 2)
+    .threshold()
+    .extractChannel('red')
+    .raw()
+    .toBuffer();
   expect([...quadrants]).toEqual([0, 0, 255, 255]);
 });
 

@@ -23,7 +23,10 @@ async function exportRoundsOffline(openApp: OpenApp, rounds: Round[]): Promise<s
 }
 
 test('an 18 and a 9 export as 27 rows', async ({ openApp }) => {
-  const rounds = [buildPlayedRound(), buildPlayedRound({ holeCount: 9, totalStrokes: 45, totalPutts: 18 })];
+  const rounds = [
+    buildPlayedRound(),
+    buildPlayedRound({ holeCount: 9, totalStrokes: 45, totalPutts: 18 }),
+  ];
 
   const csv = await exportRoundsOffline(openApp, rounds);
 
@@ -31,7 +34,9 @@ test('an 18 and a 9 export as 27 rows', async ({ openApp }) => {
   expect(rows).toHaveLength(27);
 });
 
-test('the file is UTF-8 with a byte order mark, so a spreadsheet keeps accents', async ({ openApp }) => {
+test('the file is UTF-8 with a byte order mark, so a spreadsheet keeps accents', async ({
+  openApp,
+}) => {
   const csv = await exportRoundsOffline(openApp, [buildPlayedRound({ course: 'Évian' })]);
 
   expect(csv).toMatch(/^\uFEFF.*Évian/s);

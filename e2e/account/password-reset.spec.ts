@@ -2,7 +2,12 @@ import { formatFriendId } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 
 import { createTestUser, expect, pushRecords, test } from '../support';
-import { invalidateAccessToken, openSettings, requestResetCode, submitNewPassword } from '../support/account';
+import {
+  invalidateAccessToken,
+  openSettings,
+  requestResetCode,
+  submitNewPassword,
+} from '../support/account';
 
 test('a password reset keeps the rounds, friend ID and points', async ({ openApp }) => {
   const user = await createTestUser();

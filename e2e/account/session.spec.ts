@@ -1,8 +1,24 @@
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 import type { Page } from '@playwright/test';
 
-import { API_URL, createTestUser, expect, pullChanges, pushRecords, setOffline, test, type OpenApp, type TestUser } from '../support';
-import { buildUpcomingRound, invalidateAccessToken, openSettings, signOut, submitSignIn } from '../support/account';
+import {
+  API_URL,
+  createTestUser,
+  expect,
+  pullChanges,
+  pushRecords,
+  setOffline,
+  test,
+  type OpenApp,
+  type TestUser,
+} from '../support';
+import {
+  buildUpcomingRound,
+  invalidateAccessToken,
+  openSettings,
+  signOut,
+  submitSignIn,
+} from '../support/account';
 
 test('sign-in ignores the case and outer spaces of the email', async ({ openApp }) => {
   const user = await createTestUser();
@@ -13,7 +29,9 @@ test('sign-in ignores the case and outer spaces of the email', async ({ openApp 
   await expect(page.getByRole('heading', { name: 'Welcome, Alex' })).toBeVisible();
 });
 
-test('a cold start with an expired token and no server shows Home with its figures', async ({ openApp }) => {
+test('a cold start with an expired token and no server shows Home with its figures', async ({
+  openApp,
+}) => {
   const user = await createTestUser();
   await pushRecords(user, { rounds: Array.from({ length: 15 }, () => buildPlayedRound()) });
   const page = await openApp(user);
@@ -65,7 +83,8 @@ test.describe('after a sign-out with a queued change', () => {
     const { page } = await signOutWithQueuedTick(openApp);
     const uploadedChanges: unknown[] = [];
     page.on('request', (request) => {
-      if (request.url() === `${API_URL}/sync`) uploadedChanges.push(...request.postDataJSON().changes);
+      if (request.url() === `${API_URL}/sync`)
+        uploadedChanges.push(...request.postDataJSON().changes);
     });
 
     await submitSignIn(page, await createTestUser());
@@ -80,6 +99,8 @@ test.describe('after a sign-out with a queued change', () => {
 
     await submitSignIn(page, user);
 
-    await expect.poll(() => pullChanges(user)).toMatchObject([{ record: { packing: [{ done: false }, { label: 'Glove', done: true }] } }]);
+    await expect
+      .poll(() => pullChanges(user))
+      .toMatchObject([{ record: { packing: [{ done: false }, { label: 'Glove', done: true }] } }]);
   });
 });

@@ -1,5 +1,10 @@
 import { captureScreen, createTestUser, expect, setOffline, test } from '../support';
-import { requestResetCode, submitNewPassword, submitSignIn, submitSignUp } from '../support/account';
+import {
+  requestResetCode,
+  submitNewPassword,
+  submitSignIn,
+  submitSignUp,
+} from '../support/account';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp(null);

@@ -3,15 +3,30 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { NOTIFICATION_PERMISSION_STORAGE_KEY } from '../../dev/preview/storage-keys';
-import { API_URL, captureScreen, createTestUser, expect, pushRecords, setOffline, test, type OpenApp } from '../support';
+import {
+  API_URL,
+  captureScreen,
+  createTestUser,
+  expect,
+  pushRecords,
+  setOffline,
+  test,
+  type OpenApp,
+} from '../support';
 import { buildUpcomingRound, chooseAvatarFile, openSettings } from '../support/account';
 
-async function openHome(openApp: OpenApp, { displayName = 'Alex Morgan', permission = 'granted' } = {}): Promise<Page> {
+async function openHome(
+  openApp: OpenApp,
+  { displayName = 'Alex Morgan', permission = 'granted' } = {},
+): Promise<Page> {
   const user = await createTestUser({ displayName });
   await pushRecords(user, { rounds: [buildUpcomingRound()] });
   const page = await openApp(user);
   await expect(page.getByText('10 days')).toBeVisible();
-  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [NOTIFICATION_PERMISSION_STORAGE_KEY, permission]);
+  await page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [NOTIFICATION_PERMISSION_STORAGE_KEY, permission],
+  );
   return page;
 }
 
@@ -36,7 +51,10 @@ for (const [buttonName, screenName] of [
 }
 
 test('a long name, a photo and denied notifications', async ({ openApp }) => {
-  const page = await openHome(openApp, { displayName: 'Alexandria Featherstonehaugh-Montgomery', permission: 'denied' });
+  const page = await openHome(openApp, {
+    displayName: 'Alexandria Featherstonehaugh-Montgomery',
+    permission: 'denied',
+  });
   await openSettings(page);
   await chooseAvatarFile(page, await readFile('assets/icon.png'));
   await expect(page.getByText('Photo updated')).toBeVisible();
@@ -58,7 +76,9 @@ test('offline with a queued change', async ({ openApp }) => {
 test('a rejected change', async ({ openApp }) => {
   const page = await openHome(openApp);
   // The app saves only valid records, so the request is altered to make the server reject one.
-  await page.route(`${API_URL}/sync`, (route) => route.continue({ postData: route.request().postData()?.replace('Heron Marsh', '') }));
+  await page.route(`${API_URL}/sync`, (route) =>
+    route.continue({ postData: route.request().postData()?.replace('Heron Marsh', '') }),
+  );
   await page.getByRole('checkbox', { name: 'Glove' }).click();
   await openSettings(page);
   await expect(page.getByText('Round at Heron Marsh')).toBeVisible();

@@ -9,14 +9,20 @@ import { REGULAR_DISPLAY, setDisplay, SMALL_DISPLAY } from './device';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const MAX_SCREENSHOT_COUNT = 6;
 
+/** Waits for the next frame, which delivers resize and media events, and for the work they start. */
+async function waitForRender(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+  });
+}
+
 /** Returns the first screenshot that equals its predecessor, or the last one if a video plays. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
-  let screenshot = await page.screenshot({ animations: 'disabled' });
-  for (let count = 1; count < MAX_SCREENSHOT_COUNT; count += 1) {
+  let screenshot = Buffer.alloc(0);
+  for (let count = 0; count < MAX_SCREENSHOT_COUNT; count += 1) {
     const previousScreenshot = screenshot;
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
-    );
+    await waitForRender(page);
     screenshot = await page.screenshot({ animations: 'disabled' });
     if (screenshot.equals(previousScreenshot)) break;
   }
@@ -44,6 +50,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const display of [REGULAR_DISPLAY, SMALL_DISPLAY]) {
     await setDisplay(page, display);
+    // react-native-web misses a colour scheme change that arrives in the same frame as a resize.
+    await waitForRender(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       const fileName = `${name}-${colorScheme}-${display.width}.png`;

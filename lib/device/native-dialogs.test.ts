@@ -6,10 +6,15 @@ const alert = jest.spyOn(Alert, 'alert');
 const CONFIRM_REQUEST = { title: 'Delete?', message: 'It is final.', confirmLabel: 'Delete' };
 
 function answerNextAlert(buttonText: string) {
-  alert.mockImplementationOnce((_title, _message, buttons) => buttons?.find(({ text }) => text === buttonText)?.onPress?.());
+  alert.mockImplementationOnce((_title, _message, buttons) =>
+    buttons?.find(({ text }) => text === buttonText)?.onPress?.(),
+  );
 }
 
-it.each([['Delete', true], ['Cancel', false]])('resolves a confirmation answered with %s to %p', async (buttonText, expected) => {
+it.each([
+  ['Delete', true],
+  ['Cancel', false],
+])('resolves a confirmation answered with %s to %p', async (buttonText, expected) => {
   answerNextAlert(buttonText);
 
   expect(await nativeDialogs.confirm(CONFIRM_REQUEST)).toBe(expected);
@@ -32,7 +37,13 @@ it('styles a destructive confirmation', async () => {
 it('resolves a choice to the value of the pressed option', async () => {
   answerNextAlert('Delete both');
 
-  const value = await nativeDialogs.choose({ title: 'Delete?', options: [{ label: 'Keep issues', value: 'keep' }, { label: 'Delete both', value: 'delete' }] });
+  const value = await nativeDialogs.choose({
+    title: 'Delete?',
+    options: [
+      { label: 'Keep issues', value: 'keep' },
+      { label: 'Delete both', value: 'delete' },
+    ],
+  });
 
   expect(value).toBe('delete');
 });

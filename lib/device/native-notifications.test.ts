@@ -17,7 +17,13 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const library = jest.requireMock('expo-notifications');
-const NOTIFICATION = { id: 'a:packing', title: 'Time to pack', body: 'Two days to go.', date: new Date('2027-06-11T08:00:00Z'), data: { roundId: 'a' } };
+const NOTIFICATION = {
+  id: 'a:packing',
+  title: 'Time to pack',
+  body: 'Two days to go.',
+  date: new Date('2027-06-11T08:00:00Z'),
+  data: { roundId: 'a' },
+};
 const PRESS_RESPONSE = { notification: { request: { content: { data: { roundId: 'a' } } } } };
 
 beforeEach(() => jest.resetAllMocks());
@@ -48,7 +54,11 @@ it('creates a channel before asking for permission, on Android only', async () =
 it('schedules a notification with a date trigger', async () => {
   await createNativeNotifications().replaceScheduled([NOTIFICATION]);
 
-  expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({ type: 'date', date: new Date('2027-06-11T08:00:00Z'), channelId: 'reminders' });
+  expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({
+    type: 'date',
+    date: new Date('2027-06-11T08:00:00Z'),
+    channelId: 'reminders',
+  });
 });
 
 it('cancels the pending notifications when the new schedule is empty', async () => {
@@ -75,7 +85,9 @@ it('reports a press while the app runs', () => {
 
 it('reports the press that launched the app only once', () => {
   library.getLastNotificationResponse.mockReturnValue(PRESS_RESPONSE);
-  library.clearLastNotificationResponse.mockImplementation(() => library.getLastNotificationResponse.mockReturnValue(null));
+  library.clearLastNotificationResponse.mockImplementation(() =>
+    library.getLastNotificationResponse.mockReturnValue(null),
+  );
   const listener = jest.fn();
   const notifications = createNativeNotifications();
 

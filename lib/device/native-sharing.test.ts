@@ -21,7 +21,10 @@ it('passes text to the share sheet', async () => {
 it('shares a CSV file under its name and type', async () => {
   await nativeSharing.shareCsvFile({ fileName: 'rounds.csv', content: 'a,b' });
 
-  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/rounds\.csv$/), { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/rounds\.csv$/), {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  });
 });
 
 it('replaces the content of an earlier file with the same name', async () => {

@@ -9,6 +9,12 @@ it('becomes one file part of React Native’s FormData', async () => {
   toFormData({ file: await createNativeJpegUpload('file:///cache/a.jpg') }, formData);
 
   expect(formData.getParts()).toMatchObject([
-    { uri: 'file:///cache/a.jpg', headers: { 'content-disposition': 'form-data; name="file"; filename="photo.jpg"', 'content-type': 'image/jpeg' } },
+    {
+      uri: 'file:///cache/a.jpg',
+      headers: {
+        'content-disposition': 'form-data; name="file"; filename="photo.jpg"',
+        'content-type': 'image/jpeg',
+      },
+    },
   ]);
 });

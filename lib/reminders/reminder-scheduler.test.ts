@@ -32,7 +32,13 @@ async function startScheduler(permission: NotificationPermission = 'granted') {
 
   async function pullRound(round: Round) {
     const changes = [toRoundChange(round)];
-    await records.applySyncResponse([], { cursor: 1, hasMore: false, changes, rejected: [], points: 250 });
+    await records.applySyncResponse([], {
+      cursor: 1,
+      hasMore: false,
+      changes,
+      rejected: [],
+      points: 250,
+    });
     await flushMicrotasks();
   }
 

@@ -4,7 +4,10 @@ import type { ScheduledRound } from './schedule';
 
 const NOW = new Date(2027, 5, 1, 9);
 
-function buildScheduledRound(teeTime: Date, overrides: Partial<ScheduledRound> = {}): ScheduledRound {
+function buildScheduledRound(
+  teeTime: Date,
+  overrides: Partial<ScheduledRound> = {},
+): ScheduledRound {
   return { stage: 'booked', teeTime: teeTime.toISOString(), scoredHoleCount: 0, ...overrides };
 }
 
@@ -29,12 +32,17 @@ it('keeps the reminder for a tee time just after midnight on its day', () => {
   expect(reminders).toMatchObject([{ date: new Date(2027, 5, 2, 0, 0) }]);
 });
 
-it.each<Partial<ScheduledRound>>([{ stage: 'played' }, { scoredHoleCount: 1 }])('plans nothing for a round with %j', (overrides) => {
-  expect(planReminders([buildScheduledRound(new Date(2027, 5, 13), overrides)], NOW)).toEqual([]);
-});
+it.each<Partial<ScheduledRound>>([{ stage: 'played' }, { scoredHoleCount: 1 }])(
+  'plans nothing for a round with %j',
+  (overrides) => {
+    expect(planReminders([buildScheduledRound(new Date(2027, 5, 13), overrides)], NOW)).toEqual([]);
+  },
+);
 
 it('keeps the earliest 64 reminders', () => {
-  const rounds = Array.from({ length: 40 }, (_, index) => buildScheduledRound(new Date(2027, 6, 40 - index, 12)));
+  const rounds = Array.from({ length: 40 }, (_, index) =>
+    buildScheduledRound(new Date(2027, 6, 40 - index, 12)),
+  );
 
   const reminders = planReminders(rounds, NOW);
 
