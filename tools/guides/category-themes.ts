@@ -4,19 +4,17 @@ import { MINT, NAVY, PINE, RUST, SAND } from './drawing/palette';
 export interface CategoryTheme {
   label: string;
   posterColor: string;
-  posterTone: Guide['posterTone'];
   titleColor: string;
 }
 
 export const CATEGORY_THEMES: Record<Guide['category'], CategoryTheme> = {
-  putting: { label: 'Putting', posterColor: PINE, posterTone: 'dark', titleColor: PINE },
-  scoring: { label: 'Scoring', posterColor: SAND, posterTone: 'light', titleColor: PINE },
-  range: { label: 'The range', posterColor: MINT, posterTone: 'light', titleColor: PINE },
-  club_choice: { label: 'Club choice', posterColor: NAVY, posterTone: 'dark', titleColor: NAVY },
+  putting: { label: 'Putting', posterColor: PINE, titleColor: PINE },
+  scoring: { label: 'Scoring', posterColor: SAND, titleColor: PINE },
+  range: { label: 'The range', posterColor: MINT, titleColor: PINE },
+  club_choice: { label: 'Club choice', posterColor: NAVY, titleColor: NAVY },
   preparation: {
     label: 'Preparing for the day',
     posterColor: RUST,
-    posterTone: 'dark',
     titleColor: RUST,
   },
 };

@@ -10,8 +10,10 @@ export interface Ellipse {
   radii: Radii;
 }
 
-const GOLDEN_ANGLE_DEGREES = 137.508;
+export const GOLDEN_ANGLE_DEGREES = 137.508;
 const CURVE_SEGMENT_COUNT = 40;
+/** Past the midpoint, because a ball curves most late in its travel. */
+const CONTROL_POINT_PROGRESS = 0.6;
 
 export function mapRange<Item>(count: number, createItem: (index: number) => Item): Item[] {
   return Array.from({ length: count }, (_, index) => createItem(index));
@@ -39,13 +41,21 @@ export function getPolarPoint(center: Point, radius: number, degrees: number): P
   return offsetPoint(center, radius * Math.cos(radians), radius * Math.sin(radians));
 }
 
+export function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+}
+
 export function getHeadingDegrees(from: Point, to: Point): number {
   return (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;
 }
 
 /** Returns the control point of a quadratic curve, `bend` pixels right of the direction of travel. */
 export function getControlPoint(from: Point, to: Point, bend: number): Point {
-  return getPolarPoint(interpolatePoint(from, to, 0.6), bend, getHeadingDegrees(from, to) + 90);
+  return getPolarPoint(
+    interpolatePoint(from, to, CONTROL_POINT_PROGRESS),
+    bend,
+    getHeadingDegrees(from, to) + 90,
+  );
 }
 
 /** A positive `bend` starts right of the straight line and turns left. */
@@ -57,6 +67,12 @@ export function createCurve(from: Point, to: Point, bend: number): Curve {
       interpolatePoint(control, to, progress),
       progress,
     );
+}
+
+/** Returns the `bend` for which a curve from `from` to `to` starts towards `aim`. */
+export function getBendForAim(from: Point, to: Point, aim: Point): number {
+  const degrees = getHeadingDegrees(from, aim) - getHeadingDegrees(from, to);
+  return CONTROL_POINT_PROGRESS * getDistance(from, to) * Math.tan(convertToRadians(degrees));
 }
 
 export function sampleCurve(curve: Curve, endProgress = 1): Point[] {

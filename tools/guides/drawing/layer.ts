@@ -47,3 +47,14 @@ export function clipLayers(path: Path2D, ...layers: Layer[]): Layer {
     context.restore();
   };
 }
+
+/** Reflects `layers` in the vertical line at `axisX`. */
+export function mirrorLayers(axisX: number, ...layers: Layer[]): Layer {
+  return (context, seconds) => {
+    context.save();
+    context.translate(2 * axisX, 0);
+    context.scale(-1, 1);
+    groupLayers(...layers)(context, seconds);
+    context.restore();
+  };
+}

@@ -10,6 +10,7 @@ export const FRINGE = '#176649';
 export const TURF = '#26805A';
 export const LIGHT_TURF = '#43A070';
 export const SAGE = '#8FB596';
+export const LIGHT_SAGE = '#B3CDB5';
 export const MINT = '#DCE8DD';
 
 export const SAND = '#EADFC2';

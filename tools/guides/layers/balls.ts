@@ -1,14 +1,15 @@
 import {
   createCurve,
   type Curve,
+  getBendForAim,
   getNoise,
   getPolarPoint,
+  GOLDEN_ANGLE_DEGREES,
   interpolatePoint,
   mapRange,
   offsetPoint,
   type Point,
   sampleCurve,
-  scatterPoints,
 } from '../drawing/geometry';
 import { groupLayers, type Layer, transformLayers } from '../drawing/layer';
 import { CORAL, DIVIDER, INK, PAPER } from '../drawing/palette';
@@ -48,12 +49,14 @@ interface ShotPattern {
   from: Point;
   targets: Point[];
   interval?: number;
-  bend?: number;
+  /** If set, every shot starts towards this point and curves to its target. */
+  aim?: Point;
   isMiss?: (target: Point) => boolean;
 }
 
 /** How long a ball is visible before impact. */
 const ADDRESS_SECONDS = 1;
+const DIMPLE_COUNT = 60;
 
 export function createBall(center: Point, radius = 11, color = PAPER): Layer {
   return groupLayers(
@@ -66,7 +69,13 @@ export function createBall(center: Point, radius = 11, color = PAPER): Layer {
 }
 
 export function createDimpledBall(center: Point, radius: number): Layer {
-  const dimples = scatterPoints({ center, radii: [radius * 0.95, radius * 0.95] }, 44);
+  const dimples = mapRange(DIMPLE_COUNT, (index) =>
+    getPolarPoint(
+      center,
+      0.9 * radius * Math.sqrt((index + 0.5) / DIMPLE_COUNT),
+      index * GOLDEN_ANGLE_DEGREES,
+    ),
+  );
   return groupLayers(
     createBall(center, radius),
     ...dimples.map((dimple) => createCircle(dimple, radius * 0.06, { fill: DIVIDER })),
@@ -139,12 +148,18 @@ export function animateShotPattern({
   from,
   targets,
   interval = 0.4,
-  bend,
+  aim,
   isMiss,
 }: ShotPattern): Layer {
   const shots = targets.map((to, index) =>
     animateShot(
-      { start: start + index * interval, from, to, bend, color: isMiss?.(to) ? CORAL : PAPER },
+      {
+        start: start + index * interval,
+        from,
+        to,
+        bend: getBendForAim(from, to, aim ?? to),
+        color: isMiss?.(to) ? CORAL : PAPER,
+      },
       0.18,
     ),
   );
@@ -180,6 +195,11 @@ export function animateFlight(flight: Flight): Layer {
       bounceHeight * Math.abs(Math.sin(3 * Math.PI * rollProgress)) * (1 - rollProgress) ** 3;
     return groupLayers(
       createTrail(curve, progress, color, 0.7),
+      createPolyline([to, offsetPoint(to, roll * easeOut(rollProgress), 0)], {
+        stroke: color,
+        dash: [1, 9],
+        opacity: rollProgress > 0 ? 0.8 : 0,
+      }),
       createBall(
         offsetPoint(curve(progress), roll * easeOut(rollProgress), -bounce),
         radius,

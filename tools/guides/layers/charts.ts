@@ -20,8 +20,6 @@ import { animateShotPattern } from './balls';
 interface Bar {
   label: string;
   value: number;
-  /** Replaces the numeric value at the end of the bar. */
-  text?: string;
   color?: string;
 }
 
@@ -50,14 +48,14 @@ export function animateBars(title: string, bars: Bar[]): Layer {
   const maxValue = Math.max(...bars.map((bar) => bar.value));
   const rowHeight = Math.min(110, 520 / bars.length);
   const top = 400 - (rowHeight * (bars.length - 1)) / 2;
-  const rows = bars.map(({ label, value, text, color = MINT }, index) => {
+  const rows = bars.map(({ label, value, color = MINT }, index) => {
     const start = 0.5 + (index * 5) / bars.length;
     const y = top + index * rowHeight;
     const bar = animateProgress(start, 1.1, (progress) => {
       const width = (380 * progress * value) / maxValue;
       return groupLayers(
         createRectangle([240, y - 23, width, 46], { fill: color }, 8),
-        createText(text ?? String(Math.round(value * progress)), [256 + width, y], {
+        createText(String(Math.round(value * progress)), [256 + width, y], {
           align: 'left',
           color,
         }),
@@ -109,10 +107,11 @@ export function animateScoredShots(
   from: Point,
   targets: Point[],
   isMiss: (target: Point) => boolean,
+  aim?: Point,
 ): Layer {
   const interval = 5.5 / targets.length;
   return groupLayers(
-    animateShotPattern({ start: 0.8, interval, from, targets, isMiss }),
+    animateShotPattern({ start: 0.8, interval, from, targets, isMiss, aim }),
     animateTally({ start: 2.2, interval, results: targets.map((target) => !isMiss(target)) }),
   );
 }

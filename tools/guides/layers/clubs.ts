@@ -1,4 +1,4 @@
-import { getControlPoint, getHeadingDegrees } from '../drawing/geometry';
+import { getControlPoint, getDistance, getHeadingDegrees } from '../drawing/geometry';
 import { groupLayers, type Layer, transformLayers } from '../drawing/layer';
 import { BRASS, INK, PAPER, STEEL } from '../drawing/palette';
 import { createEllipse, createPath, createRectangle } from '../drawing/shapes';
@@ -56,7 +56,7 @@ export function createShoes(stanceWidth: number, color = PAPER): Layer {
 /** Plan view of a putter that strikes `putt` along its start line. The stroke grows with distance. */
 function animatePutter({ start, from, to, bend = 0, radius = 11 }: Putt): Layer {
   const scale = radius / 11;
-  const strokeLength = 12 + Math.hypot(to[0] - from[0], to[1] - from[1]) / (14 * scale);
+  const strokeLength = 12 + getDistance(from, to) / (14 * scale);
   const putter = animateFrames((seconds) => {
     const backswing = easeInOut(getProgress(seconds, start - 0.65, 0.45));
     const downswing = getProgress(seconds, start - 0.2, 0.2) ** 2;

@@ -50,6 +50,7 @@ interface HoleLayout {
 }
 
 const AREA_PER_TREE = 520;
+const MAX_FLAG_SCALE = 1.4;
 
 function createMowingStripes(degrees: number, width: number): Layer {
   const stripes = mapRange(Math.ceil(600 / width), (index) =>
@@ -230,15 +231,18 @@ export function showMarker(start: number, center: Point, radius = 9): Layer {
 }
 
 export function animateFlag(base: Point, height = 64, color = BRASS, poleColor = PAPER): Layer {
+  const scale = Math.min(height / 100, MAX_FLAG_SCALE);
+  const poleLength = height / scale;
   return animateFrames((seconds) => {
     const wave = 4 * Math.sin(seconds * 4 + base[0]);
     return transformLayers(
-      { at: base, scale: height / 100 },
+      { at: base, scale },
       createEllipse({ center: [0, 0], radii: [11, 4] }, { fill: DARK_PINE }),
-      createPath(`M0 -100Q22 ${-96 + wave} 48 ${-83 - wave}Q22 ${-74 + wave} 0 -66Z`, {
-        fill: color,
-      }),
-      createPath('M0 0V-100', { stroke: poleColor, width: 4 }),
+      transformLayers(
+        { at: [0, -poleLength] },
+        createPath(`M0 0Q22 ${4 + wave} 48 ${17 - wave}Q22 ${26 + wave} 0 34Z`, { fill: color }),
+      ),
+      createPath(`M0 0V${-poleLength}`, { stroke: poleColor, width: 4 }),
     );
   });
 }

@@ -25,7 +25,7 @@ export interface Swing {
   finish?: number;
 }
 
-interface Golfer {
+export interface Golfer {
   at: Point;
   scale?: number;
   degrees?: number;

@@ -3,9 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import { createCanvas, Path2D } from '@napi-rs/canvas';
 
 import type { CategoryTheme } from '../category-themes';
-import type { Box, Point } from '../drawing/geometry';
+import type { Point } from '../drawing/geometry';
 import { clipLayers, groupLayers, transformLayers } from '../drawing/layer';
-import { createRectangle, createVerticalGradient } from '../drawing/shapes';
+import { createRectangle } from '../drawing/shapes';
 import { FINAL_SECONDS } from '../drawing/timing';
 import type { Storyboard } from '../storyboard';
 import { type ComposedScene, FRAME_HEIGHT, FRAME_WIDTH } from './frames';
@@ -13,9 +13,6 @@ import { type ComposedScene, FRAME_HEIGHT, FRAME_WIDTH } from './frames';
 const POSTER_WIDTH = 640;
 const POSTER_HEIGHT = 800;
 const POSTER_QUALITY = 90;
-/** The app draws the category and title below this y coordinate. */
-const POSTER_TITLE_TOP = 576;
-const POSTER_FADE_HEIGHT = 36;
 
 const SHEET_COLUMN_COUNT = 3;
 const SHEET_SCALE = 0.4;
@@ -26,12 +23,10 @@ export async function writePoster(
   outputPath: string,
 ): Promise<void> {
   const canvas = createCanvas(POSTER_WIDTH, POSTER_HEIGHT);
-  const fadeBox: Box = [0, POSTER_TITLE_TOP - POSTER_FADE_HEIGHT, POSTER_WIDTH, POSTER_FADE_HEIGHT];
+
   const poster = groupLayers(
     createRectangle([0, 0, POSTER_WIDTH, POSTER_HEIGHT], { fill: posterColor }),
     ...storyboard.poster,
-    createVerticalGradient(fadeBox, `${posterColor}00`, posterColor),
-    createRectangle([0, POSTER_TITLE_TOP, POSTER_WIDTH, POSTER_HEIGHT], { fill: posterColor }),
   );
   poster(canvas.getContext('2d'), FINAL_SECONDS);
   await writeFile(outputPath, await canvas.encode('webp', POSTER_QUALITY));

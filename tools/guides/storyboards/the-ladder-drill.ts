@@ -1,7 +1,12 @@
 import { getPolarPoint, mapRange, offsetPoint, type Point } from '../drawing/geometry';
 import { groupLayers, type Layer, transformLayers } from '../drawing/layer';
-import { BRASS, CORAL, PAPER } from '../drawing/palette';
-import { createEllipse, createPolyline } from '../drawing/shapes';
+import { BRASS, CORAL, PAPER, PINE } from '../drawing/palette';
+import {
+  createEllipse,
+  createPolyline,
+  createRectangle,
+  createVerticalGradient,
+} from '../drawing/shapes';
 import { fadeIn, fadeOut, scaleIn } from '../drawing/timing';
 import { animateDashedLine, showLabel } from '../layers/annotations';
 import { animateRoll, createBall, type Putt } from '../layers/balls';
@@ -63,6 +68,8 @@ export const theLadderDrill: Storyboard = {
   id: 'the-ladder-drill',
   poster: [
     createContours([410, 230], 10, PAPER, 0.22),
+    createVerticalGradient([0, 540, 640, 36], `${PINE}00`, PINE),
+    createRectangle([0, 576, 640, 224], { fill: PINE }),
     ...mapRange(4, (index) =>
       animateRoll({
         start: 0,
