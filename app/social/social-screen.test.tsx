@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildErrorResponse, FakeServer } from '@/test/fake-server';
+import { navigateTo, renderApp } from '@/test/render-app';
+import { buildSharedPractice, buildThread, emitServerEvent, setListResponse, setResponse, THREAD_ID } from '@/test/social';
+
+function openSocialTab() {
+  return navigateTo('Tabs', { screen: 'Social' });
+}
+
+it('counts unread threads on the tab', async () => {
+  const server = new FakeServer();
+  setResponse(server, 'GET /threads/unread', { messageCount: 5, threadCount: 2 });
+
+  await renderApp({ server });
+
+  expect(await screen.findByLabelText('Fairway, 2 unread')).toBeOnTheScreen();
+});
+
+it('shows the offline state when nothing is cached', async () => {
+  const { server } = await renderApp();
+  server.isReachable = false;
+
+  await openSocialTab();
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+it('loads the threads on Try again after an error', async () => {
+  const { server } = await renderApp();
+  server.setRoute('GET /threads', () => buildErrorResponse(429, 'rate_limited'));
+  await openSocialTab();
+  const retryButton = await screen.findByLabelText('Try again');
+  setListResponse(server, 'GET /threads', [buildThread()]);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Good game')).toBeOnTheScreen();
+});
+
+it('opens the thread of a pressed push', async () => {
+  const { server } = await renderApp();
+  setResponse(server, `GET /threads/${THREAD_ID}`, buildThread());
+  setListResponse(server, `GET /threads/${THREAD_ID}/messages`, []);
+  await emitServerEvent({ type: 'notification', title: 'Robin', body: 'Friday?', link: { type: 'thread', id: THREAD_ID } });
+
+  fireEvent.press(screen.getByText('Friday?'));
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+});
+
+it('removes a record from the feed once it returns 404', async () => {
+  const { server } = await renderApp();
+  const record = buildSharedPractice();
+  setListResponse(server, 'GET /records', [record]);
+  server.setRoute(`GET /records/practice/${record.id}`, () => buildErrorResponse(404, 'not_found'));
+  await openSocialTab();
+  fireEvent.press(screen.getByText('Shared'));
+
+  fireEvent.press(await screen.findByText('Ladder drill'));
+  fireEvent.press(await screen.findByLabelText('Go back'));
+
+  expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
+});

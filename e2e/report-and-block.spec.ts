@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { callApi, expect, setOffline, test } from './support';
+import { MODERATION_URL, signInModerator } from './support/moderation';
+import { createFriends, createSharedRound, openProfile, openSharedRecord, openSocialTab, openThread, sendMessage } from './support/social';
+
+async function submitReport(page: Page, actionName: string): Promise<void> {
+  await page.getByRole('button', { name: actionName }).click();
+  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+}
+
+test('a reported message reaches the moderator', async ({ openApp, page: moderatorPage }) => {
+  const { alex, robin } = await createFriends();
+  const text = `Cheap drivers, code ${randomUUID()}`;
+  await sendMessage(robin, alex, text);
+  const page = await openApp(alex);
+  await openThread(page, robin);
+
+  await page.getByRole('button', { name: `Robin Shaw: ${text}` }).click();
+  await submitReport(page, 'Report message');
+
+  await expect(page.getByText('Report sent')).toBeVisible();
+  await signInModerator(moderatorPage);
+  await moderatorPage.goto(`${MODERATION_URL}/reports`);
+  await expect(moderatorPage.getByText(text)).toBeVisible();
+});
+
+test('a post can be reported', async ({ openApp, browser }) => {
+  const { alex, robin } = await createFriends();
+  const round = await createSharedRound(browser, robin);
+  await callApi(robin, 'POST', `/records/round/${round.id}/posts`, { text: 'Buy my putter' });
+  const page = await openApp(alex);
+  await openSharedRecord(page, robin, 'Heron Marsh');
+
+  await page.getByRole('button', { name: 'post by Robin Shaw' }).click();
+  await submitReport(page, 'Report post');
+
+  await expect(page.getByText('Report sent')).toBeVisible();
+});
+
+test('a profile can be reported', async ({ openApp }) => {
+  const { alex, robin } = await createFriends();
+  const page = await openApp(alex);
+  await openProfile(page, robin);
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await submitReport(page, 'Report profile');
+
+  await expect(page.getByText('Report sent')).toBeVisible();
+});
+
+test('blocking from a message hides the thread on both phones', async ({ openApp }) => {
+  const { alex, robin } = await createFriends();
+  await sendMessage(robin, alex, 'Cheap drivers');
+  const alexPage = await openApp(alex);
+  const robinPage = await openApp(robin);
+  await openThread(alexPage, robin);
+  await openThread(robinPage, alex);
+
+  await alexPage.getByRole('button', { name: 'Robin Shaw: Cheap drivers' }).click();
+  await alexPage.getByRole('button', { name: 'Block Robin Shaw' }).click();
+  await alexPage.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+
+  await expect(alexPage.getByText('No conversations yet')).toBeVisible();
+  await expect(robinPage.getByText('This conversation is no longer available')).toBeVisible();
+});
+
+test('a blocker’s round is gone from the cached feed offline', async ({ openApp, browser }) => {
+  const { alex, robin } = await createFriends();
+  await createSharedRound(browser, robin);
+  const page = await openApp(alex);
+  await openSocialTab(page);
+  await page.getByRole('tab', { name: 'Shared' }).click();
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await expect(page.getByRole('button', { name: 'Heron Marsh' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Friends' }).click();
+  await page.getByRole('button', { name: 'Robin Shaw' }).click();
+
+  await callApi(robin, 'PUT', `/blocks/${alex.profile.id}`);
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await setOffline(page, true);
+  await page.getByRole('tab', { name: 'Shared' }).click();
+  await page.getByRole('radio', { name: 'Following' }).click();
+
+  await expect(page.getByText('Nothing from friends yet')).toBeVisible();
+});
+
+test('a golfer can be unblocked in Settings', async ({ openApp }) => {
+  const { alex, robin } = await createFriends();
+  await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);
+  const page = await openApp(alex);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Blocked golfers' }).click();
+
+  await page.getByRole('button', { name: 'Unblock Robin Shaw' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Unblock' }).click();
+
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+});
