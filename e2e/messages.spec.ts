@@ -1,5 +1,4 @@
-import { callApi, expect, reloadOffline, setOffline, test } from './support';
-import { createFriends, getVisibleText, openProfile, openSocialTab, openThread, sendMessage, submitMessage } from './support/social';
+import { callApi, createFriends, expect, getVisibleText, openProfile, openSocialTab, openThread, reloadOffline, sendMessage, setOffline, submitMessage, test } from './support';
 
 test('a first message raises the badge, and is marked read when opened', async ({ openApp }) => {
   const { alex, robin } = await createFriends();

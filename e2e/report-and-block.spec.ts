@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { callApi, expect, setOffline, test } from './support';
-import { MODERATION_URL, signInModerator } from './support/moderation';
-import { createFriends, createSharedRound, openProfile, openSharedRecord, openSocialTab, openThread, sendMessage } from './support/social';
+import { callApi, createFriends, createSharedRound, expect, MODERATION_URL, openProfile, openSharedRecord, openSocialTab, openThread, sendMessage, setOffline, signInModerator, test } from './support';
 
 async function submitReport(page: Page, actionName: string): Promise<void> {
   await page.getByRole('button', { name: actionName }).click();

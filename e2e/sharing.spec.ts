@@ -1,8 +1,6 @@
 import { buildPracticeSession } from '@niblick/domain/test/builders';
 
-import { callApi, createTestUser, expect, pushRecords, setOffline, test } from './support';
-import { rejectRecord } from './support/moderation';
-import { createFriends, createSharedRound, openOwnRound, openSharedRecord, submitPost } from './support/social';
+import { callApi, createFriends, createSharedRound, createTestUser, expect, openOwnRound, openSharedRecord, pushRecords, rejectRecord, setOffline, submitPost, test } from './support';
 
 test('a post appears live on the owner’s round', async ({ openApp, browser }) => {
   const { alex, robin } = await createFriends();

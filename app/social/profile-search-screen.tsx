@@ -7,11 +7,9 @@ import {
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { FriendIdCard } from '@/components/settings/friend-id-card';
 import { PagedList } from '@/components/social/paged-list';
 import { ProfileRow } from '@/components/social/profile/profile-row';
-import { ShareIdButton } from '@/components/social/profile/share-id-button';
-import { AppText } from '@/components/ui/app-text';
-import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { StackHeader } from '@/components/ui/stack-header';
@@ -80,20 +78,11 @@ function OwnFriendId(): ReactElement {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-      <ContourPanel>
-        <AppText variant="label" color="onBrandSecondary">
-          Your ID
-        </AppText>
-        <AppText variant="title" color="onBrand" selectable>
-          {formatFriendId(friendId)}
-        </AppText>
-        <ShareIdButton variant="onBrand" style={styles.shareButton} />
-      </ContourPanel>
+      <FriendIdCard friendId={friendId} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
-  shareButton: { alignSelf: 'flex-start', marginTop: SPACING.lg, marginRight: FLAG_CLEARANCE },
 });

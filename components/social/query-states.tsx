@@ -68,7 +68,7 @@ export function StaleDataNotice({ query }: { query: QueryStatus }): ReactElement
     return (
       <Notice
         icon="wifi-off"
-        message="You're offline. This will catch up when you reconnect."
+        message="You're offline. This may be out of date."
         style={styles.notice}
       />
     );

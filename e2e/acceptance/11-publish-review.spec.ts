@@ -1,8 +1,6 @@
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 
-import { createTestUser, expect, pushRecords, test } from '../support';
-import { approveRecord } from '../support/moderation';
-import { openOwnRound, openProfile, openSharedRecord } from '../support/social';
+import { approveRecord, createTestUser, expect, openOwnRound, openProfile, openSharedRecord, pushRecords, test } from '../support';
 
 test('a published round is hidden until a moderator approves it', async ({ openApp, browser }) => {
   const owner = await createTestUser({ displayName: 'Robin Shaw' });

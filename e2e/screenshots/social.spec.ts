@@ -2,10 +2,9 @@ import { buildPlayedRound, buildPracticeSession } from '@niblick/domain/test/bui
 import type { Page } from '@playwright/test';
 
 import { buildReviewedRound } from '../../dev/seed/rounds';
+import { HERON_MARSH } from '../../dev/seed/scorecards';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
-import { API_URL, callApi, captureScreen, createTestUser, expect, pushRecords, setOffline, signInTestUser, test } from '../support';
-import { approveRecord, rejectRecord } from '../support/moderation';
-import { createFriends, createSharedRound, followUser, getVisibleText, openOwnRound, openProfile, openSharedRecord, openSocialTab, openThread, searchFriendId, sendMessage, submitMessage, submitPost } from '../support/social';
+import { API_URL, approveRecord, callApi, captureScreen, createFriends, createSharedRound, createTestUser, expect, getVisibleText, openOwnRound, openProfile, openSharedRecord, openSocialTab, openThread, pushRecords, rejectRecord, searchFriendId, sendMessage, setOffline, signInTestUser, submitMessage, submitPost, test } from '../support';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cole';
 
@@ -30,7 +29,7 @@ test('lists', async ({ openApp }) => {
 
   await setOffline(page, true);
   await page.getByRole('tab', { name: 'Conversations' }).click();
-  await captureState(page, 'This will catch up', 'threads-offline');
+  await captureState(page, 'may be out of date', 'threads-offline');
   await page.getByRole('checkbox', { name: 'This week' }).click();
   await captureState(page, 'as soon as you have a signal', 'threads-offline-uncached');
 });
@@ -77,7 +76,7 @@ test('thread history', async ({ openApp }) => {
   await captureState(page, '· Read', 'thread');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Missed video call' }).click();
-  await captureState(page, '· Read', 'thread-calls');
+  await captureState(page, /^(Today|Yesterday)$/, 'thread-missed-call');
 });
 
 test('thread states', async ({ openApp }) => {
@@ -122,7 +121,7 @@ test('report and block', async ({ openApp }) => {
 
 test('shared round', async ({ openApp, browser }) => {
   const { alex, robin } = await createFriends();
-  const round = buildReviewedRound({ daysAgo: 8, course: 'Heron Marsh', strokes: 85, putts: 34 });
+  const round = buildReviewedRound({ daysAgo: 8, course: HERON_MARSH, strokes: '563652655 447546465', putts: '232321232 232213232' });
   await createSharedRound(browser, robin, round);
   const postsPath = `/records/round/${round.id}/posts`;
   await callApi(alex, 'POST', postsPath, { text: 'Lovely back nine.' });

@@ -2,6 +2,7 @@ import type { BoardPage, BoardPost, CreatePostRequest, SharedRecordKey } from '@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSession } from '@/lib/auth/session-context';
+import { deleteDraft } from '@/lib/data/drafts';
 import {
   type PagedQuery,
   removeCachedItems,
@@ -42,6 +43,8 @@ export function useCreatePost(
       return api.post<BoardPost>(getPostsPath(recordKey), request);
     },
     onSuccess: (post) => {
+      // The text became a draft if the user left the screen during the request.
+      deleteDraft(queryClient, recordKey.id);
       const queryKey = [...SOCIAL_KEYS.posts, recordKey.id];
       updateCachedPages<BoardPost>(queryClient, queryKey, (posts, pageIndex) => {
         const otherPosts = posts.filter(({ id }) => id !== post.id);

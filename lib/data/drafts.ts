@@ -1,19 +1,34 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-/** Text state that is cached on unmount, and restored for the same thread or record. */
+function getDraftKey(subjectId: string): QueryKey {
+  return ['draft', subjectId];
+}
+
+export function deleteDraft(queryClient: QueryClient, subjectId: string): void {
+  queryClient.removeQueries({ queryKey: getDraftKey(subjectId) });
+}
+
+/** The text typed for a thread or record. It is cached when the user leaves the screen or the app. */
 export function useDraft(subjectId: string): [string, (text: string) => void] {
   const queryClient = useQueryClient();
-  const queryKey = ['draft', subjectId];
-  const [text, setText] = useState(() => queryClient.getQueryData<string>(queryKey) ?? '');
+  const [text, setText] = useState(() => queryClient.getQueryData<string>(getDraftKey(subjectId)) ?? '');
 
   const saveDraft = useEffectEvent(() => {
-    if (text === '') queryClient.removeQueries({ queryKey });
-    else queryClient.setQueryData(queryKey, text);
+    if (text !== '') queryClient.setQueryData(getDraftKey(subjectId), text);
   });
   useEffect(() => {
-    return () => saveDraft();
+    const unsubscribe = focusManager.subscribe(() => saveDraft());
+    return () => {
+      unsubscribe();
+      saveDraft();
+    };
   }, []);
 
-  return [text, setText];
+  function updateText(newText: string): void {
+    setText(newText);
+    if (newText === '') deleteDraft(queryClient, subjectId);
+  }
+
+  return [text, updateText];
 }

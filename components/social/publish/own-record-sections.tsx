@@ -67,8 +67,8 @@ function OwnBoard({ type, record }: OwnBoardProps): ReactElement {
   const recordKey = { type, id: record.id };
   const emptyMessage =
     record.reviewStatus === 'approved'
-      ? 'No posts yet. Comments from other golfers will appear here.'
-      : 'No posts yet. Others can read this board only while it’s published.';
+      ? 'No posts yet. Other golfers can comment here.'
+      : 'No posts yet. Publishing shares this board too.';
 
   return (
     <View style={styles.board}>

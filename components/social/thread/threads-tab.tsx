@@ -16,7 +16,7 @@ const EMPTY_TEXTS: Record<ThreadFilter, { title: string; message: string }> = {
   all: {
     title: 'No conversations yet',
     message:
-      'Once you and a friend follow each other, you can message and call from their profile.',
+      'Friends who follow each other can message and call.',
   },
   unread: { title: 'All caught up', message: 'You’ve read every message.' },
   awaiting_reply: {
