@@ -1,4 +1,17 @@
-import { callApi, createFriends, expect, getVisibleText, openProfile, openSocialTab, openThread, reloadOffline, sendMessage, setOffline, submitMessage, test } from './support';
+import {
+  callApi,
+  createFriends,
+  expect,
+  getVisibleText,
+  openProfile,
+  openSocialTab,
+  openThread,
+  reloadOffline,
+  sendMessage,
+  setOffline,
+  submitMessage,
+  test,
+} from './support';
 
 test('a first message raises the badge, and is marked read when opened', async ({ openApp }) => {
   const { alex, robin } = await createFriends();

@@ -2,7 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { callApi, createFriends, createSharedRound, expect, MODERATION_URL, openProfile, openSharedRecord, openSocialTab, openThread, sendMessage, setOffline, signInModerator, test } from './support';
+import {
+  callApi,
+  createFriends,
+  createSharedRound,
+  expect,
+  MODERATION_URL,
+  openProfile,
+  openSharedRecord,
+  openSocialTab,
+  openThread,
+  sendMessage,
+  setOffline,
+  signInModerator,
+  test,
+} from './support';
 
 async function submitReport(page: Page, actionName: string): Promise<void> {
   await page.getByRole('button', { name: actionName }).click();

@@ -1,6 +1,19 @@
 import { buildPracticeSession } from '@niblick/domain/test/builders';
 
-import { callApi, createFriends, createSharedRound, createTestUser, expect, openOwnRound, openSharedRecord, pushRecords, rejectRecord, setOffline, submitPost, test } from './support';
+import {
+  callApi,
+  createFriends,
+  createSharedRound,
+  createTestUser,
+  expect,
+  openOwnRound,
+  openSharedRecord,
+  pushRecords,
+  rejectRecord,
+  setOffline,
+  submitPost,
+  test,
+} from './support';
 
 test('a post appears live on the owner’s round', async ({ openApp, browser }) => {
   const { alex, robin } = await createFriends();

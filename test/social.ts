@@ -1,4 +1,12 @@
-import type { BoardPost, Message, ServerEvent, SharedRecord, SocialProfile, TextMessage, Thread } from '@niblick/domain';
+import type {
+  BoardPost,
+  Message,
+  ServerEvent,
+  SharedRecord,
+  SocialProfile,
+  TextMessage,
+  Thread,
+} from '@niblick/domain';
 import { act } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
@@ -19,11 +27,27 @@ export const MUTUAL_PROFILE: SocialProfile = {
 export const THREAD_ID = randomUUID();
 
 export function buildMessage(overrides: Partial<TextMessage> = {}): Message {
-  return { id: randomUUID(), threadId: THREAD_ID, senderId: MUTUAL_PROFILE.id, sentAt: TIMESTAMP, readAt: TIMESTAMP, kind: 'text', text: 'Good game', hidden: false, ...overrides };
+  return {
+    id: randomUUID(),
+    threadId: THREAD_ID,
+    senderId: MUTUAL_PROFILE.id,
+    sentAt: TIMESTAMP,
+    readAt: TIMESTAMP,
+    kind: 'text',
+    text: 'Good game',
+    hidden: false,
+    ...overrides,
+  };
 }
 
 export function buildThread(overrides: Partial<Thread> = {}): Thread {
-  return { id: THREAD_ID, profile: MUTUAL_PROFILE, lastMessage: buildMessage(), unreadCount: 0, ...overrides };
+  return {
+    id: THREAD_ID,
+    profile: MUTUAL_PROFILE,
+    lastMessage: buildMessage(),
+    unreadCount: 0,
+    ...overrides,
+  };
 }
 
 export function buildSharedPractice(): SharedRecord {
@@ -38,7 +62,14 @@ export function buildSharedPractice(): SharedRecord {
 }
 
 export function buildPost(overrides: Partial<BoardPost> = {}): BoardPost {
-  return { id: randomUUID(), author: MUTUAL_PROFILE, text: 'Nice work', createdAt: TIMESTAMP, canRemove: false, ...overrides };
+  return {
+    id: randomUUID(),
+    author: MUTUAL_PROFILE,
+    text: 'Nice work',
+    createdAt: TIMESTAMP,
+    canRemove: false,
+    ...overrides,
+  };
 }
 
 export function setResponse(server: FakeServer, route: string, body: object) {

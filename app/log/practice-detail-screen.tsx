@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IssueRow } from '@/components/issues/issue-row';
 import { RecordTitle } from '@/components/log/record-title';
 import { useConfirmedDeletion } from '@/components/log/use-confirmed-deletion';
+import { PracticeSocialSections } from '@/components/social/publish/own-record-sections';
 import { AppText } from '@/components/ui/app-text';
 import { DeleteRow } from '@/components/ui/delete-row';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -75,6 +76,7 @@ export function PracticeDetailScreen({
           <IssueRow summary={linkedIssue} />
         </>
       )}
+      <PracticeSocialSections session={session} />
       <SectionHeader title="More" />
       <DeleteRow title="Delete session" onPress={handleDelete} />
     </Screen>

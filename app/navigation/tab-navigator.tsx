@@ -63,7 +63,11 @@ export function TabNavigator(): ReactElement {
         options={{
           ...getTabOptions('Fairway', 'users'),
           tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
-          tabBarBadgeStyle: { color: colors.onPrimary, fontSize: TYPOGRAPHY.caption.fontSize },
+          tabBarBadgeStyle: {
+            end: -SPACING.md,
+            color: colors.onPrimary,
+            fontSize: TYPOGRAPHY.caption.fontSize,
+          },
           tabBarAccessibilityLabel: unreadCount > 0 ? `Fairway, ${unreadCount} unread` : undefined,
         }}
       />

@@ -12,7 +12,11 @@ const POST_ROUTE = `POST ${RECORD_PATH}/posts`;
 async function renderRecord(posts: BoardPost[] = []) {
   const app = await renderApp();
   setResponse(app.server, `GET ${RECORD_PATH}`, record);
-  setResponse(app.server, `GET ${RECORD_PATH}/posts`, { items: posts, nextCursor: null, postCount: posts.length });
+  setResponse(app.server, `GET ${RECORD_PATH}/posts`, {
+    items: posts,
+    nextCursor: null,
+    postCount: posts.length,
+  });
   app.server.setRoute(POST_ROUTE, () => buildErrorResponse(500, 'internal_error'));
   await navigateTo('SharedRecord', { type: 'practice', id: record.id });
   await screen.findByText('Ladder drill');

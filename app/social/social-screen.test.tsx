@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
 import { navigateTo, renderApp } from '@/test/render-app';
-import { buildSharedPractice, buildThread, emitServerEvent, setListResponse, setResponse, THREAD_ID } from '@/test/social';
+import {
+  buildSharedPractice,
+  buildThread,
+  emitServerEvent,
+  setListResponse,
+  setResponse,
+  THREAD_ID,
+} from '@/test/social';
 
 function openSocialTab() {
   return navigateTo('Tabs', { screen: 'Social' });
@@ -42,7 +49,12 @@ it('opens the thread of a pressed push', async () => {
   const { server } = await renderApp();
   setResponse(server, `GET /threads/${THREAD_ID}`, buildThread());
   setListResponse(server, `GET /threads/${THREAD_ID}/messages`, []);
-  await emitServerEvent({ type: 'notification', title: 'Robin', body: 'Friday?', link: { type: 'thread', id: THREAD_ID } });
+  await emitServerEvent({
+    type: 'notification',
+    title: 'Robin',
+    body: 'Friday?',
+    link: { type: 'thread', id: THREAD_ID },
+  });
 
   fireEvent.press(screen.getByText('Friday?'));
 

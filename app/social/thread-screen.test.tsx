@@ -5,7 +5,14 @@ import { navigationRef } from '@/lib/navigation/routes';
 import { buildErrorResponse } from '@/test/fake-server';
 import { FAKE_CONNECTION_ID } from '@/test/fake-web-socket';
 import { navigateTo, renderApp } from '@/test/render-app';
-import { buildMessage, buildThread, emitServerEvent, setListResponse, setResponse, THREAD_ID } from '@/test/social';
+import {
+  buildMessage,
+  buildThread,
+  emitServerEvent,
+  setListResponse,
+  setResponse,
+  THREAD_ID,
+} from '@/test/social';
 
 const THREAD_ROUTE = `GET /threads/${THREAD_ID}`;
 const MESSAGES_ROUTE = `GET /threads/${THREAD_ID}/messages`;
@@ -94,14 +101,19 @@ describe('receiving', () => {
 
     const { server } = await renderThread(message);
 
-    await waitFor(() => expect(server.getRequests(READ_ROUTE)).toMatchObject([{ body: { messageId: message.id } }]));
+    await waitFor(() =>
+      expect(server.getRequests(READ_ROUTE)).toMatchObject([{ body: { messageId: message.id } }]),
+    );
   });
 
   it('leaves a message unread while another screen covers the thread', async () => {
     const { server } = await renderThread();
     await navigateTo('ProfileSearch');
 
-    await emitServerEvent({ type: 'message:new', message: buildMessage({ text: 'Friday?', readAt: null }) });
+    await emitServerEvent({
+      type: 'message:new',
+      message: buildMessage({ text: 'Friday?', readAt: null }),
+    });
 
     await screen.findByText('Friday?', { includeHiddenElements: true });
     expect(server.getRequests(READ_ROUTE)).toEqual([]);
@@ -129,7 +141,12 @@ describe('receiving', () => {
   it('shows no push for the open thread', async () => {
     await renderThread();
 
-    await emitServerEvent({ type: 'notification', title: 'Robin', body: 'Friday?', link: { type: 'thread', id: THREAD_ID } });
+    await emitServerEvent({
+      type: 'notification',
+      title: 'Robin',
+      body: 'Friday?',
+      link: { type: 'thread', id: THREAD_ID },
+    });
 
     expect(screen.queryByText('Friday?')).not.toBeOnTheScreen();
   });

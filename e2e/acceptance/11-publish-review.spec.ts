@@ -1,6 +1,15 @@
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 
-import { approveRecord, createTestUser, expect, openOwnRound, openProfile, openSharedRecord, pushRecords, test } from '../support';
+import {
+  approveRecord,
+  createTestUser,
+  expect,
+  openOwnRound,
+  openProfile,
+  openSharedRecord,
+  pushRecords,
+  test,
+} from '../support';
 
 test('a published round is hidden until a moderator approves it', async ({ openApp, browser }) => {
   const owner = await createTestUser({ displayName: 'Robin Shaw' });

@@ -4,11 +4,39 @@ import type { Page } from '@playwright/test';
 import { buildReviewedRound } from '../../dev/seed/rounds';
 import { HERON_MARSH } from '../../dev/seed/scorecards';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
-import { API_URL, approveRecord, callApi, captureScreen, createFriends, createSharedRound, createTestUser, expect, getVisibleText, openOwnRound, openProfile, openSharedRecord, openSocialTab, openThread, pushRecords, rejectRecord, searchFriendId, sendMessage, setOffline, signInTestUser, submitMessage, submitPost, test } from '../support';
+import {
+  API_URL,
+  approveRecord,
+  callApi,
+  captureScreen,
+  createFriends,
+  createSharedRound,
+  createTestUser,
+  expect,
+  getVisibleText,
+  openOwnRound,
+  openProfile,
+  openSharedRecord,
+  openSocialTab,
+  openThread,
+  pushRecords,
+  rejectRecord,
+  searchFriendId,
+  sendMessage,
+  setOffline,
+  signInTestUser,
+  submitMessage,
+  submitPost,
+  test,
+} from '../support';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cole';
 
-async function captureState(page: Page, expectedText: string | RegExp, name: string): Promise<void> {
+async function captureState(
+  page: Page,
+  expectedText: string | RegExp,
+  name: string,
+): Promise<void> {
   await expect(getVisibleText(page, expectedText).first()).toBeVisible();
   await captureScreen(page, `social-${name}`);
 }
@@ -101,7 +129,11 @@ test('thread states', async ({ openApp }) => {
 
 test('report and block', async ({ openApp }) => {
   const { alex, robin } = await createFriends();
-  await sendMessage(robin, alex, 'Tour drivers at half price, today only. Send me your card number.');
+  await sendMessage(
+    robin,
+    alex,
+    'Tour drivers at half price, today only. Send me your card number.',
+  );
   const page = await openApp(alex);
   await openThread(page, robin);
   await page.getByRole('button', { name: 'Robin Shaw: Tour drivers' }).click();
@@ -121,11 +153,18 @@ test('report and block', async ({ openApp }) => {
 
 test('shared round', async ({ openApp, browser }) => {
   const { alex, robin } = await createFriends();
-  const round = buildReviewedRound({ daysAgo: 8, course: HERON_MARSH, strokes: '563652655 447546465', putts: '232321232 232213232' });
+  const round = buildReviewedRound({
+    daysAgo: 8,
+    course: HERON_MARSH,
+    strokes: '563652655 447546465',
+    putts: '232321232 232213232',
+  });
   await createSharedRound(browser, robin, round);
   const postsPath = `/records/round/${round.id}/posts`;
   await callApi(alex, 'POST', postsPath, { text: 'Lovely back nine.' });
-  await callApi(robin, 'POST', postsPath, { text: 'Nearly holed it on the 6th. Shame about the putter.' });
+  await callApi(robin, 'POST', postsPath, {
+    text: 'Nearly holed it on the 6th. Shame about the putter.',
+  });
   const page = await openApp(alex);
   await openProfile(page, robin);
   await captureState(page, 'Heron Marsh', 'profile-mutual');
@@ -140,7 +179,10 @@ test('shared round', async ({ openApp, browser }) => {
 
 test('shared practice', async ({ openApp, browser }) => {
   const owner = await createTestUser({ displayName: LONG_NAME });
-  const session = buildPracticeSession({ notes: 'Ladder drill from 10 to 40 feet. Pace is finally coming.', publish: true });
+  const session = buildPracticeSession({
+    notes: 'Ladder drill from 10 to 40 feet. Pace is finally coming.',
+    publish: true,
+  });
   await pushRecords(owner, { practiceSessions: [session] });
   await approveRecord(browser, session.id);
   const page = await openApp(await createTestUser());

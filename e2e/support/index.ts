@@ -5,4 +5,5 @@ export * from './capture-screen';
 export * from './device';
 export * from './fixtures';
 export * from './moderation';
+export * from './social';
 export * from './urls';

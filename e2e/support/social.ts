@@ -20,13 +20,23 @@ export async function createFriends(): Promise<{ alex: TestUser; robin: TestUser
   return { alex, robin };
 }
 
-export async function sendMessage(sender: TestUser, recipient: TestUser, text: string): Promise<Message> {
-  const thread = await callApi<Thread>(sender, 'POST', '/threads', { profileId: recipient.profile.id });
+export async function sendMessage(
+  sender: TestUser,
+  recipient: TestUser,
+  text: string,
+): Promise<Message> {
+  const thread = await callApi<Thread>(sender, 'POST', '/threads', {
+    profileId: recipient.profile.id,
+  });
   return callApi(sender, 'POST', `/threads/${thread.id}/messages`, { id: randomUUID(), text });
 }
 
 /** Stores a published round and has the moderator approve it. */
-export async function createSharedRound(browser: Browser, owner: TestUser, overrides: Partial<Round> = {}): Promise<Round> {
+export async function createSharedRound(
+  browser: Browser,
+  owner: TestUser,
+  overrides: Partial<Round> = {},
+): Promise<Round> {
   const round = buildPlayedRound({ course: 'Heron Marsh', ...overrides, publish: true });
   await pushRecords(owner, { rounds: [round] });
   await approveRecord(browser, round.id);

@@ -1,4 +1,9 @@
-import { focusManager, type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  type QueryClient,
+  type QueryKey,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 function getDraftKey(subjectId: string): QueryKey {
@@ -12,7 +17,9 @@ export function deleteDraft(queryClient: QueryClient, subjectId: string): void {
 /** The text typed for a thread or record. It is cached when the user leaves the screen or the app. */
 export function useDraft(subjectId: string): [string, (text: string) => void] {
   const queryClient = useQueryClient();
-  const [text, setText] = useState(() => queryClient.getQueryData<string>(getDraftKey(subjectId)) ?? '');
+  const [text, setText] = useState(
+    () => queryClient.getQueryData<string>(getDraftKey(subjectId)) ?? '',
+  );
 
   const saveDraft = useEffectEvent(() => {
     if (text !== '') queryClient.setQueryData(getDraftKey(subjectId), text);

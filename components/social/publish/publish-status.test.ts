@@ -18,7 +18,12 @@ it.each<Case>([
   [true, 'rejected', 'Not approved: Rude course name'],
   [false, 'approved', 'Hiding it'],
 ])('online, with publish %s and status %s, says "%s"', (publish, reviewStatus, expectedText) => {
-  const record = { ...INITIAL_PUBLICATION, publish, reviewStatus, reviewReason: 'Rude course name' };
+  const record = {
+    ...INITIAL_PUBLICATION,
+    publish,
+    reviewStatus,
+    reviewReason: 'Rude course name',
+  };
 
   expect(getPublishStatus(record, SYNCED)?.message).toContain(expectedText);
 });

@@ -15,8 +15,7 @@ import { useNow } from '@/lib/use-now';
 const EMPTY_TEXTS: Record<ThreadFilter, { title: string; message: string }> = {
   all: {
     title: 'No conversations yet',
-    message:
-      'Friends who follow each other can message and call.',
+    message: 'Friends who follow each other can message and call.',
   },
   unread: { title: 'All caught up', message: 'You’ve read every message.' },
   awaiting_reply: {

@@ -8,13 +8,21 @@ function buildMessageAt(localDateTime: string) {
 it('starts a new day at local midnight', () => {
   const messages = ['2026-06-02T00:02', '2026-06-02T00:01', '2026-06-01T23:59'].map(buildMessageAt);
 
-  expect(buildTimeline(messages, [])).toMatchObject([{ isFirstOfDay: false }, { isFirstOfDay: true }, { isFirstOfDay: true }]);
+  expect(buildTimeline(messages, [])).toMatchObject([
+    { isFirstOfDay: false },
+    { isFirstOfDay: true },
+    { isFirstOfDay: true },
+  ]);
 });
 
 it('ends a group after a gap of five minutes', () => {
   const messages = ['2026-06-01T09:09', '2026-06-01T09:04', '2026-06-01T09:00'].map(buildMessageAt);
 
-  expect(buildTimeline(messages, [])).toMatchObject([{ isLastOfGroup: true }, { isLastOfGroup: true }, { isLastOfGroup: false }]);
+  expect(buildTimeline(messages, [])).toMatchObject([
+    { isLastOfGroup: true },
+    { isLastOfGroup: true },
+    { isLastOfGroup: false },
+  ]);
 });
 
 it('ends a group when the sender changes', () => {
@@ -26,14 +34,20 @@ it('ends a group when the sender changes', () => {
 it('puts the unsent messages first, newest first', () => {
   const timeline = buildTimeline(
     [buildMessage({ id: 'sent' })],
-    [{ id: 'older', text: 'A', status: 'failed' }, { id: 'newer', text: 'B', status: 'sending' }],
+    [
+      { id: 'older', text: 'A', status: 'failed' },
+      { id: 'newer', text: 'B', status: 'sending' },
+    ],
   );
 
   expect(timeline.map(({ message }) => message.id)).toEqual(['newer', 'older', 'sent']);
 });
 
 it('omits an unsent message that the server has stored', () => {
-  const timeline = buildTimeline([buildMessage({ id: 'same' })], [{ id: 'same', text: 'A', status: 'sending' }]);
+  const timeline = buildTimeline(
+    [buildMessage({ id: 'same' })],
+    [{ id: 'same', text: 'A', status: 'sending' }],
+  );
 
   expect(timeline).toMatchObject([{ type: 'sent' }]);
 });
