@@ -1,4 +1,12 @@
-import { buildClub, buildHoles, buildIssue, buildPlayedRound, buildPracticeSession, buildRound, repeatValue } from '@niblick/domain/test/builders';
+import {
+  buildClub,
+  buildHoles,
+  buildIssue,
+  buildPlayedRound,
+  buildPracticeSession,
+  buildRound,
+  repeatValue,
+} from '@niblick/domain/test/builders';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { navigateTo, renderApp } from '@/test/render-app';
@@ -105,7 +113,10 @@ describe('clubs', () => {
 
   it('offers no deletion of a club that a round records', async () => {
     const club = buildClub();
-    await renderApp({ clubs: [club], rounds: [buildRound({ holes: buildHoles(repeatValue({ teeClubId: club.id }, 18)) })] });
+    await renderApp({
+      clubs: [club],
+      rounds: [buildRound({ holes: buildHoles(repeatValue({ teeClubId: club.id }, 18)) })],
+    });
 
     await navigateTo('ClubDetail', { clubId: club.id });
     await screen.findByLabelText('Used off the tee: 1 round');
@@ -149,7 +160,10 @@ describe('issues', () => {
 
   it('reopens a practised issue as in practice', async () => {
     const issue = buildIssue({ stage: 'overcome' });
-    await renderApp({ issues: [issue], practiceSessions: [buildPracticeSession({ issueId: issue.id })] });
+    await renderApp({
+      issues: [issue],
+      practiceSessions: [buildPracticeSession({ issueId: issue.id })],
+    });
     await navigateTo('IssueDetail', { issueId: issue.id });
 
     await pressButton('Reopen');

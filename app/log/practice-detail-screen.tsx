@@ -1,3 +1,4 @@
+import { parseHundredths } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -60,7 +61,14 @@ export function PracticeDetailScreen({
       <MetricRow>
         <Metric value={session.minutes} label="Minutes" />
         <Metric value={formatInteger(session.balls)} label="Balls hit" />
-        <Metric value={formatCost(session.cost, session.currency)} label="Cost" />
+        <Metric
+          value={
+            parseHundredths(session.cost) === 0
+              ? 'Free'
+              : formatCost(session.cost, session.currency)
+          }
+          label="Cost"
+        />
       </MetricRow>
       {session.notes !== '' && (
         <>

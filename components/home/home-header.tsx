@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { NewRoundMenu } from '@/components/rounds/new-round-menu';
 import { SyncIndicator } from '@/components/sync/sync-indicator';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { Avatar } from '@/components/ui/avatar';
 import { TabHeader } from '@/components/ui/tab-header';
+import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useMediaUrl } from '@/lib/api/use-media-url';
 import { useProfile } from '@/lib/data/profile';
 import { formatInstant } from '@/lib/format/dates';
@@ -12,6 +14,8 @@ import { useStackNavigation } from '@/lib/navigation/routes';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
+const TITLE_CHARACTER_WIDTH = TYPOGRAPHY.title.fontSize / 2;
+const RESERVED_HEADER_WIDTH = 2 * (SPACING.gutter + SIZE.touchTarget + SPACING.xs);
 
 function getGreeting(now: Date): string {
   if (now.getHours() < AFTERNOON_START_HOUR) {
@@ -20,17 +24,26 @@ function getGreeting(now: Date): string {
   return now.getHours() < EVENING_START_HOUR ? 'Hello' : 'Evening';
 }
 
+/** Leaves the name out when it would be cut short beside the header's buttons. */
+function useTitle(greeting: string, displayName: string): string {
+  const { width, fontScale } = useWindowDimensions();
+  const [firstName] = displayName.split(' ');
+  const title = `${greeting}, ${firstName}`;
+  const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
+  return titleWidth <= width - RESERVED_HEADER_WIDTH ? title : greeting;
+}
+
 export function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean }): ReactElement {
   const navigation = useStackNavigation();
   const profile = useProfile();
   const avatarUrl = useMediaUrl(profile.avatarUrl);
-  const [firstName] = profile.displayName.split(' ');
+  const title = useTitle(isLogEmpty ? 'Welcome' : getGreeting(now), profile.displayName);
 
   return (
     <>
       <TabHeader
         kicker={formatInstant(now, 'longDate')}
-        title={`${isLogEmpty ? 'Welcome' : getGreeting(now)}, ${firstName}`}
+        title={title}
         actions={
           <>
             {!isLogEmpty && <NewRoundMenu />}

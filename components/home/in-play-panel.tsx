@@ -24,7 +24,6 @@ export function InPlayPanel({ round }: { round: RoundSummary }): ReactElement {
         <Button
           label="Resume round"
           variant="onBrand"
-          trailingIcon="arrow-right"
           onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
         />
       }

@@ -40,7 +40,6 @@ export function NextRound({ round, now }: { round: RoundSummary; now: Date }): R
             <Button
               label="Start round"
               variant="onBrand"
-              trailingIcon="arrow-right"
               onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
             />
           )

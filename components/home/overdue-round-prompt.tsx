@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { confirmRoundDeletion } from '@/components/rounds/confirm-round-deletion';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
 import { useApplyEdit } from '@/lib/data/use-apply-edit';
 import { deleteRound } from '@/lib/db/round-edits';
@@ -40,24 +40,19 @@ export function OverdueRoundPrompt({ round }: { round: RoundSummary }): ReactEle
           {hasScores ? `How did ${round.course} end?` : `Did you play ${round.course}?`}
         </AppText>
       </View>
-      <ButtonRow>
+      <View style={styles.actions}>
         <Button
           label="Enter scores"
+          style={styles.mainButton}
           onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
         />
         <Button
           label="Move"
           variant="text"
-          style={styles.textButton}
           onPress={() => navigation.navigate('RoundForm', { mode: 'edit', roundId: round.id })}
         />
-        <Button
-          label="Delete"
-          variant="text"
-          style={styles.textButton}
-          onPress={() => void handleDelete()}
-        />
-      </ButtonRow>
+        <IconButton icon="trash" label="Delete" color="error" onPress={handleDelete} />
+      </View>
     </Card>
   );
 }
@@ -65,5 +60,6 @@ export function OverdueRoundPrompt({ round }: { round: RoundSummary }): ReactEle
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   text: { gap: SPACING.xs },
-  textButton: { flexGrow: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  mainButton: { flex: 1, marginRight: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RoundPanelText } from '@/components/rounds/round-panel-text';
 import { AppPressable } from '@/components/ui/app-pressable';
@@ -31,11 +31,12 @@ export function RoundPanel({
       <AppPressable onPress={() => navigation.navigate('RoundDetail', { roundId: round.id })}>
         <RoundPanelText kicker={kicker} headline={headline} course={round.course} detail={detail} />
       </AppPressable>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </ContourPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.lg },
+  action: { alignSelf: 'flex-start' },
 });

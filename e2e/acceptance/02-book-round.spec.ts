@@ -1,7 +1,9 @@
 import { createTestUser, expect, fillDateTimeField, test } from '../support';
 import { openLog } from '../support/log';
 
-test('a round booked 10 days ahead shows "10 days", its packing list and a calendar dot', async ({ openApp }) => {
+test('a round booked 10 days ahead shows "10 days", its packing list and a calendar dot', async ({
+  openApp,
+}) => {
   const page = await openApp(await createTestUser(), {
     timezoneId: 'America/Chicago',
     beforeLoad: (newPage) => newPage.clock.install({ time: '2027-06-03T09:00:00-05:00' }),

@@ -6,7 +6,9 @@ import { openLog } from '../support/log';
 
 test('packing ticks survive a restart, without the server', async ({ openApp }) => {
   const user = await createTestUser();
-  await pushRecords(user, { rounds: [buildRound({ teeTime: addDays(new Date(), 10).toISOString() })] });
+  await pushRecords(user, {
+    rounds: [buildRound({ teeTime: addDays(new Date(), 10).toISOString() })],
+  });
   const page = await openApp(user);
   await page.getByRole('checkbox', { name: 'Balls' }).waitFor();
   await setOffline(page, true);

@@ -3,7 +3,9 @@ import { buildIssue } from '@niblick/domain/test/builders';
 import { createTestUser, expect, pushRecords, test } from '../support';
 import { savePractice } from '../support/log';
 
-test('linked practice moves an issue to in practice, and Mark overcome takes it off Home', async ({ openApp }) => {
+test('linked practice moves an issue to in practice, and Mark overcome takes it off Home', async ({
+  openApp,
+}) => {
   const user = await createTestUser();
   await pushRecords(user, { issues: [buildIssue({ title: 'Cut out three-putts' })] });
   const page = await openApp(user);

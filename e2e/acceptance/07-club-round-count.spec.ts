@@ -11,7 +11,10 @@ test('a driver recorded as the tee club in two rounds shows 2 rounds', async ({ 
 
   for (const course of ['Heron Marsh', 'Oak Hollow']) {
     await page.getByRole('button', { name: 'Add a round' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: /Play now/ }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /Play now/ })
+      .click();
     await page.getByRole('textbox', { name: 'Course' }).fill(course);
     await page.getByRole('button', { name: 'Start round' }).click();
     await page.getByRole('radio', { name: 'Driver' }).click();

@@ -1,7 +1,9 @@
 import { createTestUser, expect, pullChanges, reloadOffline, setOffline, test } from '../support';
 import { openLog, savePractice } from '../support/log';
 
-test('practice added in airplane mode is saved locally and syncs after reconnecting', async ({ openApp }) => {
+test('practice added in airplane mode is saved locally and syncs after reconnecting', async ({
+  openApp,
+}) => {
   const user = await createTestUser();
   const page = await openApp(user);
   await openLog(page, 'Practice');
@@ -16,5 +18,7 @@ test('practice added in airplane mode is saved locally and syncs after reconnect
   expect(await pullChanges(user)).toEqual([]);
 
   await setOffline(page, false);
-  await expect.poll(() => pullChanges(user)).toMatchObject([{ type: 'practice', record: { minutes: 45 } }]);
+  await expect
+    .poll(() => pullChanges(user))
+    .toMatchObject([{ type: 'practice', record: { minutes: 45 } }]);
 });

@@ -1,8 +1,23 @@
-import { buildHoles, buildIssue, buildPlayedRound, buildRound, repeatValue } from '@niblick/domain/test/builders';
+import {
+  buildHoles,
+  buildIssue,
+  buildPlayedRound,
+  buildRound,
+  repeatValue,
+} from '@niblick/domain/test/builders';
 import { addDays } from 'date-fns';
 
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
-import { API_URL, captureScreen, createTestUser, expect, pushRecords, setOffline, signInTestUser, test } from '../support';
+import {
+  API_URL,
+  captureScreen,
+  createTestUser,
+  expect,
+  pushRecords,
+  setOffline,
+  signInTestUser,
+  test,
+} from '../support';
 
 function getTeeTime(dayOffset: number) {
   return addDays(new Date(), dayOffset).toISOString();
@@ -16,14 +31,18 @@ test('empty', async ({ openApp }) => {
 });
 
 test('loading', async ({ openApp }) => {
-  const page = await openApp(await createTestUser(), { beforeLoad: (newPage) => newPage.route(`${API_URL}/sync`, () => undefined) });
+  const page = await openApp(await createTestUser(), {
+    beforeLoad: (newPage) => newPage.route(`${API_URL}/sync`, () => undefined),
+  });
 
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'home-loading');
 });
 
 test('a full season', async ({ openApp }) => {
-  const page = await openApp(await signInTestUser({ email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD }));
+  const page = await openApp(
+    await signInTestUser({ email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD }),
+  );
 
   await expect(page.getByRole('checkbox', { name: 'Tees' })).toBeVisible();
   await captureScreen(page, 'home');
@@ -37,7 +56,12 @@ test('a full season', async ({ openApp }) => {
 test('the day of a round', async ({ openApp }) => {
   const user = await createTestUser({ displayName: 'Maximiliana-Wilhelmina Featherstonehaugh' });
   await pushRecords(user, {
-    rounds: [buildRound({ teeTime: getTeeTime(0), course: 'The Royal and Ancient Links of Upper Saltings-on-Sea' })],
+    rounds: [
+      buildRound({
+        teeTime: getTeeTime(0),
+        course: 'The Royal and Ancient Links of Upper Saltings-on-Sea',
+      }),
+    ],
     issues: [buildIssue()],
   });
   const page = await openApp(user);
@@ -49,7 +73,9 @@ test('the day of a round', async ({ openApp }) => {
 test('a round in play', async ({ openApp }) => {
   const user = await createTestUser();
   const holes = buildHoles([...repeatValue({ strokes: 5 }, 6), ...repeatValue({}, 12)]);
-  await pushRecords(user, { rounds: [buildRound({ teeTime: getTeeTime(0), holes }), buildPlayedRound()] });
+  await pushRecords(user, {
+    rounds: [buildRound({ teeTime: getTeeTime(0), holes }), buildPlayedRound()],
+  });
   const page = await openApp(user);
 
   await expect(page.getByRole('button', { name: 'Resume round' })).toBeVisible();

@@ -1,7 +1,14 @@
 import { buildClub } from '@niblick/domain/test/builders';
 
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
-import { captureScreen, createTestUser, expect, pushRecords, signInTestUser, test } from '../support';
+import {
+  captureScreen,
+  createTestUser,
+  expect,
+  pushRecords,
+  signInTestUser,
+  test,
+} from '../support';
 import { openLog } from '../support/log';
 
 function signInAlex() {
@@ -41,14 +48,20 @@ test('calendar', async ({ openApp }) => {
   await expect(page.getByText('No rounds on this day.')).toBeVisible();
   await captureScreen(page, 'calendar-today');
   await page.getByRole('button', { name: 'Previous month' }).click();
-  await page.getByRole('radio', { name: /played/ }).first().click();
+  await page
+    .getByRole('radio', { name: /played/ })
+    .first()
+    .click();
   await captureScreen(page, 'calendar-played-day');
 });
 
 test('practice detail and form', async ({ openApp }) => {
   const page = await openApp(await signInAlex());
   await openLog(page, 'Practice');
-  await page.getByRole('button', { name: /Ladder/ }).first().click();
+  await page
+    .getByRole('button', { name: /Ladder/ })
+    .first()
+    .click();
 
   await expect(page.getByRole('heading', { name: 'Notes' })).toBeVisible();
   await captureScreen(page, 'practice-detail');
@@ -72,7 +85,9 @@ test('club detail', async ({ openApp }) => {
 
 test('a bag over the limit', async ({ openApp }) => {
   const user = await createTestUser();
-  const clubs = Array.from({ length: 15 }, (_, index) => buildClub({ name: `${46 + index}° wedge`, type: 'wedge', loft: 46 + index }));
+  const clubs = Array.from({ length: 15 }, (_, index) =>
+    buildClub({ name: `${46 + index}° wedge`, type: 'wedge', loft: 46 + index }),
+  );
   await pushRecords(user, { clubs });
   const page = await openApp(user);
   await openLog(page, 'Clubs');

@@ -41,6 +41,8 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
 
 /** Restarts an app that is offline. Its bundle still loads, as an installed app's would. */
 export async function reloadOffline(page: Page): Promise<void> {
+  // Chromium treats a fulfilled page as a public site, which needs this to reach the test server.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().route(`${new URL(PREVIEW_URL).origin}/**`, async (route) => {
     // Chromium resets navigator.onLine in each new document, so it is set before the bundle runs.
     if (route.request().resourceType() === 'script') await setNavigatorOffline(page);

@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
 /** Opens the Log tab at the list named `listName`. */
-export async function openLog(page: Page, listName: 'Rounds' | 'Practice' | 'Clubs' | 'Issues'): Promise<void> {
+export async function openLog(
+  page: Page,
+  listName: 'Rounds' | 'Practice' | 'Clubs' | 'Issues',
+): Promise<void> {
   await page.getByRole('tab', { name: 'Log' }).click();
   await page.getByRole('tab', { name: listName }).click();
 }

@@ -94,7 +94,9 @@ describe('after a sign-out with a queued change', () => {
   async function signOutWithQueuedClub() {
     const session = await signIn();
     server.isReachable = false;
-    await session.records.applyEdit(addClub(randomUUID(), { name: 'Driver', type: 'driver', loft: null }));
+    await session.records.applyEdit(
+      addClub(randomUUID(), { name: 'Driver', type: 'driver', loft: null }),
+    );
     await sessionManager.signOut(session);
     server.isReachable = true;
     return session.initialProfile;

@@ -1,5 +1,14 @@
 import { scoreHole } from '@niblick/domain';
-import { buildChanges, buildClub, buildHoles, buildIssue, buildPlayedRound, buildPracticeSession, buildRound, repeatValue } from '@niblick/domain/test/builders';
+import {
+  buildChanges,
+  buildClub,
+  buildHoles,
+  buildIssue,
+  buildPlayedRound,
+  buildPracticeSession,
+  buildRound,
+  repeatValue,
+} from '@niblick/domain/test/builders';
 
 import { FakeDatabaseFiles } from '@/dev/fakes/fake-database-files';
 import { deleteClub } from '@/lib/db/club-edits';
@@ -19,7 +28,9 @@ async function createStore(records, files = new FakeDatabaseFiles()) {
 }
 
 function addStroke(roundId: string) {
-  return updateRound(roundId, (round, now) => scoreHole(round, 1, { strokes: round.holes[0].strokes + 1 }, now));
+  return updateRound(roundId, (round, now) =>
+    scoreHole(round, 1, { strokes: round.holes[0].strokes + 1 }, now),
+  );
 }
 
 it('applies concurrent edits one after the other', async () => {
@@ -51,7 +62,9 @@ describe('deletions', () => {
 
     await store.applyEdit(deleteRound(round.id, 'keep'));
 
-    expect(await store.read((db) => findIssue(db, issue.id))).toMatchObject({ sourceRoundId: null });
+    expect(await store.read((db) => findIssue(db, issue.id))).toMatchObject({
+      sourceRoundId: null,
+    });
   });
 
   it('deletes the issues of a round on request', async () => {
@@ -68,12 +81,17 @@ describe('deletions', () => {
 
     await store.applyEdit(deleteIssue(issue.id));
 
-    expect(await store.read((db) => findPracticeSession(db, session.id))).toMatchObject({ issueId: null });
+    expect(await store.read((db) => findPracticeSession(db, session.id))).toMatchObject({
+      issueId: null,
+    });
   });
 
   it('retires a club that a round records', async () => {
     const club = buildClub();
-    const store = await createStore({ clubs: [club], rounds: [buildRound({ holes: buildHoles(repeatValue({ teeClubId: club.id }, 9)) })] });
+    const store = await createStore({
+      clubs: [club],
+      rounds: [buildRound({ holes: buildHoles(repeatValue({ teeClubId: club.id }, 9)) })],
+    });
 
     await store.applyEdit(deleteClub(club.id));
 
@@ -82,16 +100,26 @@ describe('deletions', () => {
 });
 
 it('lists a course once, as spelled in its latest round', async () => {
-  const store = await createStore({ rounds: [buildRound({ course: 'Oak Hollow', teeTime: '2026-08-01T09:00:00.000Z' }), buildRound({ course: 'oak hollow' })] });
+  const store = await createStore({
+    rounds: [
+      buildRound({ course: 'Oak Hollow', teeTime: '2026-08-01T09:00:00.000Z' }),
+      buildRound({ course: 'oak hollow' }),
+    ],
+  });
 
   expect(await store.read(listCourseNames)).toEqual(['Oak Hollow']);
 });
 
 it('reorders the podium after a correction', async () => {
-  const [best, corrected] = [buildPlayedRound({ totalStrokes: 89 }), buildPlayedRound({ totalStrokes: 90 })];
+  const [best, corrected] = [
+    buildPlayedRound({ totalStrokes: 89 }),
+    buildPlayedRound({ totalStrokes: 90 }),
+  ];
   const store = await createStore({ rounds: [best, corrected] });
 
-  await store.applyEdit(updateRound(corrected.id, (round, now) => scoreHole(round, 1, { strokes: 3 }, now)));
+  await store.applyEdit(
+    updateRound(corrected.id, (round, now) => scoreHole(round, 1, { strokes: 3 }, now)),
+  );
 
   expect((await store.read(listPodiumRounds)).map(({ id }) => id)).toEqual([corrected.id, best.id]);
 });

@@ -19,7 +19,9 @@ async function handleRequest(body: SyncRequest) {
 }
 
 async function createDevice() {
-  const records = createRecordStore(await openLocalDatabase(await new FakeDatabaseFiles().open('alex.db')));
+  const records = createRecordStore(
+    await openLocalDatabase(await new FakeDatabaseFiles().open('alex.db')),
+  );
   const sendRequest = jest.fn(handleRequest);
   const sync = await createSyncLoop(records, sendRequest);
 
@@ -132,7 +134,9 @@ describe('when one queued record is invalid', () => {
   it('keeps the reason', async () => {
     const device = await syncInvalidClub();
 
-    expect(await device.records.read(listRejectedEntries)).toMatchObject([{ rejectionMessage: 'Name the club' }]);
+    expect(await device.records.read(listRejectedEntries)).toMatchObject([
+      { rejectionMessage: 'Name the club' },
+    ]);
   });
 
   it('uploads it once it is corrected', async () => {

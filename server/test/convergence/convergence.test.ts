@@ -18,11 +18,22 @@ async function assertEveryOutcome(seed: number, assertOutcome) {
 
 /** Splits a record into the parts that win by a timestamp of their own, without the merge code. */
 function getVersionedParts({ id, record }) {
-  const { holes, removedHoles = [], publish, publishUpdatedAt, reviewStatus, updatedAt, ...fields } = record;
+  const {
+    holes,
+    removedHoles = [],
+    publish,
+    publishUpdatedAt,
+    reviewStatus,
+    updatedAt,
+    ...fields
+  } = record;
   // A round's stage and holeCount follow rules of their own, and have no timestamp.
   const { stage, holeCount, ...roundFields } = fields;
   const parts = [{ name: 'fields', timestamp: updatedAt, value: holes ? roundFields : fields }];
-  for (const { number, par, parUpdatedAt, strokes, ...hole } of [...(holes ?? []), ...removedHoles]) {
+  for (const { number, par, parUpdatedAt, strokes, ...hole } of [
+    ...(holes ?? []),
+    ...removedHoles,
+  ]) {
     parts.push({ name: `par ${number}`, timestamp: parUpdatedAt, value: par });
     parts.push({ name: `score ${number}`, timestamp: hole.updatedAt, value: strokes });
   }
@@ -33,8 +44,11 @@ function getVersionedParts({ id, record }) {
 function findWinningValues(edits) {
   const deletions = edits.filter((edit) => 'deletedAt' in edit);
   const winners = new Map();
-  for (const { id, key, timestamp, value } of edits.filter((edit) => 'record' in edit).flatMap(getVersionedParts)) {
-    if (deletions.some((deletion) => deletion.id === id && deletion.deletedAt >= timestamp)) continue;
+  for (const { id, key, timestamp, value } of edits
+    .filter((edit) => 'record' in edit)
+    .flatMap(getVersionedParts)) {
+    if (deletions.some((deletion) => deletion.id === id && deletion.deletedAt >= timestamp))
+      continue;
     const winner = winners.get(key);
     if (!winner || timestamp > winner.timestamp) {
       winners.set(key, { timestamp, values: [value] });
@@ -53,7 +67,9 @@ it('leaves every device with the records of the server', { timeout: TIMEOUT_MS }
 
 it('loses no winning edit', { timeout: TIMEOUT_MS }, () =>
   assertEveryOutcome(2, ({ edits, serverRecords }) => {
-    const storedValues = new Map(serverRecords.flatMap(getVersionedParts).map(({ key, value }) => [key, value]));
+    const storedValues = new Map(
+      serverRecords.flatMap(getVersionedParts).map(({ key, value }) => [key, value]),
+    );
 
     for (const [key, { values }] of findWinningValues(edits)) {
       expect(values, key).toContainEqual(storedValues.get(key));
@@ -63,7 +79,9 @@ it('loses no winning edit', { timeout: TIMEOUT_MS }, () =>
 
 it('awards 10 points for each round that it ever stored as reviewed', { timeout: TIMEOUT_MS }, () =>
   assertEveryOutcome(3, ({ responses, points }) => {
-    const reviewedRounds = responses.flatMap(({ changes }) => changes).filter((change) => change.record?.stage === 'reviewed');
+    const reviewedRounds = responses
+      .flatMap(({ changes }) => changes)
+      .filter((change) => change.record?.stage === 'reviewed');
 
     expect(points).toBe(250 + 10 * new Set(reviewedRounds.map(({ id }) => id)).size);
   }),

@@ -1,32 +1,77 @@
 import { randomUUID } from 'node:crypto';
 
-import { clearHole, hasScoreAfterNinthHole, hasScoredHole, isPlayed, markIssueOvercome, markRoundPlayed, markRoundReviewed, PARS, type RecordType, type Round, scoreHole, setHolePar, setPackItemDone, setPublish, updateBooking, updateFields } from '@niblick/domain';
+import {
+  clearHole,
+  hasScoreAfterNinthHole,
+  hasScoredHole,
+  isPlayed,
+  markIssueOvercome,
+  markRoundPlayed,
+  markRoundReviewed,
+  PARS,
+  type RecordType,
+  type Round,
+  scoreHole,
+  setHolePar,
+  setPackItemDone,
+  setPublish,
+  updateBooking,
+  updateFields,
+} from '@niblick/domain';
 import { buildRound } from '@niblick/domain/test/builders';
 
 import { addClub, deleteClub, updateClub } from '@/lib/db/club-edits';
 import { addIssue, deleteIssue, updateIssue } from '@/lib/db/issue-edits';
-import { addPracticeSession, deletePracticeSession, updatePracticeSession } from '@/lib/db/practice-edits';
+import {
+  addPracticeSession,
+  deletePracticeSession,
+  updatePracticeSession,
+} from '@/lib/db/practice-edits';
 import type { RecordEdit } from '@/lib/db/record-store';
 import { addRound, deleteRound, updateRound } from '@/lib/db/round-edits';
 
 import { listStoredChanges } from './device';
 
 function toBooking(round: Round) {
-  const { course, teeTime, timeZone, holeCount, firstHoleNumber, packing, courseRating, slopeRating } = round;
+  const {
+    course,
+    teeTime,
+    timeZone,
+    holeCount,
+    firstHoleNumber,
+    packing,
+    courseRating,
+    slopeRating,
+  } = round;
   const pars = round.holes.map((hole) => hole.par);
-  return { course, teeTime, timeZone, holeCount, firstHoleNumber, packing, courseRating, slopeRating, pars };
+  return {
+    course,
+    teeTime,
+    timeZone,
+    holeCount,
+    firstHoleNumber,
+    packing,
+    courseRating,
+    slopeRating,
+    pars,
+  };
 }
 
 /** Applies `createEdit` to the record of `type` that `value` selects, if the device has any. */
 function editOne(type: RecordType, createEdit: (id: string, value: number) => RecordEdit) {
-  return (value: number): RecordEdit => async (db, now) => {
-    const stored = await listStoredChanges(db, type);
-    return stored.length === 0 ? [] : createEdit(stored[value % stored.length].id, value)(db, now);
-  };
+  return (value: number): RecordEdit =>
+    async (db, now) => {
+      const stored = await listStoredChanges(db, type);
+      return stored.length === 0
+        ? []
+        : createEdit(stored[value % stored.length].id, value)(db, now);
+    };
 }
 
 function editRound(update: (round: Round, value: number, now: Date) => Round) {
-  return editOne('round', (id, value) => updateRound(id, (round, now) => update(round, value, now)));
+  return editOne('round', (id, value) =>
+    updateRound(id, (round, now) => update(round, value, now)),
+  );
 }
 
 /** Only the first and the last hole are edited, so that devices often collide. */
@@ -44,27 +89,48 @@ function advanceStage(round: Round) {
   return hasScoredHole(round.holes) ? markRoundPlayed(round) : round;
 }
 
-const PRACTICE_FIELDS = { date: '2027-01-10', minutes: 30, balls: 0, cost: '0.00', currency: 'USD', notes: '' };
+const PRACTICE_FIELDS = {
+  date: '2027-01-10',
+  minutes: 30,
+  balls: 0,
+  cost: '0.00',
+  currency: 'USD',
+  notes: '',
+};
 
 /** Each takes a random `value` from 0 to 99. */
 export const EDITS: Record<string, (value: number) => RecordEdit> = {
   addRound: () => addRound(randomUUID(), toBooking(buildRound())),
-  scoreHole: editRound((round, value, now) => scoreHole(round, pickHoleNumber(round, value), { strokes: 1 + (value % 13), putts: 1 }, now)),
+  scoreHole: editRound((round, value, now) =>
+    scoreHole(round, pickHoleNumber(round, value), { strokes: 1 + (value % 13), putts: 1 }, now),
+  ),
   clearHole: editRound((round, value, now) => clearHole(round, pickHoleNumber(round, value), now)),
-  setPar: editRound((round, value, now) => setHolePar(round, pickHoleNumber(round, value), PARS[value % 3], now)),
-  tickItem: editRound((round, _value, now) => setPackItemDone(round, 0, !round.packing[0].done, now)),
+  setPar: editRound((round, value, now) =>
+    setHolePar(round, pickHoleNumber(round, value), PARS[value % 3], now),
+  ),
+  tickItem: editRound((round, _value, now) =>
+    setPackItemDone(round, 0, !round.packing[0].done, now),
+  ),
   toggleHoleCount: editRound((round, _value, now) => toggleHoleCount(round, now)),
   togglePublish: editRound((round, _value, now) => setPublish(round, !round.publish, now)),
   advanceStage: editRound(advanceStage),
-  reviewRound: editRound((round, _value, now) => markRoundReviewed(markRoundPlayed(scoreHole(round, 1, { strokes: 4 }, now)))),
+  reviewRound: editRound((round, _value, now) =>
+    markRoundReviewed(markRoundPlayed(scoreHole(round, 1, { strokes: 4 }, now))),
+  ),
   deleteRound: editOne('round', (id, value) => deleteRound(id, value < 50 ? 'keep' : 'delete')),
   addClub: () => addClub(randomUUID(), { name: 'Driver', type: 'driver', loft: null }),
   renameClub: editOne('club', (id, value) => updateClub(id, { name: `Club ${value}` })),
   deleteClub: editOne('club', deleteClub),
-  addIssue: editOne('round', (sourceRoundId) => addIssue(randomUUID(), { title: 'Slice', category: 'tee', sourceRoundId })),
+  addIssue: editOne('round', (sourceRoundId) =>
+    addIssue(randomUUID(), { title: 'Slice', category: 'tee', sourceRoundId }),
+  ),
   overcomeIssue: editOne('issue', (id) => updateIssue(id, markIssueOvercome)),
   deleteIssue: editOne('issue', deleteIssue),
-  addPractice: editOne('issue', (issueId) => addPracticeSession(randomUUID(), { ...PRACTICE_FIELDS, issueId })),
-  editPractice: editOne('practice', (id, balls) => updatePracticeSession(id, (session, now) => updateFields(session, { balls }, now))),
+  addPractice: editOne('issue', (issueId) =>
+    addPracticeSession(randomUUID(), { ...PRACTICE_FIELDS, issueId }),
+  ),
+  editPractice: editOne('practice', (id, balls) =>
+    updatePracticeSession(id, (session, now) => updateFields(session, { balls }, now)),
+  ),
   deletePractice: editOne('practice', deletePracticeSession),
 };

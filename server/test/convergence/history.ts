@@ -1,4 +1,9 @@
-import { RECORD_TYPES, type SyncChange, type SyncRequest, type SyncResponse } from '@niblick/domain';
+import {
+  RECORD_TYPES,
+  type SyncChange,
+  type SyncRequest,
+  type SyncResponse,
+} from '@niblick/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
@@ -17,7 +22,17 @@ const stepArbitrary = fc.record({
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
   action: fc.oneof(
     { weight: 3, arbitrary: fc.constant('edit') },
-    { weight: 2, arbitrary: fc.constantFrom('sync', 'loseRequest', 'loseResponse', 'repeatRequest', 'editDuringSync', 'restart') },
+    {
+      weight: 2,
+      arbitrary: fc.constantFrom(
+        'sync',
+        'loseRequest',
+        'loseResponse',
+        'repeatRequest',
+        'editDuringSync',
+        'restart',
+      ),
+    },
   ),
   editName: fc.constantFrom(...Object.keys(EDITS)),
   value: fc.nat(99),
@@ -25,7 +40,10 @@ const stepArbitrary = fc.record({
 });
 
 export const historyArbitrary = fc.record({
-  clockSkewsMs: fc.array(fc.constantFrom(0, 0, -90_000, 3_600_000), { minLength: DEVICE_COUNT, maxLength: DEVICE_COUNT }),
+  clockSkewsMs: fc.array(fc.constantFrom(0, 0, -90_000, 3_600_000), {
+    minLength: DEVICE_COUNT,
+    maxLength: DEVICE_COUNT,
+  }),
   steps: fc.array(stepArbitrary, { maxLength: 50, size: 'max' }),
 });
 
@@ -34,14 +52,18 @@ function sortById(changes: SyncChange[]) {
 }
 
 async function readDeviceRecords({ records }: Device) {
-  const changes = await Promise.all(RECORD_TYPES.map((type) => records.read((db) => listStoredChanges(db, type))));
+  const changes = await Promise.all(
+    RECORD_TYPES.map((type) => records.read((db) => listStoredChanges(db, type))),
+  );
   return sortById(changes.flat());
 }
 
 /** Plays `steps` on three devices of `user`, lets them sync without faults, and returns the outcome. */
 export async function runHistory(user: TestUser, { clockSkewsMs, steps }) {
   let timeMs = START_TIME_MS;
-  const devices: Device[] = clockSkewsMs.map((skewMs) => new Device(() => new Date(timeMs + skewMs)));
+  const devices: Device[] = clockSkewsMs.map(
+    (skewMs) => new Device(() => new Date(timeMs + skewMs)),
+  );
   const requests: SyncRequest[] = [];
   const responses: SyncResponse[] = [];
 

@@ -13,7 +13,10 @@ it.each([
 });
 
 it('records when an issue was overcome', () => {
-  expect(markIssueOvercome(buildIssue(), NOW)).toMatchObject({ stage: 'overcome', overcomeAt: '2027-01-10T12:00:00.000Z' });
+  expect(markIssueOvercome(buildIssue(), NOW)).toMatchObject({
+    stage: 'overcome',
+    overcomeAt: '2027-01-10T12:00:00.000Z',
+  });
 });
 
 it.each([

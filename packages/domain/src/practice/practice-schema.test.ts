@@ -1,7 +1,15 @@
 import { expect, it } from 'vitest';
 import { practiceFormSchema } from './practice-schema';
 
-const VALID_INPUT = { date: '2027-01-10', minutes: '45', balls: '60', cost: '8.50', currency: 'USD', issueId: null, notes: '' };
+const VALID_INPUT = {
+  date: '2027-01-10',
+  minutes: '45',
+  balls: '60',
+  cost: '8.50',
+  currency: 'USD',
+  issueId: null,
+  notes: '',
+};
 const MINUTES_MESSAGE = 'Enter whole minutes, from 1 to 600';
 const COST_MESSAGE = 'Enter a cost of 0 or more with up to two decimals, like 12.50';
 
@@ -21,7 +29,10 @@ it.each([
   ['currency', ' gbp', 'GBP'],
   ['notes', ' Ladder drill ⛳️🏌️ ', 'Ladder drill ⛳️🏌️'],
 ])('reads the %s "%s" as %o', (field, text, expected) => {
-  expect(practiceFormSchema.parse({ ...VALID_INPUT, [field]: text })).toHaveProperty(field, expected);
+  expect(practiceFormSchema.parse({ ...VALID_INPUT, [field]: text })).toHaveProperty(
+    field,
+    expected,
+  );
 });
 
 it.each([

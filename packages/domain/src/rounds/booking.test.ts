@@ -1,14 +1,40 @@
 import { describe, expect, it } from 'vitest';
 import { BUILD_TIMESTAMP, buildPlayedRound, buildRound } from '../../test/builders';
-import { type Booking, createRound, getCourseKey, ratingFormSchema, updateBooking } from './booking';
+import {
+  type Booking,
+  createRound,
+  getCourseKey,
+  ratingFormSchema,
+  updateBooking,
+} from './booking';
 import { createPackingList } from './packing';
 import { roundRecordSchema } from './round-schema';
 
 const NOW = new Date('2027-01-10T12:00:00.000Z');
 
 function buildBooking(overrides: Partial<Booking> = {}): Booking {
-  const { course, teeTime, timeZone, holeCount, firstHoleNumber, packing, courseRating, slopeRating } = buildRound();
-  return { course, teeTime, timeZone, holeCount, firstHoleNumber, packing, courseRating, slopeRating, pars: [], ...overrides };
+  const {
+    course,
+    teeTime,
+    timeZone,
+    holeCount,
+    firstHoleNumber,
+    packing,
+    courseRating,
+    slopeRating,
+  } = buildRound();
+  return {
+    course,
+    teeTime,
+    timeZone,
+    holeCount,
+    firstHoleNumber,
+    packing,
+    courseRating,
+    slopeRating,
+    pars: [],
+    ...overrides,
+  };
 }
 
 it('gives a hole par 4 unless the booking sets it', () => {
@@ -33,11 +59,15 @@ describe('updateBooking', () => {
   });
 
   it('refuses to shorten a round with a score past the ninth', () => {
-    expect(() => updateBooking(buildPlayedRound(), buildBooking({ holeCount: 9 }), NOW)).toThrow(RangeError);
+    expect(() => updateBooking(buildPlayedRound(), buildBooking({ holeCount: 9 }), NOW)).toThrow(
+      RangeError,
+    );
   });
 
   it('leaves updatedAt alone when only a par changes', () => {
-    expect(updateBooking(buildRound(), buildBooking({ pars: [3] }), NOW).updatedAt).toBe(BUILD_TIMESTAMP);
+    expect(updateBooking(buildRound(), buildBooking({ pars: [3] }), NOW).updatedAt).toBe(
+      BUILD_TIMESTAMP,
+    );
   });
 });
 
@@ -47,18 +77,31 @@ it('matches a course whatever its case and spaces', () => {
 
 describe('createPackingList', () => {
   it('starts with the default items', () => {
-    expect(createPackingList(null).map((item) => item.label)).toEqual(['Balls', 'Glove', 'Tees', 'Rain gear']);
+    expect(createPackingList(null).map((item) => item.label)).toEqual([
+      'Balls',
+      'Glove',
+      'Tees',
+      'Rain gear',
+    ]);
   });
 
   it('repeats the previous list, unticked', () => {
-    expect(createPackingList([{ label: 'Flask', done: true }])).toEqual([{ label: 'Flask', done: false }]);
+    expect(createPackingList([{ label: 'Flask', done: true }])).toEqual([
+      { label: 'Flask', done: false },
+    ]);
   });
 });
 
 describe('ratingFormSchema', () => {
   it.each([
-    [{ courseRating: ' 71,5 ', slopeRating: '126' }, { courseRating: 71.5, slopeRating: 126 }],
-    [{ courseRating: '', slopeRating: ' ' }, { courseRating: null, slopeRating: null }],
+    [
+      { courseRating: ' 71,5 ', slopeRating: '126' },
+      { courseRating: 71.5, slopeRating: 126 },
+    ],
+    [
+      { courseRating: '', slopeRating: ' ' },
+      { courseRating: null, slopeRating: null },
+    ],
   ])('reads %o', (input, expected) => {
     expect(ratingFormSchema.parse(input)).toEqual(expected);
   });

@@ -7,9 +7,27 @@ describe('getCountdownDays', () => {
   it.each([
     ['after the tee time on the day', 'Europe/London', '2027-01-10T23:59', '2027-01-10T08:40', 0],
     ['a minute before midnight', 'Europe/London', '2027-01-10T23:59', '2027-01-11T00:01', 1],
-    ['across the start of daylight saving', 'America/Chicago', '2027-03-13T23:30', '2027-03-15T00:15', 2],
-    ['across the end of daylight saving', 'Pacific/Auckland', '2027-04-04T00:10', '2027-04-04T23:50', 0],
-    ['across a new year west of UTC', 'Pacific/Honolulu', '2026-12-31T20:00', '2027-01-01T07:00', 1],
+    [
+      'across the start of daylight saving',
+      'America/Chicago',
+      '2027-03-13T23:30',
+      '2027-03-15T00:15',
+      2,
+    ],
+    [
+      'across the end of daylight saving',
+      'Pacific/Auckland',
+      '2027-04-04T00:10',
+      '2027-04-04T23:50',
+      0,
+    ],
+    [
+      'across a new year west of UTC',
+      'Pacific/Honolulu',
+      '2026-12-31T20:00',
+      '2027-01-01T07:00',
+      1,
+    ],
     ['across a new year east of UTC', 'Asia/Tokyo', '2026-12-22T23:00', '2027-01-01T07:00', 10],
   ])('counts local days %s', (_title, timeZone, now, teeTime, expected) => {
     vi.stubEnv('TZ', timeZone);
@@ -31,7 +49,12 @@ describe('getRoundDate', () => {
 const NOW = new Date('2027-01-10T12:00');
 
 function buildScheduledRound(localTeeTime: string, overrides = {}) {
-  return { stage: 'booked' as const, teeTime: new Date(localTeeTime).toISOString(), scoredHoleCount: 0, ...overrides };
+  return {
+    stage: 'booked' as const,
+    teeTime: new Date(localTeeTime).toISOString(),
+    scoredHoleCount: 0,
+    ...overrides,
+  };
 }
 
 describe('getDisplayStage', () => {
@@ -50,7 +73,11 @@ describe('getDisplayStage', () => {
 describe('getRoundSchedule', () => {
   it('takes the earliest round from today on as the next one', () => {
     const earliestRound = buildScheduledRound('2027-01-14T08:00');
-    const rounds = [buildScheduledRound('2027-01-20T08:00'), earliestRound, buildScheduledRound('2027-01-02T08:00')];
+    const rounds = [
+      buildScheduledRound('2027-01-20T08:00'),
+      earliestRound,
+      buildScheduledRound('2027-01-02T08:00'),
+    ];
 
     expect(getRoundSchedule(rounds, NOW).nextRound).toBe(earliestRound);
   });

@@ -16,17 +16,26 @@ describe('scoreHole', () => {
   });
 
   it('lowers putts with strokes', () => {
-    expect(scoreHole(buildPlayedRound(), 1, { strokes: 1 }, NOW).holes[0]).toMatchObject({ strokes: 1, putts: 1 });
+    expect(scoreHole(buildPlayedRound(), 1, { strokes: 1 }, NOW).holes[0]).toMatchObject({
+      strokes: 1,
+      putts: 1,
+    });
   });
 
   it('stamps only the scored hole', () => {
     const { holes, updatedAt } = scoreHole(buildPlayedRound(), 1, { strokes: 7 }, NOW);
 
-    expect([holes[0].updatedAt, holes[1].updatedAt, updatedAt]).toEqual(['2027-01-10T12:00:00.000Z', BUILD_TIMESTAMP, BUILD_TIMESTAMP]);
+    expect([holes[0].updatedAt, holes[1].updatedAt, updatedAt]).toEqual([
+      '2027-01-10T12:00:00.000Z',
+      BUILD_TIMESTAMP,
+      BUILD_TIMESTAMP,
+    ]);
   });
 
   it('stamps nothing when the score is unchanged', () => {
-    expect(scoreHole(buildPlayedRound(), 1, { strokes: 5 }, NOW).holes[0].updatedAt).toBe(BUILD_TIMESTAMP);
+    expect(scoreHole(buildPlayedRound(), 1, { strokes: 5 }, NOW).holes[0].updatedAt).toBe(
+      BUILD_TIMESTAMP,
+    );
   });
 
   it('stamps 1 ms after the previous edit when the clock is behind', () => {
@@ -36,16 +45,25 @@ describe('scoreHole', () => {
   });
 
   it('refuses a hole that the round does not have', () => {
-    expect(() => scoreHole(buildRound({ holeCount: 9 }), 10, { strokes: 4 }, NOW)).toThrow('holeNumber must be between 1 and 9, received 10');
+    expect(() => scoreHole(buildRound({ holeCount: 9 }), 10, { strokes: 4 }, NOW)).toThrow(
+      'holeNumber must be between 1 and 9, received 10',
+    );
   });
 });
 
 it('clears the strokes and putts of a hole', () => {
-  expect(clearHole(buildPlayedRound(), 1, NOW).holes[0]).toMatchObject({ strokes: null, putts: null });
+  expect(clearHole(buildPlayedRound(), 1, NOW).holes[0]).toMatchObject({
+    strokes: null,
+    putts: null,
+  });
 });
 
 it('stamps a changed par apart from the score', () => {
-  expect(setHolePar(buildPlayedRound(), 1, 5, NOW).holes[0]).toMatchObject({ par: 5, parUpdatedAt: '2027-01-10T12:00:00.000Z', updatedAt: BUILD_TIMESTAMP });
+  expect(setHolePar(buildPlayedRound(), 1, 5, NOW).holes[0]).toMatchObject({
+    par: 5,
+    parUpdatedAt: '2027-01-10T12:00:00.000Z',
+    updatedAt: BUILD_TIMESTAMP,
+  });
 });
 
 describe('stages', () => {

@@ -14,7 +14,10 @@ it('takes the median, which one very high score does not move', () => {
 
 it('uses only the last five played rounds', () => {
   const recentRounds = repeatValue(buildPlayedRound({ totalStrokes: 72 }), 5);
-  const olderRounds = repeatValue(buildPlayedRound({ totalStrokes: 126, teeTime: '2025-01-01T09:00:00.000Z' }), 6);
+  const olderRounds = repeatValue(
+    buildPlayedRound({ totalStrokes: 126, teeTime: '2025-01-01T09:00:00.000Z' }),
+    6,
+  );
 
   expect(calculateTypicalScoreToPar([...recentRounds, ...olderRounds])).toBe(0);
 });

@@ -4,16 +4,28 @@ import { calculateScoringStats, getPodiumRounds } from './scoring-stats';
 
 /** Builds one round a day, in the order given. */
 function buildSeason(totals: number[]) {
-  return totals.map((totalStrokes, index) => buildPlayedRound({ totalStrokes, teeTime: `2026-07-1${index}T09:00:00.000Z` }));
+  return totals.map((totalStrokes, index) =>
+    buildPlayedRound({ totalStrokes, teeTime: `2026-07-1${index}T09:00:00.000Z` }),
+  );
 }
 
 describe('calculateScoringStats', () => {
   it('has no figures without a played round', () => {
-    expect(calculateScoringStats([buildRound()])).toEqual({ averageScore: null, averagePutts: null, bestScore: null, roundCount: 0, includesNineHoleRound: false });
+    expect(calculateScoringStats([buildRound()])).toEqual({
+      averageScore: null,
+      averagePutts: null,
+      bestScore: null,
+      roundCount: 0,
+      includesNineHoleRound: false,
+    });
   });
 
   it('averages 90, 88, 92, 85 and 95 to 90, with a best of 85', () => {
-    expect(calculateScoringStats(buildSeason([90, 88, 92, 85, 95]))).toMatchObject({ averageScore: 90, bestScore: 85, roundCount: 5 });
+    expect(calculateScoringStats(buildSeason([90, 88, 92, 85, 95]))).toMatchObject({
+      averageScore: 90,
+      bestScore: 85,
+      roundCount: 5,
+    });
   });
 
   it('averages the last five by tee time, whatever the order of entry', () => {
@@ -27,7 +39,11 @@ describe('calculateScoringStats', () => {
   });
 
   it('leaves out a 61 over 13 holes', () => {
-    const holes = buildHoles([...repeatValue({ strokes: 5 }, 9), ...repeatValue({ strokes: 4 }, 4), ...repeatValue({}, 5)]);
+    const holes = buildHoles([
+      ...repeatValue({ strokes: 5 }, 9),
+      ...repeatValue({ strokes: 4 }, 4),
+      ...repeatValue({}, 5),
+    ]);
     const rounds = [...buildSeason([90, 88]), buildRound({ stage: 'played', holes })];
 
     expect(calculateScoringStats(rounds)).toMatchObject({ bestScore: 88, averageScore: 89 });
@@ -36,11 +52,17 @@ describe('calculateScoringStats', () => {
   it('doubles and flags a nine', () => {
     const nine = buildPlayedRound({ holeCount: 9, totalStrokes: 41, totalPutts: 17 });
 
-    expect(calculateScoringStats([nine])).toMatchObject({ averageScore: 82, averagePutts: 34, includesNineHoleRound: true });
+    expect(calculateScoringStats([nine])).toMatchObject({
+      averageScore: 82,
+      averagePutts: 34,
+      includesNineHoleRound: true,
+    });
   });
 
   it('never takes a nine as the best score', () => {
-    expect(calculateScoringStats([buildPlayedRound({ holeCount: 9, totalStrokes: 41 })]).bestScore).toBeNull();
+    expect(
+      calculateScoringStats([buildPlayedRound({ holeCount: 9, totalStrokes: 41 })]).bestScore,
+    ).toBeNull();
   });
 
   it('averages putts over the rounds that have a putt total', () => {

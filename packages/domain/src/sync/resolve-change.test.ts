@@ -12,11 +12,15 @@ const round = buildPlayedRound({ publish: true, reviewStatus: 'approved' });
 const session = buildPracticeSession({ publish: true, reviewStatus: 'approved' });
 
 it('ignores the reviewStatus that a device sends', () => {
-  expect(resolveChange(undefined, toRoundChange(round))).toMatchObject({ record: { reviewStatus: 'pending' } });
+  expect(resolveChange(undefined, toRoundChange(round))).toMatchObject({
+    record: { reviewStatus: 'pending' },
+  });
 });
 
 it('does not submit a round that is not played', () => {
-  expect(resolveChange(undefined, toRoundChange(buildRound({ publish: true })))).toMatchObject({ record: { reviewStatus: 'none' } });
+  expect(resolveChange(undefined, toRoundChange(buildRound({ publish: true })))).toMatchObject({
+    record: { reviewStatus: 'none' },
+  });
 });
 
 it.each([
@@ -28,7 +32,9 @@ it.each([
   ['publishing again', 'pending', setPublish(setPublish(round, false, NOW), true, NOW)],
   ['unpublishing', 'none', setPublish(round, false, NOW)],
 ])('%s leaves an approved round %s', (_edit, reviewStatus, editedRound) => {
-  expect(resolveChange(toRoundChange(round), toRoundChange(editedRound))).toMatchObject({ record: { reviewStatus } });
+  expect(resolveChange(toRoundChange(round), toRoundChange(editedRound))).toMatchObject({
+    record: { reviewStatus },
+  });
 });
 
 it.each([
@@ -37,5 +43,7 @@ it.each([
 ])('the edit %o leaves an approved session %s', (fields, reviewStatus) => {
   const editedSession = updateFields(session, fields, NOW);
 
-  expect(resolveChange(toPracticeChange(session), toPracticeChange(editedSession))).toMatchObject({ record: { reviewStatus } });
+  expect(resolveChange(toPracticeChange(session), toPracticeChange(editedSession))).toMatchObject({
+    record: { reviewStatus },
+  });
 });
