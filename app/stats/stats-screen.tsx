@@ -57,7 +57,7 @@ function StatsContent(): ReactElement {
       <>
         <EmptyState
           title="No scores yet"
-          message="Finish one round and your charts, averages and best scores start here."
+          message="Finish one round, and your charts and averages start here."
         >
           <Button
             label="Log a past round"

@@ -30,21 +30,22 @@ const BAR_SPACING = 18;
 type ProgressProps = { category: IssueCategory; progress: IssueProgress };
 
 export function IssueProgressSection({ issue }: { issue: Issue }): ReactElement {
-  const progress = useIssueProgress(issue);
-
   return (
     <>
       <SectionHeader title="Is it working?" detail={ISSUE_MEASURE_LABELS[issue.category]} />
-      {progress.data ? (
-        <ProgressContent category={issue.category} progress={progress.data} />
-      ) : (
-        <QueryFallback queries={[progress]} skeleton={<SkeletonList rowCount={1} />} />
-      )}
+      {/* The key discards the previous figures when the measure changes. */}
+      <ProgressContent key={issue.category} issue={issue} />
     </>
   );
 }
 
-function ProgressContent({ category, progress }: ProgressProps): ReactElement {
+function ProgressContent({ issue }: { issue: Issue }): ReactElement {
+  const progressQuery = useIssueProgress(issue);
+  const progress = progressQuery.data;
+  if (!progress) {
+    return <QueryFallback queries={[progressQuery]} skeleton={<SkeletonList rowCount={1} />} />;
+  }
+  const { category } = issue;
   const baseline = progress.before.average;
 
   return (

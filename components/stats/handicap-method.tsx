@@ -28,8 +28,8 @@ function describeAveraging({ scores, countedScores, adjustment }: HandicapEstima
 export function HandicapMethod({ estimate }: { estimate: HandicapEstimate<Round> }): ReactElement {
   const steps = [
     `Take your latest ${MAX_HANDICAP_ROUND_COUNT} complete 18-hole rounds that have a course rating and slope.`,
-    `Count no hole as more than par + ${MAX_COUNTED_STROKES_OVER_PAR}.`,
-    `Work out each round’s differential: ${STANDARD_SLOPE_RATING} ÷ slope × (score − rating).`,
+    `Count no hole as more than ${MAX_COUNTED_STROKES_OVER_PAR} over par.`,
+    `Find each round’s differential:\n${STANDARD_SLOPE_RATING} ÷ slope × (score − rating).`,
     describeAveraging(estimate),
   ];
 

@@ -22,7 +22,7 @@ export function HandicapPanel({
   return (
     <ContourPanel>
       <AppText variant="label" color="onBrandSecondary">
-        Unofficial handicap estimate
+        Unofficial handicap
       </AppText>
       <View style={styles.content}>
         {handicap === null ? (
@@ -37,7 +37,7 @@ export function HandicapPanel({
         <AppText variant="detail" color="onBrandSecondary">
           {handicap === null
             ? 'Each needs 18 holes, and the course rating and slope from its scorecard.'
-            : `From the best ${countedScores.length} of ${scores.length} rated rounds`}
+            : `Estimate from best ${countedScores.length} of ${scores.length}`}
         </AppText>
         {children}
       </View>

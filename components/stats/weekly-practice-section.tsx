@@ -112,7 +112,7 @@ function EmptyWeek(): ReactElement {
   return (
     <View style={[styles.chart, styles.emptyWeek]}>
       <AppText variant="detail" color="secondaryText">
-        No practice in this week.
+        No practice logged for this week.
       </AppText>
       <Button
         variant="text"

@@ -29,6 +29,11 @@ const STATES: { name: string; records: TestRecords; expectedText: string }[] = [
     expectedText: 'Too early to say',
   },
   {
+    name: 'unchanged',
+    records: buildPuttingHistory(PUTTS_BEFORE, [41, 43], { category: 'approach' }),
+    expectedText: 'No change yet',
+  },
+  {
     name: 'worse',
     records: buildPuttingHistory(PUTTS_BEFORE, [44, 43]),
     expectedText: 'No better yet',

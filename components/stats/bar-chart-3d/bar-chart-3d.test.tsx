@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { BarChart3D } from '@/components/stats/bar-chart-3d/bar-chart-3d';
 
@@ -24,10 +24,15 @@ function renderChart(selectedIndex = 1) {
   return { onSelect };
 }
 
+function finishAnimation() {
+  act(() => jest.advanceTimersByTime(1000));
+}
+
 function performAction(actionName: string) {
   fireEvent(screen.getByLabelText('Scores'), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
+  finishAnimation();
 }
 
 beforeEach(() => {
@@ -59,3 +64,13 @@ it.each([
     expect(onSelect).toHaveBeenCalledWith(expectedIndex);
   },
 );
+
+it('returns to the initial angle from the reset button', () => {
+  renderChart();
+  performAction('increment');
+
+  fireEvent.press(screen.getByLabelText('Turn the chart back'));
+  finishAnimation();
+
+  expect(screen.getByLabelText('Scores')).toHaveAccessibilityValue({ now: 24 });
+});

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -12,7 +12,8 @@ import {
   DRAG_THRESHOLD,
   useChartRotation,
 } from '@/components/stats/bar-chart-3d/use-chart-rotation';
-import { SIZE } from '@/constants/theme';
+import { IconButton } from '@/components/ui/icon-button';
+import { SIZE, SPACING } from '@/constants/theme';
 import { findNearestBarIndex, findVisibleBarIndex } from '@/lib/charts/bar-geometry';
 import { calculateBarLayout } from '@/lib/charts/bar-layout';
 import type { Point } from '@/lib/contour';
@@ -49,7 +50,8 @@ export function BarChart3D({
     () => calculateBarLayout(items, { maxRowLength, maxHeight: MAX_BAR_HEIGHT }),
     [items, maxRowLength],
   );
-  const { yaw, settledDegrees, panGesture, rotateBy } = useChartRotation();
+  const { yaw, settledDegrees, panGesture, isRotated, rotateBy, resetRotation } =
+    useChartRotation();
   const camera = useDerivedValue(() => ({ origin: { x: width / 2, y: ORIGIN_Y }, yaw: yaw.get() }));
 
   function handleTap(point: Point): void {
@@ -79,30 +81,44 @@ export function BarChart3D({
   ];
 
   return (
-    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={accessibleName}
-        aria-valuemin={0}
-        aria-valuemax={359}
-        aria-valuenow={settledDegrees}
-        aria-valuetext={`Turned ${settledDegrees} degrees`}
-        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-        }
-      >
-        <Svg aria-hidden width={width} height={BAR_CHART_3D_HEIGHT}>
-          <SceneBackground
-            layout={layout}
-            camera={camera}
-            groundRadius={sceneWidth * GROUND_RADIUS_FRACTION}
-          />
-          <SceneBars layout={layout} camera={camera} />
-        </Svg>
-        <SceneLabels layout={layout} camera={camera} selectedIndex={selectedIndex} />
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={accessibleName}
+          aria-valuemin={0}
+          aria-valuemax={359}
+          aria-valuenow={settledDegrees}
+          aria-valuetext={`Turned ${settledDegrees} degrees`}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+          }
+        >
+          <Svg aria-hidden width={width} height={BAR_CHART_3D_HEIGHT}>
+            <SceneBackground
+              layout={layout}
+              camera={camera}
+              groundRadius={sceneWidth * GROUND_RADIUS_FRACTION}
+            />
+            <SceneBars layout={layout} camera={camera} />
+          </Svg>
+          <SceneLabels layout={layout} camera={camera} selectedIndex={selectedIndex} />
+        </View>
+      </GestureDetector>
+      {isRotated && (
+        <IconButton
+          icon="rotate-ccw"
+          label="Turn the chart back"
+          onPress={resetRotation}
+          style={styles.resetButton}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  resetButton: { position: 'absolute', top: 0, right: SPACING.sm },
+});

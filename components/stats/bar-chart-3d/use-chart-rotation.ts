@@ -23,7 +23,10 @@ type ChartRotation = {
   /** From 0 to 359. It changes once per rotation. */
   settledDegrees: number;
   panGesture: PanGesture;
+  isRotated: boolean;
   rotateBy: (degrees: number) => void;
+  /** Returns to the initial angle by the shorter direction. */
+  resetRotation: () => void;
 };
 
 export function useChartRotation(): ChartRotation {
@@ -32,6 +35,11 @@ export function useChartRotation(): ChartRotation {
   const yaw = useDerivedValue(() => (angle.get() * Math.PI) / 180);
   const [settledAngle, setSettledAngle] = useState(INITIAL_ANGLE_DEGREES);
 
+  function reportSettledAngle(): void {
+    'worklet';
+    scheduleOnRN(setSettledAngle, angle.get());
+  }
+
   const panGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -39,14 +47,25 @@ export function useChartRotation(): ChartRotation {
     .onChange((event) => angle.set(angle.get() - event.changeX * DEGREES_PER_POINT))
     .onEnd((event) => {
       const velocity = -event.velocityX * DEGREES_PER_POINT;
-      angle.set(withDecay({ velocity }, () => scheduleOnRN(setSettledAngle, angle.get())));
+      angle.set(withDecay({ velocity }, reportSettledAngle));
     });
 
-  function rotateBy(degrees: number): void {
-    angle.set(withTiming(settledAngle + degrees, { duration: MOTION.enterDurationMs }));
-    setSettledAngle(settledAngle + degrees);
+  function rotateTo(degrees: number): void {
+    angle.set(withTiming(degrees, { duration: MOTION.enterDurationMs }, reportSettledAngle));
+  }
+
+  function resetRotation(): void {
+    const fullTurnCount = Math.round((angle.get() - INITIAL_ANGLE_DEGREES) / 360);
+    rotateTo(INITIAL_ANGLE_DEGREES + fullTurnCount * 360);
   }
 
   const settledDegrees = ((Math.round(settledAngle) % 360) + 360) % 360;
-  return { yaw, settledDegrees, panGesture, rotateBy };
+  return {
+    yaw,
+    settledDegrees,
+    panGesture,
+    isRotated: settledDegrees !== INITIAL_ANGLE_DEGREES,
+    rotateBy: (degrees) => rotateTo(angle.get() + degrees),
+    resetRotation,
+  };
 }
