@@ -3,15 +3,17 @@ import { Hono } from 'hono';
 
 import { verifyPassword } from '../auth/hashing';
 import type { UserEnv } from '../auth/middleware';
+import { runTransaction } from '../db/client';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validate } from '../http/validation';
-import { disconnectUser } from '../realtime/publish';
+import { publishAccountRemoval } from '../social/account-removal';
 import { toProfile } from './profile';
 import { deleteUser, getUser, updateProfile } from './service';
 
 export function createAccountRoutes({
   db,
+  pool,
   authRateLimiter,
   realtime,
 }: Dependencies): Hono<UserEnv> {
@@ -32,8 +34,10 @@ export function createAccountRoutes({
       throw new ApiError(401, 'invalid_credentials', 'That password isn’t right.');
     }
     await realtime.emitContactEnded(user.id, null);
-    await deleteUser(db, user.id);
-    await disconnectUser(db, user.id);
+    await runTransaction(pool, async (tx) => {
+      await publishAccountRemoval(tx, user.id);
+      await deleteUser(tx, user.id);
+    });
     return c.body(null, 204);
   });
 

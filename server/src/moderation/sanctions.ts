@@ -8,7 +8,8 @@ import { runTransaction, type Database } from '../db/client';
 import { avatars, boardPosts, messages, users, type ReportRow } from '../db/schema';
 import { ApiError } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
-import { disconnectUser, publishToUsers } from '../realtime/publish';
+import { publishToUsers } from '../realtime/publish';
+import { publishAccountRemoval } from '../social/account-removal';
 import { publicProfileColumns, type PublicProfileRow } from '../social/profiles';
 import { recordAction } from './audit-log';
 
@@ -61,7 +62,7 @@ async function suspendUser(tx: Database, userId: string): Promise<void> {
     .update(users)
     .set({ suspendedAt: new Date() })
     .where(and(eq(users.id, userId), isNull(users.suspendedAt)));
-  await disconnectUser(tx, userId);
+  await publishAccountRemoval(tx, userId);
 }
 
 export async function applySanction(

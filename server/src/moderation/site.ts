@@ -1,7 +1,6 @@
 import { Hono } from 'hono';
 import { csrf } from 'hono/csrf';
 import { secureHeaders } from 'hono/secure-headers';
-import { trimTrailingSlash } from 'hono/trailing-slash';
 
 import type { Dependencies } from '../dependencies';
 import { createNotFoundError, resolveApiError } from '../http/errors';
@@ -34,7 +33,7 @@ export function createModerationSite(dependencies: Dependencies): Hono {
     const { status, message } = resolveApiError(error, c, dependencies.logger);
     return c.html(renderErrorPage(status, message), status);
   });
-  site.use(setSecurityHeaders, csrf(), trimTrailingSlash());
+  site.use(setSecurityHeaders, csrf());
   site.route('/', createAssetRoutes());
 
   site.use((c, next) => {
@@ -48,7 +47,10 @@ export function createModerationSite(dependencies: Dependencies): Hono {
   site.route('/', createReviewRoutes(dependencies));
   site.route('/', createReportHandlingRoutes(dependencies));
 
-  site.all('*', () => {
+  site.all('*', (c) => {
+    if (c.req.path === '/moderation/') {
+      return c.redirect('/moderation');
+    }
     throw createNotFoundError();
   });
   return site;

@@ -1,4 +1,9 @@
-import { isPublishableChange, isReviewedRoundChange, REVIEWED_ROUND_POINTS } from '@niblick/domain';
+import {
+  isDeletion,
+  isPublishableChange,
+  isReviewedRoundChange,
+  REVIEWED_ROUND_POINTS,
+} from '@niblick/domain';
 import type { Pool } from 'pg';
 
 import type { StoredRecord } from './protocol';
@@ -28,6 +33,9 @@ const COMMIT_PUSH_SQL = `
       approved_at = case when excluded.review_status = 'approved' then records.approved_at end
     where records.owner_id = excluded.owner_id
     returning id, owner_id, version
+  ),
+  erased_posts as (
+    delete from board_posts where record_id in (select id from saved where id = any($5))
   ),
   awarded as (
     insert into point_awards (user_id, round_id)
@@ -67,10 +75,19 @@ export async function commitPush(
   const reviewedRoundIds = writes
     .filter((write) => isReviewedRoundChange(write.change))
     .map((write) => write.change.id);
+  const deletedRecordIds = writes
+    .filter((write) => isDeletion(write.change))
+    .map((write) => write.change.id);
   const { rows } = await pool.query<{ points: number; saved_count: number }>({
     name: 'commit_push',
     text: COMMIT_PUSH_SQL,
-    values: [userId, previousVersion, JSON.stringify(writes.map(toPushedRow)), reviewedRoundIds],
+    values: [
+      userId,
+      previousVersion,
+      JSON.stringify(writes.map(toPushedRow)),
+      reviewedRoundIds,
+      deletedRecordIds,
+    ],
   });
   const [result] = rows;
   return result?.saved_count === writes.length ? result.points : null;

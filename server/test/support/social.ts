@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { toRoundChange, type Round, type SyncChange } from '@niblick/domain';
+import { toRoundChange, type ReportTargetType, type Round } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 import { eq } from 'drizzle-orm';
 
 import { records } from '../../src/db/schema';
 import type { TestResponse } from './http';
 import type { TestServer } from './server';
+import { syncChanges } from './sync';
 import { createTestUser, type TestUser } from './users';
 
 export async function followEachOther(user: TestUser, otherUser: TestUser): Promise<void> {
@@ -37,16 +38,12 @@ export function postMessage(
   return user.request('POST', `/threads/${threadId}/messages`, { id, text });
 }
 
-export function pushChange(user: TestUser, change: SyncChange): Promise<TestResponse> {
-  return user.request('POST', '/sync', { cursor: 0, changes: [change] });
-}
-
 export async function createPendingRound(
   owner: TestUser,
   overrides: Partial<Round> = {},
 ): Promise<Round> {
   const round = buildPlayedRound({ publish: true, ...overrides });
-  await pushChange(owner, toRoundChange(round));
+  await syncChanges(owner, [toRoundChange(round)]);
   return round;
 }
 
@@ -69,4 +66,33 @@ export async function createApprovedRound(
   const round = await createPendingRound(owner, overrides);
   await markApproved(server, round.id);
   return round;
+}
+
+export function postComment(
+  user: TestUser,
+  roundId: string,
+  text = 'Hello',
+): Promise<TestResponse> {
+  return user.request('POST', `/records/round/${roundId}/posts`, { text });
+}
+
+export function postReport(
+  user: TestUser,
+  targetType: ReportTargetType,
+  targetId: string,
+): Promise<TestResponse> {
+  return user.request('POST', '/reports', { targetType, targetId, reason: 'spam' });
+}
+
+/** Returns the items of every page of the list at `path`, fetched two at a time. */
+export async function fetchAllPages(
+  user: TestUser,
+  path: string,
+  query: Record<string, string> = {},
+): Promise<TestResponse['body'][]> {
+  const searchParams = new URLSearchParams({ ...query, limit: '2' });
+  const { items, nextCursor } = (await user.request('GET', `${path}?${searchParams}`)).body;
+  return nextCursor
+    ? [...items, ...(await fetchAllPages(user, path, { ...query, cursor: nextCursor }))]
+    : items;
 }
