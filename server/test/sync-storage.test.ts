@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { runTransaction } from '../src/db/client';
-import { records, type RecordRow } from '../src/db/schema';
+import { records, users, type RecordRow } from '../src/db/schema';
 import { reserveSyncVersion } from '../src/sync/version';
 import { createTestUser, startTestServer } from './support';
 import { syncChanges } from './support/sync';
@@ -108,14 +108,28 @@ describe('a deletion', () => {
 
 describe('a record ID that two users push at once', () => {
   it('is accepted from one of them', async () => {
-    const users = [await createTestUser(server), await createTestUser(server)];
+    const pushers = [await createTestUser(server), await createTestUser(server)];
     const request = { cursor: 0, changes: [toRoundChange(buildPlayedRound())] };
 
     const responses = await Promise.all(
-      users.map((user) => user.request('POST', '/sync', request)),
+      pushers.map((user) => user.request('POST', '/sync', request)),
     );
 
     expect(responses.flatMap((response) => response.body.changes)).toHaveLength(1);
+  });
+});
+
+describe('a version raised after a restore from backup', () => {
+  it('gives a phone with a later cursor only the new writes', async () => {
+    const user = await createTestUser(server);
+    await syncChanges(user, [toRoundChange(buildPlayedRound())]);
+    await server.db.update(users).set({ syncVersion: 5_000_000_000 }).where(eq(users.id, user.id));
+    const newChange = toRoundChange(buildPlayedRound());
+    await syncChanges(user, [newChange]);
+
+    const page = await syncChanges(user, [], 40);
+
+    expect(page).toMatchObject({ cursor: 5_000_000_001, changes: [newChange] });
   });
 });
 
