@@ -1,22 +1,15 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
+import { enterText, pressButton } from '@/test/interactions';
 import { renderRoot } from '@/test/render-app';
 
 async function renderSignIn() {
   const server = new FakeServer();
   renderRoot(createFakeServices());
-  await fillField('Email', 'alex@example.com');
+  await enterText('Email', 'alex@example.com');
   return server;
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('sign-in', () => {
@@ -33,7 +26,7 @@ describe('sign-in', () => {
     server.setRoute('POST /auth/signin', () =>
       buildErrorResponse(401, 'invalid_credentials', 'That isn’t right.'),
     );
-    await fillField('Password', 'wrong-password');
+    await enterText('Password', 'wrong-password');
 
     await pressButton('Sign in');
 
@@ -44,7 +37,7 @@ describe('sign-in', () => {
     const server = await renderSignIn();
     server.setRoute('POST /auth/signin', () => ({ status: 200, body: server.createAccount() }));
     server.isReachable = false;
-    await fillField('Password', 'test-password');
+    await enterText('Password', 'test-password');
     await pressButton('Sign in');
     await screen.findByText(/You’re offline/);
     server.isReachable = true;
@@ -57,7 +50,7 @@ describe('sign-in', () => {
   it('ignores the return key while a request is in flight', async () => {
     const server = await renderSignIn();
     server.setRoute('POST /auth/signin', () => new Promise(() => undefined));
-    await fillField('Password', 'test-password');
+    await enterText('Password', 'test-password');
     await pressButton('Sign in');
 
     await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
@@ -81,8 +74,8 @@ describe('sign-up', () => {
       buildErrorResponse(409, 'email_taken', 'Already taken.'),
     );
     await pressButton('Create an account');
-    await fillField('Name', 'Alex');
-    await fillField('Password', 'test-password');
+    await enterText('Name', 'Alex');
+    await enterText('Password', 'test-password');
 
     await pressButton('Create account');
 
@@ -104,8 +97,8 @@ describe('password reset', () => {
     server.setRoute('POST /auth/password-reset/confirm', () =>
       buildErrorResponse(400, 'invalid_reset_code', 'Wrong code.'),
     );
-    await fillField('Code', '123 456');
-    await fillField('New password', 'new-password');
+    await enterText('Code', '123 456');
+    await enterText('New password', 'new-password');
 
     await pressButton('Save and sign in');
 

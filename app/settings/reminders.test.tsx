@@ -1,9 +1,10 @@
 import { buildRound } from '@niblick/domain/test/builders';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { navigationRef } from '@/lib/navigation/routes';
 import { useReminderSettings } from '@/lib/reminders/reminder-settings';
+import { pressButton } from '@/test/interactions';
 import { navigateTo, renderApp, renderRoot } from '@/test/render-app';
 
 const ROUND = buildRound({ teeTime: '2099-06-13T08:40:00.000Z' });
@@ -26,6 +27,7 @@ it('opens the round of a pressed reminder', async () => {
 
   await act(async () => listener({ roundId: ROUND.id }));
 
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute()).toMatchObject(ROUND_ROUTE);
 });
 
@@ -55,7 +57,7 @@ it('cancels the reminders at sign-out', async () => {
   const { getSchedule } = await renderWithReminders();
   await navigateTo('Settings');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   await waitFor(() => expect(getSchedule()).toEqual([]));
 });
@@ -83,7 +85,7 @@ it('links to the system settings when the permission is denied', async () => {
   services.notifications.getPermission.mockResolvedValue('denied');
   await navigateTo('Settings');
 
-  await userEvent.press(await screen.findByRole('button', { name: /Round reminders/ }));
+  await pressButton(/Round reminders/);
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -5,11 +5,12 @@ import {
   buildPracticeSession,
   buildRound,
 } from '@niblick/domain/test/builders';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { pickAvatarPhoto } from '@/lib/avatar-photo';
 import { buildErrorResponse } from '@/test/fake-server';
+import { enterText, pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -23,13 +24,9 @@ async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitName(name: string) {
   await pressButton('Change name');
-  await userEvent.paste(screen.getByLabelText('Name'), name);
+  await enterText('Name', name);
   await pressButton('Save');
 }
 
@@ -106,7 +103,7 @@ describe('a rejected change', () => {
       status: 200,
       body: { cursor: 1, hasMore: false, changes: [], rejected, points: 250 },
     }));
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Glove' }));
+    await pressControl('checkbox', 'Glove');
     await navigateTo('Settings');
     await pressButton('Sync now');
     await screen.findByText('Partly synced');
@@ -174,7 +171,7 @@ it('says in the sign-out dialog that unsynced changes are kept', async () => {
   const { server, services } = await renderApp({ rounds: [UPCOMING_ROUND] });
   server.isReachable = false;
   services.dialogs.confirm.mockResolvedValue(false);
-  await userEvent.press(await screen.findByRole('checkbox', { name: 'Glove' }));
+  await pressControl('checkbox', 'Glove');
   await navigateTo('Settings');
 
   await pressButton('Sign out');
@@ -188,7 +185,7 @@ it('erases the database file when the account is deleted', async () => {
   const { server, services } = await renderSettings({ rounds: [UPCOMING_ROUND] });
   server.setRoute('DELETE /me', () => ({ status: 204, body: null }));
   await pressButton('Delete account');
-  await userEvent.paste(screen.getByLabelText('Password'), 'test-password');
+  await enterText('Password', 'test-password');
 
   await pressButton('Delete my account');
 

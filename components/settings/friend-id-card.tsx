@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { ContourPanel } from '@/components/ui/contour-panel';
+import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
 import { useDeviceServices } from '@/lib/device/device-services';
@@ -28,7 +28,7 @@ export function FriendIdCard({ friendId }: { friendId: string }): ReactElement {
       <AppText variant="label" color="onBrandSecondary">
         Your friend ID
       </AppText>
-      <AppText variant="metric" color="onBrand" style={styles.friendId}>
+      <AppText variant="metricSmall" color="onBrand" style={styles.friendId}>
         {formatFriendId(friendId)}
       </AppText>
       <View style={styles.buttons}>
@@ -40,7 +40,7 @@ export function FriendIdCard({ friendId }: { friendId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  friendId: { marginVertical: SPACING.xs },
+  friendId: { marginVertical: SPACING.xs, marginRight: FLAG_CLEARANCE },
   // The negative margins align the icons, rather than their touch targets, with the text.
   buttons: { flexDirection: 'row', marginLeft: -SPACING.md, marginBottom: -SPACING.md },
 });

@@ -7,6 +7,18 @@ import { DeviceServicesContext } from '@/lib/device/device-services';
 import { NativeDateTimePicker } from '@/lib/device/native-date-time-picker';
 import { createFakeServices } from '@/test/fake-services';
 
+// On Android the library requires these native modules when it is imported.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+
 const openAndroidDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
 jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
 

@@ -26,6 +26,11 @@
         field-sizing: content;
       }
 
+      /* react-native-web ignores thumbColor while a Switch is on, and paints the thumb teal. */
+      div:has(+ input[role='switch']) {
+        background-color: #faf8f3 !important;
+      }
+
       /* Roboto is the first entry of react-native-web's system font stack that applies on Linux. */
       @font-face {
         font-family: Roboto;
