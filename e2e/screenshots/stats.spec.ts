@@ -70,10 +70,11 @@ test('stats with the chart turned, three-digit scores and a nine', async ({ open
     totalStrokes,
   }));
   const rounds = buildDailyRounds([{ holeCount: 9, totalStrokes: 55, totalPutts: 20 }, ...scores]);
-  const page = await openStats(openApp, { rounds });
+  const page = await openStats(openApp, { rounds }, { reducedMotion: 'reduce' });
 
   await captureScreen(page, 'stats-high-scores');
-  await startTouchDrag(getBarChart(page), { x: 150, y: 0 });
+  const liftFinger = await startTouchDrag(getBarChart(page), { x: 150, y: 0 });
+  await liftFinger();
   await captureScreen(page, 'stats-turned');
 });
 
