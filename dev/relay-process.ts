@@ -15,6 +15,7 @@ const POLL_INTERVAL_MS = 50;
 export type RelayProcess = {
   /** The server settings that select this relay. */
   environment: { TURN_URLS: string; TURN_SECRET: string };
+  pid: number | undefined;
   stop(): Promise<void>;
 };
 
@@ -81,5 +82,5 @@ export async function startRelayProcess(address: string): Promise<RelayProcess> 
     await stop();
     throw error;
   }
-  return { environment: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret }, stop };
+  return { environment: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret }, pid: child.pid, stop };
 }

@@ -18,6 +18,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
 
   // Worker processes inherit these variables.
   process.env.E2E_API_URL = `http://localhost:${server.port}`;
+  process.env.E2E_DATABASE_URL = getDatabaseUrl(databaseName);
   if (preview) process.env.E2E_PREVIEW_URL = preview.url;
 
   return async function stopServers() {
