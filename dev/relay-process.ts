@@ -82,5 +82,9 @@ export async function startRelayProcess(address: string): Promise<RelayProcess> 
     await stop();
     throw error;
   }
-  return { environment: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret }, pid: child.pid, stop };
+  return {
+    environment: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret },
+    pid: child.pid,
+    stop,
+  };
 }

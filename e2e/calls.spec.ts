@@ -12,7 +12,15 @@ import {
   pressButton,
   recordCallObjects,
 } from './support/calls';
-import { createFriends, createSharedRound, getVisibleText, openSharedRecord, openSocialTab, openThread, sendMessage } from './support/social';
+import {
+  createFriends,
+  createSharedRound,
+  getVisibleText,
+  openSharedRecord,
+  openSocialTab,
+  openThread,
+  sendMessage,
+} from './support/social';
 
 test('a call carries video and sound both ways', async ({ openApp }) => {
   const { alexPage, robinPage } = await createActiveCall(openApp);
@@ -53,7 +61,7 @@ test('a call about a round names it to the callee', async ({ browser, openApp })
   await expect(getVisibleText(robinPage, /^Heron Marsh · /)).toBeVisible();
 });
 
-test('a cancelled call is listed under Unread', async ({ openApp }) => {
+test('a cancelled call is an unread missed call', async ({ openApp }) => {
   const { robin, alexPage, robinPage } = await openFriendApps(openApp);
   await callFromProfile(alexPage, robin);
   await expect(robinPage.getByText('Incoming video call')).toBeVisible();
@@ -61,8 +69,7 @@ test('a cancelled call is listed under Unread', async ({ openApp }) => {
   await pressButton(alexPage, 'End');
 
   await openSocialTab(robinPage);
-  await robinPage.getByRole('radio', { name: /^Unread/ }).click();
-  await expect(robinPage.getByRole('button', { name: /Missed video call.*unread/ })).toBeVisible();
+  await expect(robinPage.getByRole('button', { name: '1 unread · Missed video call' })).toBeVisible();
 });
 
 test('answering on one device stops the other from ringing', async ({ openApp }) => {

@@ -11,11 +11,19 @@ export const fakeWebRtcModule = {
   removeListeners: jest.fn(),
   checkPermission: jest.fn(),
   requestPermission: jest.fn(),
-  getUserMedia: jest.fn((constraints: Constraints, onSuccess: (id: string, tracks: object[]) => void) => {
-    const kinds = (['audio', 'video'] as const).filter((kind) => constraints[kind]);
-    const tracks = kinds.map((kind) => ({ id: `${kind}-track`, kind, enabled: true, readyState: 'live', remote: false }));
-    onSuccess('local-stream', tracks);
-  }),
+  getUserMedia: jest.fn(
+    (constraints: Constraints, onSuccess: (id: string, tracks: object[]) => void) => {
+      const kinds = (['audio', 'video'] as const).filter((kind) => constraints[kind]);
+      const tracks = kinds.map((kind) => ({
+        id: `${kind}-track`,
+        kind,
+        enabled: true,
+        readyState: 'live',
+        remote: false,
+      }));
+      onSuccess('local-stream', tracks);
+    },
+  ),
   mediaStreamTrackSetEnabled: jest.fn(),
   mediaStreamTrackApplyConstraints: jest.fn(),
   mediaStreamTrackRelease: jest.fn(),
@@ -38,5 +46,8 @@ export const fakeInCallModule = {
   stopRingtone: jest.fn(),
   stopRingback: jest.fn(),
 };
+
+// react-native-webrtc logs every step of a connection.
+jest.spyOn(console, 'log').mockImplementation(() => undefined);
 
 Object.assign(NativeModules, { WebRTCModule: fakeWebRtcModule, InCallManager: fakeInCallModule });

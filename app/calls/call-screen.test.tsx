@@ -1,11 +1,18 @@
 import type { Relationship } from '@niblick/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '@/lib/navigation/routes';
 import { ACCEPT_EVENT, CALL_ID, HANG_UP_EVENT, RING_EVENT } from '@/test/calls';
 import { FakeWebSocket } from '@/test/fake-web-socket';
 import { navigateTo, renderApp } from '@/test/render-app';
-import { buildSharedPractice, buildThread, emitServerEvent, MUTUAL_PROFILE, setListResponse, setResponse } from '@/test/social';
+import {
+  buildSharedPractice,
+  buildThread,
+  emitServerEvent,
+  MUTUAL_PROFILE,
+  setListResponse,
+  setResponse,
+} from '@/test/social';
 
 async function press(name: string, role: 'button' | 'switch' = 'button') {
   const control = await screen.findByRole(role, { name });
@@ -59,7 +66,7 @@ describe('an incoming call', () => {
 
     await press('Accept');
 
-    expect(screen.getByText('Let Robin see and hear you')).toBeOnTheScreen();
+    expect(screen.getByText('Be seen and heard')).toBeOnTheScreen();
     expect(webRtc.requestPermission).not.toHaveBeenCalled();
   });
 
@@ -171,7 +178,10 @@ describe('an ended call', () => {
 
     await press('Call back');
 
-    expect(socket.sentEvents.at(-1)).toMatchObject({ type: 'call:ring', calleeId: MUTUAL_PROFILE.id });
+    expect(socket.sentEvents.at(-1)).toMatchObject({
+      type: 'call:ring',
+      calleeId: MUTUAL_PROFILE.id,
+    });
   });
 
   it('is replaced by the thread after Message', async () => {
@@ -191,7 +201,10 @@ describe('Call about this', () => {
 
     await press('Call about this');
 
-    expect(socket.sentEvents.at(-1)).toMatchObject({ type: 'call:ring', topic: { type: 'practice', id: record.id } });
+    expect(socket.sentEvents.at(-1)).toMatchObject({
+      type: 'call:ring',
+      topic: { type: 'practice', id: record.id },
+    });
   });
 
   it('says that the user is offline when the socket is closed', async () => {
@@ -208,7 +221,8 @@ describe('Call about this', () => {
 
     await press('Call about this');
 
-    expect(screen.getByRole('button', { name: 'Follow Robin' })).toBeOnTheScreen();
+    const sheet = within(screen.getByLabelText('Follow each other to call'));
+    expect(sheet.getByRole('button', { name: 'Follow Robin' })).toBeOnTheScreen();
   });
 
   it('explains that the owner has not followed back', async () => {

@@ -1,6 +1,7 @@
 import type { Call } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useStore } from 'zustand';
 
@@ -9,7 +10,9 @@ import type { CallMedia } from '@/lib/calls/call-media';
 import { useDeviceServices } from '@/lib/device/device-services';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
-const HEADER_GRADIENT_HEIGHT = 260;
+const HEADER_GRADIENT_HEIGHT = 200;
+/** Evenly spaced from the top. The eased tail leaves no visible edge. */
+const HEADER_GRADIENT_OPACITIES = [0.7, 0.68, 0.64, 0.57, 0.4, 0.22, 0.08, 0];
 
 /** The full-screen picture: the user's own video until the call connects, and then the peer's. */
 export function CallBackdrop({ call, media }: { call: Call; media: CallMedia }): ReactElement {
@@ -44,16 +47,21 @@ export function CallBackdrop({ call, media }: { call: Call; media: CallMedia }):
 /** Keeps the header readable over a bright picture. */
 function HeaderGradient(): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
 
   return (
     <View aria-hidden>
-      <Svg width="100%" height={HEADER_GRADIENT_HEIGHT}>
+      <Svg width="100%" height={insets.top + HEADER_GRADIENT_HEIGHT}>
         <Defs>
           <LinearGradient id="call-header" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.media} stopOpacity={0.75} />
-            <Stop offset="0.45" stopColor={colors.media} stopOpacity={0.58} />
-            <Stop offset="0.8" stopColor={colors.media} stopOpacity={0.13} />
-            <Stop offset="1" stopColor={colors.media} stopOpacity={0} />
+            {HEADER_GRADIENT_OPACITIES.map((opacity, index, opacities) => (
+              <Stop
+                key={opacity}
+                offset={index / (opacities.length - 1)}
+                stopColor={colors.media}
+                stopOpacity={opacity}
+              />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#call-header)" />

@@ -54,7 +54,9 @@ function TopicSummary(props: TopicProps): ReactElement {
 
   return (
     <>
-      <Icon name={props.topic.type === 'round' ? 'flag-triangle-right' : 'target'} color="flag" />
+      <View>
+        <Icon name={props.topic.type === 'round' ? 'flag-triangle-right' : 'target'} color="flag" />
+      </View>
       <View style={styles.text}>
         <AppText variant="label" color="onBrandSecondary" {...textProps}>
           {getTopicTitle(props)}

@@ -70,13 +70,13 @@ function MediaControls({ media }: { media: CallMedia }): ReactElement {
   return (
     <CallControlRow>
       <CallControl
-        icon="mic-off"
+        icon={isMuted ? 'mic-off' : 'mic'}
         label="Mute"
         checked={isMuted}
         onPress={() => media.setMuted(!isMuted)}
       />
       <CallControl
-        icon="video-off"
+        icon={isCameraOff ? 'video-off' : 'video'}
         label="Video off"
         checked={isCameraOff}
         onPress={() => media.setCameraOff(!isCameraOff)}

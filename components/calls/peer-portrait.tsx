@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
 import { buildContourPath } from '@/lib/contour';
@@ -15,10 +15,11 @@ import { useTheme } from '@/lib/theme';
 
 const ARTWORK_SIZE = 720;
 const RING_ASPECT_RATIO = 0.88;
-const RINGS = [78, 98, 122, 150, 183, 221, 264, 312].map((radius, index) => ({
+const RINGS = [86, 106, 129, 156, 187, 223, 264, 310].map((radius, index) => ({
   path: buildContourPath(radius, RING_ASPECT_RATIO),
-  opacity: 0.42 * 0.74 ** index,
+  opacity: 0.55 * 0.8 ** index,
 }));
+const RING_FADE_HEIGHT = 100;
 const PULSE_SCALE = 1.08;
 const PULSE_DURATION_MS = 1100;
 
@@ -46,12 +47,26 @@ export function PeerPortrait({ peer, isPulsing = false }: PeerPortraitProps): Re
           height={ARTWORK_SIZE}
           viewBox={`${-ARTWORK_SIZE / 2} ${-ARTWORK_SIZE / 2} ${ARTWORK_SIZE} ${ARTWORK_SIZE}`}
         >
+          {/* The lines fade out below the avatar, where text follows. */}
+          <Defs>
+            <LinearGradient
+              id="ring-fade"
+              gradientUnits="userSpaceOnUse"
+              x1={0}
+              y1={0}
+              x2={0}
+              y2={RING_FADE_HEIGHT}
+            >
+              <Stop offset="0" stopColor={colors.onBrandSecondary} />
+              <Stop offset="1" stopColor={colors.onBrandSecondary} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
           {RINGS.map(({ path, opacity }) => (
             <Path
               key={path}
               d={path}
               fill="none"
-              stroke={colors.onBrandSecondary}
+              stroke="url(#ring-fade)"
               strokeOpacity={opacity}
             />
           ))}

@@ -18,8 +18,8 @@ export function PermissionExplanation({ call }: { call: Call }): ReactElement {
   return (
     <PermissionLayout
       icons={['video', 'mic']}
-      title={`Let ${call.peer.displayName} see and hear you`}
-      message="Your phone will ask for the camera and microphone. Niblick uses them only during a call, and records nothing."
+      title="Be seen and heard"
+      message={`Your phone will ask for the camera and microphone, so that ${call.peer.displayName} can see and hear you. Niblick never records a call.`}
     >
       <Button label="Continue" onPress={() => dispatch({ type: 'request_permissions' })} />
     </PermissionLayout>

@@ -5,7 +5,10 @@ import startServers from '../support/global-setup';
 export default async function startRelayAndServers(): Promise<() => Promise<void>> {
   const relay = await startRelayProcess('127.0.0.1');
   // The server and the worker processes inherit these variables.
-  Object.assign(process.env, relay.environment, { ICE_TRANSPORT_POLICY: 'relay', E2E_RELAY_PID: relay.pid });
+  Object.assign(process.env, relay.environment, {
+    ICE_TRANSPORT_POLICY: 'relay',
+    E2E_RELAY_PID: relay.pid,
+  });
   const stopServers = await startServers();
 
   return async function stopRelayAndServers() {

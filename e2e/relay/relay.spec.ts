@@ -5,25 +5,32 @@ import { createIceConfiguration } from '../../server/src/calls/ice-configuration
 import { expect, PREVIEW_URL, test } from '../support';
 import { createActiveCall, expectMediaToFlow, getCallStats } from '../support/calls';
 
-const { TURN_URLS = '', TURN_SECRET = '', E2E_RELAY_PID } = process.env;
+// global-setup.ts sets these variables.
+const TURN_URL = process.env.TURN_URLS ?? '';
+const TURN_SECRET = process.env.TURN_SECRET ?? '';
+const RELAY_PID = Number(process.env.E2E_RELAY_PID);
 
 /** Asks the relay for an allocation, with credentials that `turnSecret` signed at `issuedAt`. */
 async function gatherRelayCandidates(page: Page, turnSecret: string, issuedAt: Date) {
-  const settings = { turnUrls: [TURN_URLS], turnSecret, iceTransportPolicy: 'relay' as const };
+  const settings = { turnUrls: [TURN_URL], turnSecret, iceTransportPolicy: 'relay' as const };
   await page.goto(PREVIEW_URL);
-  return page.evaluate(async (configuration) => {
-    const connection = new RTCPeerConnection(configuration);
-    const candidateTypes = new Set<string | null>();
-    const errorCodes: number[] = [];
-    connection.onicecandidateerror = ({ errorCode }) => errorCodes.push(errorCode);
-    connection.addTransceiver('audio');
-    await new Promise<void>((resolve) => {
-      connection.onicecandidate = ({ candidate }) => (candidate ? candidateTypes.add(candidate.type) : resolve());
-      void connection.setLocalDescription();
-    });
-    connection.close();
-    return { candidateTypes: [...candidateTypes], errorCodes };
-  }, createIceConfiguration(settings, 'test-room', issuedAt));
+  return page.evaluate(
+    async (configuration) => {
+      const connection = new RTCPeerConnection(configuration);
+      const candidateTypes = new Set<string | null>();
+      const errorCodes: number[] = [];
+      connection.onicecandidateerror = ({ errorCode }) => errorCodes.push(errorCode);
+      connection.addTransceiver('audio');
+      await new Promise<void>((resolve) => {
+        connection.onicecandidate = ({ candidate }) =>
+          candidate ? candidateTypes.add(candidate.type) : resolve();
+        void connection.setLocalDescription();
+      });
+      connection.close();
+      return { candidateTypes: [...candidateTypes], errorCodes };
+    },
+    createIceConfiguration(settings, 'test-room', issuedAt),
+  );
 }
 
 test('a relay-only call carries video and sound both ways', async ({ openApp }) => {
@@ -37,11 +44,11 @@ test('a relay-only call carries video and sound both ways', async ({ openApp }) 
 test('a call reconnects after the relay stops forwarding for a time', async ({ openApp }) => {
   const { alexPage, robinPage } = await createActiveCall(openApp);
 
-  process.kill(Number(E2E_RELAY_PID), 'SIGSTOP');
+  process.kill(RELAY_PID, 'SIGSTOP');
   try {
     await expect(alexPage.getByText('Reconnecting…')).toBeVisible();
   } finally {
-    process.kill(Number(E2E_RELAY_PID), 'SIGCONT');
+    process.kill(RELAY_PID, 'SIGCONT');
   }
 
   await expect(alexPage.getByRole('timer')).toBeVisible();

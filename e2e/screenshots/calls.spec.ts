@@ -4,8 +4,21 @@ import type { ClientEvent, ServerEvent } from '@niblick/domain';
 import type { Page } from '@playwright/test';
 
 import { captureScreen, createTestUser, expect, type OpenApp, setOffline, test } from '../support';
-import { acceptCall, callFromProfile, expectMediaToFlow, openFriendApps, pressButton } from '../support/calls';
-import { createFriends, createSharedRound, openProfile, openSharedRecord, openThread, sendMessage } from '../support/social';
+import {
+  acceptCall,
+  callFromProfile,
+  expectMediaToFlow,
+  openFriendApps,
+  pressButton,
+} from '../support/calls';
+import {
+  createFriends,
+  createSharedRound,
+  openProfile,
+  openSharedRecord,
+  openThread,
+  sendMessage,
+} from '../support/social';
 import { setCameraScene } from './fake-camera';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -16,7 +29,10 @@ async function captureState(page: Page, visibleText: string, name: string) {
 }
 
 /** Opens Alex's app on a scripted socket, so that a state lasts until it has been captured. */
-async function openScriptedApp(openApp: OpenApp, getReply: (event: ClientEvent) => ServerEvent | false) {
+async function openScriptedApp(
+  openApp: OpenApp,
+  getReply: (event: ClientEvent) => ServerEvent | false,
+) {
   const { alex, robin } = await createFriends();
   const page = await openApp(alex, {
     beforeLoad: (page) =>
@@ -51,7 +67,7 @@ test('call about a stranger’s round', async ({ browser, openApp }) => {
   await openSharedRecord(page, robin, 'Heron Marsh');
   await pressButton(page, 'Call about this');
   await captureState(page, 'Follow each other to call', 'about-follow');
-  await pressButton(page, 'Follow Robin Shaw');
+  await page.getByRole('dialog').getByRole('button', { name: 'Follow Robin Shaw' }).click();
   await captureState(page, 'as soon as they follow you back', 'about-waiting');
 });
 
@@ -63,10 +79,13 @@ for (const { name, camera, microphone, text } of [
 ]) {
   test(name, async ({ openApp }) => {
     const { page, robin } = await openScriptedApp(openApp, () => false);
-    await page.evaluate((states: Record<string, string>) => {
-      const query = async ({ name }: PermissionDescriptor) => ({ state: states[name] });
-      Object.assign(navigator.permissions, { query });
-    }, { camera, microphone });
+    await page.evaluate(
+      (states: Record<string, string>) => {
+        const query = async ({ name }: PermissionDescriptor) => ({ state: states[name] });
+        Object.assign(navigator.permissions, { query });
+      },
+      { camera, microphone },
+    );
     await callFromProfile(page, robin);
     await captureState(page, text, name);
   });
@@ -75,14 +94,19 @@ for (const { name, camera, microphone, text } of [
 for (const { name, displayName, course } of [
   { name: 'incoming', displayName: 'Robin Shaw', course: null },
   { name: 'incoming-about', displayName: 'Robin Shaw', course: 'Heron Marsh' },
-  { name: 'incoming-long', displayName: 'Maximiliana Featherstonehaugh-Smythe', course: 'The Royal and Ancient Links of Saltings' },
+  {
+    name: 'incoming-long',
+    displayName: 'Maximiliana Featherstonehaugh-Smythe',
+    course: 'The Royal and Ancient Links of Saltings',
+  },
 ]) {
   test(name, async ({ openApp }) => {
     const ring: ServerEvent = {
       type: 'call:ring',
       callId: randomUUID(),
       caller: { id: randomUUID(), displayName, friendId: 'RBN42ABC', avatarUrl: null },
-      topic: course === null ? null : { type: 'round', id: randomUUID(), course, date: '2027-01-02' },
+      topic:
+        course === null ? null : { type: 'round', id: randomUUID(), course, date: '2027-01-02' },
     };
     const { page } = await openScriptedApp(openApp, ({ type }) => type === 'call:check' && ring);
     await captureState(page, 'Incoming video call', name);
@@ -100,7 +124,8 @@ test('connecting', async ({ openApp }) => {
   const iceConfiguration = { iceServers: [], iceTransportPolicy: 'all' as const };
   const { page, robin } = await openScriptedApp(
     openApp,
-    (event) => event.type === 'call:ring' && { type: 'call:accept', callId: event.callId, iceConfiguration },
+    (event) =>
+      event.type === 'call:ring' && { type: 'call:accept', callId: event.callId, iceConfiguration },
   );
   await callFromProfile(page, robin);
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 540);
@@ -122,7 +147,8 @@ test('refused', async ({ openApp }) => {
   const message = 'You’re already on a call on another device.';
   const { page, robin } = await openScriptedApp(
     openApp,
-    ({ type }) => type === 'call:ring' && { type: 'error', eventType: type, code: 'conflict', message },
+    ({ type }) =>
+      type === 'call:ring' && { type: 'error', eventType: type, code: 'conflict', message },
   );
   await callFromProfile(page, robin);
   await captureState(page, message, 'refused');

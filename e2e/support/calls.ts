@@ -101,5 +101,7 @@ export async function expectMediaToFlow(...pages: Page[]): Promise<void> {
 }
 
 export function countLiveTracks(page: Page): Promise<number> {
-  return page.evaluate(() => window.capturedTracks.filter((track) => track.readyState === 'live').length);
+  return page.evaluate(
+    () => window.capturedTracks.filter((track) => track.readyState === 'live').length,
+  );
 }

@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { createCallController } from '@/lib/calls/call-controller';
 import { createRealtimeClient } from '@/lib/realtime/realtime-client';
 import { ACCEPT_EVENT, CALL_ID, HANG_UP_EVENT, RING_EVENT } from '@/test/calls';
@@ -5,10 +7,17 @@ import { FakeWebSocket } from '@/test/fake-web-socket';
 import { FakeWebRtc } from '@/test/fake-webrtc';
 import { MUTUAL_PROFILE } from '@/test/social';
 
-const START = { type: 'start', callId: CALL_ID, peer: MUTUAL_PROFILE, topic: null, isOnline: true } as const;
+const START = {
+  type: 'start',
+  callId: CALL_ID,
+  peer: MUTUAL_PROFILE,
+  topic: null,
+  isOnline: true,
+} as const;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
+  focusManager.setFocused(undefined);
   jest.clearAllTimers();
   jest.useRealTimers();
 });
@@ -112,6 +121,14 @@ it('tells the peer about a mute that was set while ringing', async () => {
   await flushPromises();
 
   expect(socket.sentEvents.at(-1)).toMatchObject({ signal: { type: 'tracks', isMuted: true } });
+});
+
+it('tells the peer that the camera is off while the app is in the background', async () => {
+  const { socket } = await startActiveCall();
+
+  focusManager.setFocused(false);
+
+  expect(socket.sentEvents.at(-1)).toMatchObject({ signal: { type: 'tracks', isCameraOff: true } });
 });
 
 it('restarts ICE with the new relay credentials', async () => {

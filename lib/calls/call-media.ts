@@ -1,4 +1,5 @@
 import type { CallInput, CallRole, CallSignal, IceConfiguration } from '@niblick/domain';
+import { focusManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { findPermissionProblem } from '@/lib/calls/capture-permissions';
@@ -39,6 +40,7 @@ export class CallMedia {
   private connection: PeerConnection | null = null;
   private negotiator: Negotiator | null = null;
   private isReleased = false;
+  private readonly unsubscribeFromFocus = focusManager.subscribe(() => this.applyTrackState());
 
   constructor(
     private readonly webRtc: WebRtc,
@@ -107,6 +109,7 @@ export class CallMedia {
 
   release(): void {
     this.isReleased = true;
+    this.unsubscribeFromFocus();
     this.connection?.close();
     this.localMedia?.release();
     this.connection = null;
@@ -126,7 +129,9 @@ export class CallMedia {
   }
 
   private applyTrackState(): void {
-    const { isMuted, isCameraOff } = this.state.getState();
+    const { isMuted, isCameraOff: isCameraOffByUser } = this.state.getState();
+    // A backgrounded app loses the camera, and the peer would otherwise see a frozen frame.
+    const isCameraOff = isCameraOffByUser || !focusManager.isFocused();
     this.localMedia?.setTrackEnabled('audio', !isMuted);
     this.localMedia?.setTrackEnabled('video', !isCameraOff);
     if (this.connection) {

@@ -15,7 +15,10 @@ it('restarts ICE with every offer but the first', async () => {
   await negotiator.sendOffer();
   await negotiator.sendOffer();
 
-  expect(connection.createOffer.mock.calls).toEqual([[{ iceRestart: false }], [{ iceRestart: true }]]);
+  expect(connection.createOffer.mock.calls).toEqual([
+    [{ iceRestart: false }],
+    [{ iceRestart: true }],
+  ]);
 });
 
 it('answers an offer with its number', async () => {
@@ -34,7 +37,9 @@ it('applies only the answer to its newest offer', async () => {
   await negotiator.applySignal({ type: 'answer', offerNumber: 1, sdp: 'stale' });
   await negotiator.applySignal({ type: 'answer', offerNumber: 2, sdp: 'current' });
 
-  expect(connection.setRemoteDescription.mock.calls).toEqual([[{ type: 'answer', sdp: 'current' }]]);
+  expect(connection.setRemoteDescription.mock.calls).toEqual([
+    [{ type: 'answer', sdp: 'current' }],
+  ]);
 });
 
 it('adds a candidate only after the offer before it is applied', async () => {

@@ -19,7 +19,9 @@ it('vibrates for the 30 seconds of a ring', () => {
   setModes('ringtone');
 
   const pattern: number[] =
-    Platform.OS === 'android' ? fakeInCallModule.startRingtoneWithVibration.mock.calls[0][2] : vibrate.mock.calls[0][0];
+    Platform.OS === 'android'
+      ? fakeInCallModule.startRingtoneWithVibration.mock.calls[0][2]
+      : vibrate.mock.calls[0][0];
   expect(pattern.reduce((sum, stepMs) => sum + stepMs)).toBe(30_000);
 });
 

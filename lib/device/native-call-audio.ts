@@ -9,7 +9,7 @@ const VIBRATION_PATTERN_MS = [
   0,
   ...Array.from({ length: RING_TIMEOUT_MS / VIBRATION_STEP_MS }, () => VIBRATION_STEP_MS),
 ];
-const UNLIMITED_SECONDS = -1;
+const RING_SECONDS = RING_TIMEOUT_MS / 1000;
 
 export function createNativeCallAudio(): CallAudio {
   let currentMode: CallAudioMode = 'off';
@@ -32,12 +32,7 @@ export function createNativeCallAudio(): CallAudio {
 
       if (mode === 'ringtone') {
         // The "default" iOS category respects the silent switch.
-        InCallManager.startRingtone(
-          '_DEFAULT_',
-          VIBRATION_PATTERN_MS,
-          'default',
-          UNLIMITED_SECONDS,
-        );
+        InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_SECONDS);
       } else if (mode === 'ringback') {
         // "_BUNDLE_" is assets/sounds/incallmanager_ringback.mp3, which app.json links.
         InCallManager.start({ media: 'video', ringback: '_BUNDLE_' });

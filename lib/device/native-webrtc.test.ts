@@ -9,7 +9,9 @@ import { nativeWebRtc } from '@/lib/device/native-webrtc';
 /** Sets both platforms to have asked nothing yet, and to grant `grantedDevices` when they ask. */
 function setPromptAnswers(grantedDevices: CaptureDevice[]) {
   fakeWebRtcModule.checkPermission.mockResolvedValue('prompt');
-  fakeWebRtcModule.requestPermission.mockImplementation(async (device) => grantedDevices.includes(device));
+  fakeWebRtcModule.requestPermission.mockImplementation(async (device) =>
+    grantedDevices.includes(device),
+  );
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
   jest.spyOn(PermissionsAndroid, 'request').mockImplementation(async (permission) => {
     const device = permission === 'android.permission.CAMERA' ? 'camera' : 'microphone';
@@ -32,7 +34,9 @@ beforeEach(() => {
 
 describe('permissions', () => {
   it('require the explanation before the first prompt', async () => {
-    expect(await findPermissionProblem(nativeWebRtc, false)).toEqual({ type: 'permission_required' });
+    expect(await findPermissionProblem(nativeWebRtc, false)).toEqual({
+      type: 'permission_required',
+    });
   });
 
   it('have no problem when both prompts are granted', async () => {
@@ -46,7 +50,10 @@ describe('permissions', () => {
   ])('report %j as denied', async (deniedDevices, grantedDevices) => {
     setPromptAnswers(grantedDevices);
 
-    expect(await findPermissionProblem(nativeWebRtc, true)).toEqual({ type: 'permission_denied', deniedDevices });
+    expect(await findPermissionProblem(nativeWebRtc, true)).toEqual({
+      type: 'permission_denied',
+      deniedDevices,
+    });
   });
 });
 
@@ -64,7 +71,9 @@ describe('local media', () => {
 
     media.setTrackEnabled('audio', false);
 
-    expect(fakeWebRtcModule.mediaStreamTrackSetEnabled.mock.calls).toEqual([[-1, 'audio-track', false]]);
+    expect(fakeWebRtcModule.mediaStreamTrackSetEnabled.mock.calls).toEqual([
+      [-1, 'audio-track', false],
+    ]);
   });
 
   it('flips to the back camera at the same size', async () => {
@@ -85,7 +94,10 @@ describe('local media', () => {
 
     media.release();
 
-    expect(fakeWebRtcModule.mediaStreamTrackRelease.mock.calls).toEqual([['audio-track'], ['video-track']]);
+    expect(fakeWebRtcModule.mediaStreamTrackRelease.mock.calls).toEqual([
+      ['audio-track'],
+      ['video-track'],
+    ]);
     expect(fakeWebRtcModule.mediaStreamRelease).toHaveBeenCalledWith('local-stream');
   });
 });

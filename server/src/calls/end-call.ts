@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CallEndReason, CallOutcome, ClientEventOf } from '@niblick/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
@@ -25,6 +27,14 @@ function getOutcome(call: CallSession, reason: CallEndReason): CallOutcome {
   return reason === 'declined' ? 'declined' : 'missed';
 }
 
+/** A failure is detected late, so a failed call lasts until both sides were last seen. */
+function getDurationSeconds(reason: CallEndReason): SQL<number> {
+  const { acceptedAt, callerSeenAt, calleeSeenAt } = callSessions;
+  const endTime = reason === 'failed' ? sql`least(${callerSeenAt}, ${calleeSeenAt})` : sql`now()`;
+  // `greatest` ignores the null of a call that was never accepted.
+  return sql<number>`greatest(0, extract(epoch from ${endTime} - ${acceptedAt}))::int`;
+}
+
 /** Ends an open `call` that `tx` has locked, tells both users and adds it to their thread. */
 export async function closeCall(
   tx: Database,
@@ -41,13 +51,12 @@ export async function closeCall(
       endedAt: sql`now()`,
     })
     .where(eq(callSessions.id, id))
-    .returning({
-      // `greatest` ignores the null of a call that was never accepted.
-      durationSeconds: sql<number>`greatest(0, extract(epoch from now() - ${callSessions.acceptedAt}))::int`,
-    });
+    .returning({ durationSeconds: getDurationSeconds(reason) });
   const { durationSeconds } = requireFound(row);
   await publishToUsers(tx, [callerId, calleeId], { type: 'call:end', callId: id, reason });
-  const threadId = await insertCallEntry(tx, { id, callerId, calleeId, outcome, durationSeconds });
+  // The client chose the call's ID, so that ID may already belong to a message.
+  const entry = { id: randomUUID(), callerId, calleeId, outcome, durationSeconds };
+  const threadId = await insertCallEntry(tx, entry);
   return { call, outcome, threadId };
 }
 

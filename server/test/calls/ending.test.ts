@@ -124,6 +124,19 @@ describe('call:end', () => {
   });
 });
 
+it('leaves the time without a socket out of the duration of a failed call', async () => {
+  const { robin, robinSocket, callId } = await createActiveCall(server);
+
+  await updateCall(server, callId, {
+    acceptedAt: new Date('2020-01-01T12:00:00Z'),
+    callerSeenAt: new Date('2020-01-01T12:02:00Z'),
+    callerConnectionId: null,
+  });
+
+  await robinSocket.waitForEvent('call:end');
+  expect((await getNewestThread(robin)).lastMessage.durationSeconds).toBe(120);
+});
+
 it('announces a call to a busy user as missed', async () => {
   const { robin } = await createActiveCall(server);
   const { samSocket } = await connectThirdUser(server, robin);

@@ -13,15 +13,26 @@ const SERVER_ACCEPT: CallInput = {
   iceConfiguration: { iceServers: [], iceTransportPolicy: 'all' },
 };
 
-function applyInput(role: CallRole, phase: CallPhase, input: CallInput, overrides: Partial<Call> = {}) {
-  const { call, effects } = reduceCall({ id: 'call', role, phase, peer: ROBIN, topic: null, ...overrides }, input, NOW);
+function applyInput(
+  role: CallRole,
+  phase: CallPhase,
+  input: CallInput,
+  overrides: Partial<Call> = {},
+) {
+  const { call, effects } = reduceCall(
+    { id: 'call', role, phase, peer: ROBIN, topic: null, ...overrides },
+    input,
+    NOW,
+  );
   const sentEvents = effects.flatMap((effect) => (effect.type === 'send' ? [effect.event] : []));
   return { call, effects, sentEvents };
 }
 
 describe('an outgoing call', () => {
   it('opens the camera without a prompt before it rings', () => {
-    expect(reduceCall(null, START, NOW).effects).toEqual([{ type: 'open_media', shouldPrompt: false }]);
+    expect(reduceCall(null, START, NOW).effects).toEqual([
+      { type: 'open_media', shouldPrompt: false },
+    ]);
   });
 
   it('ends at once when the device is offline', () => {
@@ -31,7 +42,9 @@ describe('an outgoing call', () => {
   });
 
   it('prompts once the user has read the explanation', () => {
-    const { effects } = applyInput('caller', 'permission_required', { type: 'request_permissions' });
+    const { effects } = applyInput('caller', 'permission_required', {
+      type: 'request_permissions',
+    });
 
     expect(effects).toEqual([{ type: 'open_media', shouldPrompt: true }]);
   });
@@ -39,24 +52,43 @@ describe('an outgoing call', () => {
   it('rings once the camera is open', () => {
     const { sentEvents } = applyInput('caller', 'preparing', { type: 'media_opened' });
 
-    expect(sentEvents).toEqual([{ type: 'call:ring', callId: 'call', calleeId: 'robin', topic: null }]);
+    expect(sentEvents).toEqual([
+      { type: 'call:ring', callId: 'call', calleeId: 'robin', topic: null },
+    ]);
   });
 
   it('ends as offline when the ring cannot be sent', () => {
-    expect(applyInput('caller', 'outgoing', { type: 'send_failed' }).call?.endReason).toBe('offline');
+    expect(applyInput('caller', 'outgoing', { type: 'send_failed' }).call?.endReason).toBe(
+      'offline',
+    );
   });
 
   it('keeps the message of a refusal', () => {
-    const error = { type: 'error', eventType: 'call:ring', code: 'conflict', message: 'No.' } as const;
+    const error = {
+      type: 'error',
+      eventType: 'call:ring',
+      code: 'conflict',
+      message: 'No.',
+    } as const;
 
-    expect(applyInput('caller', 'outgoing', error).call).toMatchObject({ endReason: 'refused', refusalMessage: 'No.' });
+    expect(applyInput('caller', 'outgoing', error).call).toMatchObject({
+      endReason: 'refused',
+      refusalMessage: 'No.',
+    });
   });
 
-  it.each(['declined', 'busy', 'missed'] as const)('ends as %s when the server says so', (reason) => {
-    const { call } = applyInput('caller', 'outgoing', { type: 'call:end', callId: 'call', reason });
+  it.each(['declined', 'busy', 'missed'] as const)(
+    'ends as %s when the server says so',
+    (reason) => {
+      const { call } = applyInput('caller', 'outgoing', {
+        type: 'call:end',
+        callId: 'call',
+        reason,
+      });
 
-    expect(call).toMatchObject({ phase: 'ended', endReason: reason, endedAt: 5000 });
-  });
+      expect(call).toMatchObject({ phase: 'ended', endReason: reason, endedAt: 5000 });
+    },
+  );
 
   it('ignores the end of another call', () => {
     const end = { type: 'call:end', callId: 'other-call', reason: 'busy' } as const;
@@ -78,7 +110,10 @@ describe('an incoming call', () => {
   });
 
   it('does not connect until this device accepts', () => {
-    expect(applyInput('callee', 'incoming', SERVER_ACCEPT)).toMatchObject({ call: { phase: 'incoming' }, effects: [] });
+    expect(applyInput('callee', 'incoming', SERVER_ACCEPT)).toMatchObject({
+      call: { phase: 'incoming' },
+      effects: [],
+    });
   });
 
   it('accepts once the camera is open', () => {
@@ -134,11 +169,16 @@ describe('a ring during another call', () => {
   });
 
   it.each(['permission_required', 'ended'] as const)('replaces a call that is %s', (phase) => {
-    expect(applyInput('caller', phase, RING).call).toMatchObject({ id: 'other-call', phase: 'incoming' });
+    expect(applyInput('caller', phase, RING).call).toMatchObject({
+      id: 'other-call',
+      phase: 'incoming',
+    });
   });
 
   it('is ignored when it repeats the current call', () => {
-    expect(applyInput('callee', 'preparing', { ...RING, callId: 'call' }).call?.phase).toBe('preparing');
+    expect(applyInput('callee', 'preparing', { ...RING, callId: 'call' }).call?.phase).toBe(
+      'preparing',
+    );
   });
 });
 
@@ -157,7 +197,12 @@ describe('an accepted call', () => {
   });
 
   it('keeps its timer after reconnecting', () => {
-    const { call } = applyInput('caller', 'reconnecting', { type: 'peer_connected' }, { connectedAt: 1000 });
+    const { call } = applyInput(
+      'caller',
+      'reconnecting',
+      { type: 'peer_connected' },
+      { connectedAt: 1000 },
+    );
 
     expect(call).toMatchObject({ phase: 'active', connectedAt: 1000 });
   });
@@ -167,13 +212,21 @@ describe('an accepted call', () => {
   });
 
   it('resumes on a new socket', () => {
-    const { sentEvents } = applyInput('callee', 'active', { type: 'connection:ready', connectionId: 'socket' });
+    const { sentEvents } = applyInput('callee', 'active', {
+      type: 'connection:ready',
+      connectionId: 'socket',
+    });
 
     expect(sentEvents).toEqual([{ type: 'call:resume', callId: 'call' }]);
   });
 
   it('fails when the server no longer knows it', () => {
-    const error = { type: 'error', eventType: 'call:resume', code: 'not_found', message: '' } as const;
+    const error = {
+      type: 'error',
+      eventType: 'call:resume',
+      code: 'not_found',
+      message: '',
+    } as const;
 
     expect(applyInput('caller', 'active', error).call?.endReason).toBe('failed');
   });
@@ -201,6 +254,9 @@ describe('leaving', () => {
   });
 
   it.each(['preparing', 'ended'] as const)('as the caller while %s sends nothing', (phase) => {
-    expect(applyInput('caller', phase, { type: 'leave' })).toMatchObject({ call: null, effects: [] });
+    expect(applyInput('caller', phase, { type: 'leave' })).toMatchObject({
+      call: null,
+      effects: [],
+    });
   });
 });
