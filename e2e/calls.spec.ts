@@ -69,7 +69,9 @@ test('a cancelled call is an unread missed call', async ({ openApp }) => {
   await pressButton(alexPage, 'End');
 
   await openSocialTab(robinPage);
-  await expect(robinPage.getByRole('button', { name: '1 unread · Missed video call' })).toBeVisible();
+  await expect(
+    robinPage.getByRole('button', { name: '1 unread · Missed video call' }),
+  ).toBeVisible();
 });
 
 test('answering on one device stops the other from ringing', async ({ openApp }) => {

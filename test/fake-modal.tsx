@@ -2,7 +2,12 @@ import { useEffect, useRef } from 'react';
 import { type ModalProps, Platform, View } from 'react-native';
 
 /** Like React Native's own mock, but it also calls `onDismiss` on iOS, as the real Modal does. */
-export function FakeModal({ visible = true, onDismiss, children }: ModalProps) {
+export function FakeModal({
+  visible = true,
+  onDismiss,
+  children,
+  'aria-label': label,
+}: ModalProps) {
   const wasVisibleRef = useRef(visible);
 
   useEffect(() => {
@@ -11,5 +16,5 @@ export function FakeModal({ visible = true, onDismiss, children }: ModalProps) {
     if (didClose && Platform.OS === 'ios') onDismiss?.();
   }, [visible, onDismiss]);
 
-  return visible ? <View>{children}</View> : null;
+  return visible ? <View aria-label={label}>{children}</View> : null;
 }

@@ -24,5 +24,7 @@ function openLink({ type, id }: NotificationLink): void {
 /** Shows a push as a toast that opens its link, unless it is about the thread on screen. */
 export function showNotification({ title, body, link }: ServerEventOf<'notification'>): void {
   if (link?.type === 'thread' && isThreadOpen(link.id)) return;
-  showToast(body, { title, onPress: link && (() => openLink(link)) });
+  // The linked screen would cover a call and its controls.
+  const canOpenLink = link !== undefined && navigationRef.getCurrentRoute()?.name !== 'Call';
+  showToast(body, { title, onPress: canOpenLink ? () => openLink(link) : undefined });
 }

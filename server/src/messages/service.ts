@@ -12,7 +12,6 @@ import { appendMessage, findMessage } from './message-queries';
 import { getThread, isUnreadBy, upsertThread } from './threads';
 
 interface CallEntry {
-  /** The ID of the call. */
   id: string;
   callerId: string;
   calleeId: string;
