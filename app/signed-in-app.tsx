@@ -7,6 +7,7 @@ import { SocialEventListener } from '@/components/social/social-event-listener';
 import type { Session } from '@/lib/auth/session';
 import { SessionContext } from '@/lib/auth/session-context';
 import { CallProvider } from '@/lib/calls/call-context';
+import { GuidePlayerProvider } from '@/lib/guides/player-context';
 import { RealtimeProvider } from '@/lib/realtime/realtime-context';
 
 export function SignedInApp({ session }: { session: Session }): ReactElement {
@@ -16,9 +17,11 @@ export function SignedInApp({ session }: { session: Session }): ReactElement {
         <RealtimeProvider>
           <CallProvider>
             <SocialEventListener />
-            <ThemedNavigationContainer>
-              <StackNavigator />
-            </ThemedNavigationContainer>
+            <GuidePlayerProvider>
+              <ThemedNavigationContainer>
+                <StackNavigator />
+              </ThemedNavigationContainer>
+            </GuidePlayerProvider>
           </CallProvider>
         </RealtimeProvider>
       </QueryClientProvider>

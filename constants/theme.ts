@@ -73,6 +73,7 @@ export const DARK_COLORS: ThemeColors = {
 
 /** Each weight is its own family, because Android ignores fontWeight on a font loaded at run time. */
 export const FONT_FAMILY = {
+  serifRegular: 'Fraunces_400Regular',
   serifMedium: 'Fraunces_500Medium',
   serifSemiBold: 'Fraunces_600SemiBold',
 };
@@ -108,6 +109,7 @@ export const TYPOGRAPHY = {
   listTitle: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 17, lineHeight: 22 },
   chip: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 14, lineHeight: 18 },
   tabLabel: { fontFamily: FONT_FAMILY.serifMedium, fontSize: 11, lineHeight: 14 },
+  prose: { fontFamily: FONT_FAMILY.serifRegular, fontSize: 17, lineHeight: 27 },
   body: { fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   detail: { fontSize: 13, lineHeight: 18 },

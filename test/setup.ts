@@ -1,12 +1,14 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { FakeVideoPlayer } from '@/test/fake-video';
 import { FakeWebSocket } from '@/test/fake-web-socket';
 
 setUpTests();
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 beforeEach(() => {
+  FakeVideoPlayer.instances = [];
   FakeWebSocket.instances = [];
 });
 
@@ -14,6 +16,8 @@ beforeEach(() => {
 configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-video', () => jest.requireActual('@/test/fake-video').fakeVideoModule);
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
 

@@ -2,6 +2,7 @@ import { toCalendarDate } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { IssueGuidesSection } from '@/components/guides/issue-guides-section';
 import { IssueActions } from '@/components/issues/issue-actions';
 import { IssuePracticeSection } from '@/components/issues/issue-practice-section';
 import { IssueProgressSection } from '@/components/issues/issue-progress-section';
@@ -78,6 +79,7 @@ export function IssueDetailScreen({
         </>
       )}
       <IssuePracticeSection sessions={sessions.data} />
+      <IssueGuidesSection issue={issue} />
       <SectionHeader title="More" />
       <DeleteRow title="Delete issue" onPress={handleDelete} />
     </Screen>

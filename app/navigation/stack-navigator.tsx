@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { GuideScreen } from '@/app/guides/guide-screen';
 import { CalendarScreen } from '@/app/log/calendar-screen';
 import { ClubDetailScreen } from '@/app/log/club-detail-screen';
 import { ClubFormScreen } from '@/app/log/club-form-screen';
@@ -23,6 +24,7 @@ import { ThreadScreen } from '@/app/social/thread-screen';
 import { HandicapScreen } from '@/app/stats/handicap-screen';
 import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
+import { PlayerHost } from '@/components/guides/player/player-host';
 import type { StackParamList } from '@/lib/navigation/routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -32,7 +34,10 @@ export function StackNavigator(): ReactElement {
   const hasCall = useCallRoute();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      layout={({ state, children }) => <PlayerHost state={state}>{children}</PlayerHost>}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -54,6 +59,7 @@ export function StackNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
       <Stack.Screen name="Handicap" component={HandicapScreen} />
       <Stack.Screen name="BlockedProfiles" component={BlockedProfilesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />

@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GuidesScreen } from '@/app/guides/guides-screen';
 import { HomeScreen } from '@/app/home/home-screen';
 import { LogScreen } from '@/app/log/log-screen';
 import { SocialScreen } from '@/app/social/social-screen';
@@ -56,6 +57,11 @@ export function TabNavigator(): ReactElement {
         name="Stats"
         component={StatsScreen}
         options={getTabOptions('Stats', 'chart-column')}
+      />
+      <Tab.Screen
+        name="Guides"
+        component={GuidesScreen}
+        options={getTabOptions('Guides', 'circle-play')}
       />
       <Tab.Screen
         name="Social"

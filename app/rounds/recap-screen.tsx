@@ -13,6 +13,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { IssueGuidesSection } from '@/components/guides/issue-guides-section';
 import { IssueProgressRecap } from '@/components/issues/issue-progress-recap';
 import { ActiveIssueNotice } from '@/components/rounds/recap/active-issue-notice';
 import {
@@ -164,6 +165,7 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
       />
       {isProposing && <IssueProposalCard form={form} proposedCategory={category} />}
       <RoundIssuesSection issueSummaries={roundIssues} />
+      {roundIssues[0] && <IssueGuidesSection issue={roundIssues[0].issue} />}
       <IssueProgressRecap roundId={round.id} />
       <DerivedStatsSections rounds={[round]} />
     </Screen>

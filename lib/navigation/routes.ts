@@ -34,6 +34,8 @@ export type StackParamList = {
   ClubDetail: { clubId: string };
   IssueForm: { issueId?: string };
   IssueDetail: { issueId: string };
+  /** `issueId` is the issue that the guide was opened from. */
+  Guide: { guideId: string; issueId?: string };
   Handicap: undefined;
   Settings: undefined;
   DeleteAccount: undefined;

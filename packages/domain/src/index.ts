@@ -10,6 +10,7 @@ export * from './clubs/club-schema';
 export * from './clubs/standard-clubs';
 export * from './export/csv-export';
 export * from './field-schemas';
+export * from './guides/guide-rules';
 export * from './guides/guide-schema';
 export * from './issues/issue-measure';
 export * from './issues/issue-progress';

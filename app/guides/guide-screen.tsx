@@ -1,0 +1,85 @@
+import type { GuideVideo } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GuideArticle } from '@/components/guides/guide-article';
+import { GuideFallback } from '@/components/guides/guide-fallback';
+import { PlayerControls } from '@/components/guides/player/player-controls';
+import { VideoSlot } from '@/components/guides/player/video-slot';
+import { UnlockPanel } from '@/components/guides/unlock-panel';
+import { Screen } from '@/components/ui/screen';
+import { SkeletonList } from '@/components/ui/skeleton';
+import { StackHeader } from '@/components/ui/stack-header';
+import { UnavailableState } from '@/components/ui/unavailable-state';
+import { SIZE } from '@/constants/theme';
+import { useGuides } from '@/lib/data/guides';
+import { useGuidePlayer } from '@/lib/guides/player-context';
+import { GUIDE_HEADER_HEIGHT } from '@/lib/guides/player-layout';
+import { useAutoplay } from '@/lib/guides/use-autoplay';
+import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
+import { createThemedStyles } from '@/lib/theme';
+
+export function GuideScreen({ route }: StackScreenProps<'Guide'>): ReactElement {
+  const { guideId, issueId } = route.params;
+  const guidesQuery = useGuides();
+  const guide = guidesQuery.data?.find(({ id }) => id === guideId);
+
+  if (guide?.isUnlocked) {
+    return <UnlockedGuide key={guide.id} guide={guide} issueId={issueId} />;
+  }
+  if (guide) {
+    return (
+      <Screen header={<StackHeader title={guide.title} />}>
+        <UnlockPanel guide={guide} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<StackHeader title="Guide" />}>
+      {guidesQuery.data ? (
+        <UnavailableState subject="guide" />
+      ) : (
+        <GuideFallback query={guidesQuery} skeleton={<SkeletonList />} />
+      )}
+    </Screen>
+  );
+}
+
+type UnlockedGuideProps = { guide: GuideVideo; issueId: string | undefined };
+
+function UnlockedGuide({ guide, issueId }: UnlockedGuideProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const { openGuide } = useGuidePlayer();
+  useAutoplay(guide, issueId);
+
+  function logPractice(): void {
+    navigation.navigate('PracticeForm', {
+      preset: { ...guide.practice, issueId, notes: guide.title },
+    });
+  }
+
+  // The slot is pinned, because the video above it does not scroll.
+  const header = (
+    <>
+      <View style={styles.titleBar}>
+        <StackHeader title="Guide" />
+      </View>
+      <VideoSlot guide={guide} onPlay={() => openGuide(guide, issueId)} />
+      <PlayerControls guide={guide} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <GuideArticle guide={guide} onLogPractice={logPractice} />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  titleBar: {
+    height: GUIDE_HEADER_HEIGHT,
+    borderBottomWidth: SIZE.border,
+    borderBottomColor: colors.divider,
+  },
+}));

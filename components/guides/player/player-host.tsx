@@ -1,0 +1,44 @@
+import type { StackNavigationState } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MiniPlayer } from '@/components/guides/player/mini-player';
+import { VideoOverlay } from '@/components/guides/player/video-overlay';
+import { RADIUS } from '@/constants/theme';
+import { BottomInsetContext } from '@/lib/bottom-inset';
+import { usePlaybackField } from '@/lib/guides/player-context';
+import { useMiniPlayerLayout, useVideoSlotFrame } from '@/lib/guides/player-layout';
+import type { StackParamList } from '@/lib/navigation/routes';
+
+type PlayerHostProps = { state: StackNavigationState<StackParamList>; children: ReactNode };
+
+/**
+ * Wraps the stack's screens, and draws the video above them: over the slot of its own guide screen,
+ * and in the mini player everywhere else.
+ */
+export function PlayerHost({ state, children }: PlayerHostProps): ReactElement {
+  const route = state.routes[state.index];
+  const guide = usePlaybackField('guide');
+  const slotFrame = useVideoSlotFrame();
+  // Measured, because on Android the window's height can exclude the system bars.
+  const [rootHeight, setRootHeight] = useState(useWindowDimensions().height);
+  const miniLayout = useMiniPlayerLayout(rootHeight, route?.name === 'Tabs');
+  const isOnGuideScreen =
+    route?.params !== undefined && 'guideId' in route.params && route.params.guideId === guide?.id;
+  const isMinimized = guide !== undefined && !isOnGuideScreen;
+
+  return (
+    <View onLayout={(event) => setRootHeight(event.nativeEvent.layout.height)} style={styles.host}>
+      <BottomInsetContext value={isMinimized ? miniLayout.bottomInset : 0}>
+        {children}
+      </BottomInsetContext>
+      {isMinimized && <MiniPlayer guide={guide} layout={miniLayout} />}
+      <VideoOverlay
+        frame={isMinimized ? miniLayout.videoFrame : slotFrame}
+        borderRadius={isMinimized ? RADIUS.sm : 0}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ host: { flex: 1 } });

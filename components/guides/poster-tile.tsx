@@ -1,0 +1,51 @@
+import type { GuideVideo } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AccessBadge } from '@/components/guides/access-badge';
+import { Poster, POSTER_ASPECT_RATIO } from '@/components/guides/poster';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText, type AppTextProps } from '@/components/ui/app-text';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { describeGuide, GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
+import { createThemedStyles } from '@/lib/theme';
+
+type PosterTileProps = { guide: GuideVideo; onPress: () => void };
+
+export function PosterTile({ guide, onPress }: PosterTileProps): ReactElement {
+  const styles = useStyles();
+  const textProps: AppTextProps = {
+    color: guide.posterTone === 'dark' ? 'onMedia' : 'media',
+    maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
+  };
+
+  return (
+    <AppPressable aria-label={describeGuide(guide)} onPress={onPress}>
+      <Poster guide={guide} style={styles.poster}>
+        <AccessBadge guide={guide} style={styles.badge} />
+        <View style={styles.caption}>
+          <AppText variant="label" numberOfLines={1} style={styles.category} {...textProps}>
+            {GUIDE_CATEGORY_LABELS[guide.category]}
+          </AppText>
+          <AppText variant="listTitle" numberOfLines={3} {...textProps}>
+            {guide.title}
+          </AppText>
+        </View>
+      </Poster>
+    </AppPressable>
+  );
+}
+
+const CATEGORY_OPACITY = 0.84;
+
+const useStyles = createThemedStyles((colors) => ({
+  poster: {
+    aspectRatio: POSTER_ASPECT_RATIO,
+    justifyContent: 'space-between',
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+  badge: { alignSelf: 'flex-start', backgroundColor: colors.background },
+  caption: { gap: SPACING.xxs },
+  category: { opacity: CATEGORY_OPACITY },
+}));
