@@ -16,7 +16,7 @@ import { useFeed } from '@/lib/data/shared-records';
 import { useSocialProfile } from '@/lib/data/social-profiles';
 import type { StackScreenProps } from '@/lib/navigation/routes';
 
-const PANEL_SKELETON_HEIGHT = 200;
+const PANEL_SKELETON_HEIGHT = 112;
 
 export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElement {
   const { profileId } = route.params;
@@ -59,7 +59,7 @@ export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElem
           <StateLayout
             illustration={<StateIcon name="flag-triangle-right" />}
             title="Nothing shared yet"
-            message="Published rounds and practice will appear here."
+            message="Published golf will appear here."
           />
         }
         skeleton={<FeedSkeleton />}
@@ -72,6 +72,7 @@ function ProfileSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={PANEL_SKELETON_HEIGHT} radius="lg" />
+      <Skeleton width="55%" height={SPACING.xxxl} />
       <Skeleton height={SIZE.button} radius="md" />
     </SkeletonGroup>
   );

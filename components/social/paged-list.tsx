@@ -76,5 +76,5 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
 });

@@ -70,13 +70,22 @@ test('empty lists', async ({ openApp }) => {
   await captureState(page, 'All caught up', 'threads-empty-filter');
   await page.getByRole('tab', { name: 'Friends' }).click();
   await captureState(page, 'Find your fourball', 'following-empty');
+  await page.getByRole('radio', { name: 'Followers' }).click();
+  await captureState(page, 'No followers yet', 'followers-empty');
+});
 
+test('feed states', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await openSocialTab(page);
   await page.route(`${API_URL}/records?scope=everyone`, () => undefined);
   await page.route(`${API_URL}/records?scope=following`, (route) => route.fulfill({ status: 500 }));
   await page.getByRole('tab', { name: 'Shared' }).click();
   await captureState(page, 'Everyone', 'feed-loading');
   await page.getByRole('radio', { name: 'Following' }).click();
   await captureState(page, 'That didn’t load', 'feed-error');
+  await page.unroute(`${API_URL}/records?scope=following`);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await captureState(page, 'Nothing from friends yet', 'feed-empty');
 });
 
 test('search and follow', async ({ openApp }) => {
@@ -188,6 +197,13 @@ test('shared practice', async ({ openApp, browser }) => {
   const page = await openApp(await createTestUser());
   await openSharedRecord(page, owner, 'Ladder drill');
   await captureState(page, 'No posts yet', 'practice');
+
+  const ownerPage = await openApp(owner);
+  await ownerPage.getByRole('tab', { name: 'Log' }).click();
+  await ownerPage.getByRole('tab', { name: 'Practice' }).click();
+  await ownerPage.getByRole('button', { name: '60 balls' }).click();
+  await submitPost(page, 'That drill fixed my pace too.');
+  await captureState(ownerPage, '1 post', 'own-practice');
 });
 
 test('publishing', async ({ openApp, browser }) => {

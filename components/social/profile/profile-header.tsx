@@ -7,36 +7,36 @@ import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
+import { ContourPanel } from '@/components/ui/contour-panel';
 import { SPACING } from '@/constants/theme';
 import { useStartCall } from '@/lib/calls/call-context';
 import { useOwnProfileId, useSetFollowing } from '@/lib/data/social-profiles';
 import { useOpenThread } from '@/lib/data/threads';
 import { describeRelationship } from '@/lib/format/social';
+import { joinDetails } from '@/lib/format/text';
 import { useStackNavigation } from '@/lib/navigation/routes';
+
+/** A longer name takes smaller type, so that its words do not break on a small phone. */
+const MAX_TITLE_LENGTH = 16;
 
 export function ProfileHeader({ profile }: { profile: SocialProfile }): ReactElement {
   const isOwn = useOwnProfileId() === profile.id;
   const relationship = isOwn ? 'This is how others see you' : describeRelationship(profile);
+  const isLongName = profile.displayName.length > MAX_TITLE_LENGTH;
 
   return (
     <View style={styles.header}>
-      <ContourPanel style={styles.panel}>
+      <ContourPanel>
         <ProfileAvatar profile={profile} size="lg" />
-        <View style={styles.text}>
-          <AppText variant="label" color="onBrandSecondary">
-            ID · {formatFriendId(profile.friendId)}
-          </AppText>
-          <AppText role="heading" variant="title" color="onBrand">
-            {profile.displayName}
-          </AppText>
-          {relationship !== undefined && (
-            <AppText variant="detail" color="onBrandSecondary">
-              {relationship}
-            </AppText>
-          )}
-        </View>
       </ContourPanel>
+      <View>
+        <AppText role="heading" variant={isLongName ? 'headline' : 'title'}>
+          {profile.displayName}
+        </AppText>
+        <AppText variant="detail" color="secondaryText">
+          {joinDetails(`ID ${formatFriendId(profile.friendId)}`, relationship)}
+        </AppText>
+      </View>
       {!isOwn && <ProfileActions profile={profile} />}
     </View>
   );
@@ -84,6 +84,4 @@ function ProfileActions({ profile }: { profile: SocialProfile }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.xs },
-  panel: { gap: SPACING.lg },
-  text: { gap: SPACING.xxs, marginRight: FLAG_CLEARANCE },
 });

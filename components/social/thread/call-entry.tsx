@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 type CallEntryProps = { message: CallMessage; isOwn: boolean; onMenuPress: () => void };
 
-/** A finished call, on the caller's side of the thread. A received one can be reported. */
+/** A finished call, on the caller's side of the thread. Only a received one has a menu. */
 export function CallEntry({ message, isOwn, onMenuPress }: CallEntryProps): ReactElement {
   const styles = useStyles();
   const isMissed = message.outcome === 'missed' && !isOwn;

@@ -12,6 +12,7 @@ import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SIZE, SPACING } from '@/constants/theme';
+import { useStartCall } from '@/lib/calls/call-context';
 import { useProfile } from '@/lib/data/profile';
 import {
   type UnsentMessage,
@@ -42,18 +43,25 @@ export function SentMessageRow({
 }: RowProps & { item: SentItem; now: Date }): ReactElement {
   const styles = useStyles();
   const ownProfile = useProfile();
+  const startCall = useStartCall();
   const { message, isFirstOfDay, isLastOfGroup } = item;
   const isOwn = message.senderId === ownProfile.id;
   const author = isOwn ? ownProfile : thread.profile;
   const isText = message.kind === 'text';
   const readMark = message.readAt === null ? 'Sent' : 'Read';
 
+  function getActions(): SheetAction[] {
+    if (isText) return [createCopyAction(message.text)];
+    if (!isMutualFollow(thread.profile)) return [];
+    return [{ label: 'Call back', icon: 'video', onPress: () => startCall(thread.profile) }];
+  }
+
   function openMenu(): void {
     const text = isText ? message.text : describeCall(message, isOwn);
     onMenuOpen({
       title: isOwn ? 'Your message' : `From ${author.displayName}`,
       target: { type: 'message', id: message.id, author, text },
-      actions: isText ? [createCopyAction(text)] : [],
+      actions: getActions(),
     });
   }
 
