@@ -1,4 +1,4 @@
-import { useColorScheme, type StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
 
@@ -19,8 +19,8 @@ export function useTheme(): Theme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: ThemeColors) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(LIGHT_COLORS);
-  const darkStyles = buildStyles(DARK_COLORS);
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
 
   return function useStyles(): Styles {
     return useTheme().isDark ? darkStyles : lightStyles;

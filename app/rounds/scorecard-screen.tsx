@@ -1,13 +1,11 @@
 import {
-  calculateRoundTotals,
   type Club,
   findFirstUnscoredHoleNumber,
-  getHole,
   isPlayed,
   markRoundPlayed,
   type Round,
 } from '@niblick/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
@@ -21,6 +19,7 @@ import {
   type ScorecardSheetName,
 } from '@/components/rounds/scorecard/scorecard-header';
 import { ScorecardMenu } from '@/components/rounds/scorecard/scorecard-menu';
+import { ScorecardRoundContext } from '@/components/rounds/scorecard/scorecard-round-context';
 import { TeeClubPicker } from '@/components/rounds/scorecard/tee-club-picker';
 import { WholeCardSheet } from '@/components/rounds/scorecard/whole-card-sheet';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
@@ -31,8 +30,6 @@ import { type EditRound, useEditableRound } from '@/lib/data/editable-round';
 import { useTypicalScoreToPar } from '@/lib/data/rounds';
 import { useApplyEdit } from '@/lib/data/use-apply-edit';
 import { updateRound } from '@/lib/db/round-edits';
-import { useDeviceServices } from '@/lib/device/device-services';
-import { formatCount } from '@/lib/format/text';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
 import { useScorecardSettings } from '@/lib/scorecard-settings';
@@ -58,13 +55,17 @@ export function ScorecardScreen({ route }: StackScreenProps<'Scorecard'>): React
     );
   }
   return (
-    <Scorecard
-      round={round}
-      clubs={clubs}
-      typicalScoreToPar={typicalScoreToPar}
-      initialHoleNumber={route.params.holeNumber ?? getResumeHoleNumber(round)}
-      editRound={editRound}
-    />
+    <ScorecardRoundContext value={round}>
+      <Scorecard
+        roundId={round.id}
+        course={round.course}
+        holeCount={round.holeCount}
+        clubs={clubs}
+        typicalScoreToPar={typicalScoreToPar}
+        initialHoleNumber={route.params.holeNumber ?? getResumeHoleNumber(round)}
+        editRound={editRound}
+      />
+    </ScorecardRoundContext>
   );
 }
 
@@ -74,58 +75,49 @@ function getResumeHoleNumber(round: Round): number {
 }
 
 type ScorecardProps = {
-  round: Round;
+  roundId: string;
+  course: string;
+  holeCount: number;
   clubs: Club[];
   typicalScoreToPar: number;
   initialHoleNumber: number;
   editRound: EditRound;
 };
 
-function Scorecard({
-  round,
+const Scorecard = memo(function Scorecard({
+  roundId,
+  course,
+  holeCount,
   clubs,
   typicalScoreToPar,
   initialHoleNumber,
   editRound,
 }: ScorecardProps): ReactElement {
   const navigation = useStackNavigation();
-  const { dialogs } = useDeviceServices();
   const applyEdit = useApplyEdit();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const isCountingPutts = useScorecardSettings((settings) => settings.isCountingPutts);
   const [visibleSheet, setVisibleSheet] = useState<ScorecardSheetName | null>(null);
   const [selectedHoleNumber, selectHole] = useState(initialHoleNumber);
   // The round can shrink to nine holes while a later hole is selected.
-  const hole = getHole(round, Math.min(selectedHoleNumber, round.holeCount));
-  const swipeProps = { holeNumber: hole.number, holeCount: round.holeCount, onSelect: selectHole };
-  const entryProps = { hole, typicalScoreToPar, isCountingPutts, editRound };
+  const holeNumber = Math.min(selectedHoleNumber, holeCount);
+  const swipeProps = { holeNumber, holeCount, onSelect: selectHole };
+  const entryProps = { holeNumber, typicalScoreToPar, isCountingPutts, editRound };
 
   async function finishRound(): Promise<void> {
-    if (await applyEdit(updateRound(round.id, markRoundPlayed))) {
+    if (await applyEdit(updateRound(roundId, markRoundPlayed))) {
       playSuccessHaptic();
-      navigation.replace('Recap', { roundId: round.id });
+      navigation.replace('Recap', { roundId });
     }
-  }
-
-  async function endRoundEarly(): Promise<void> {
-    const { scoredHoleCount } = calculateRoundTotals(round.holes);
-    const isConfirmed = await dialogs.confirm({
-      title: `End after ${formatCount(scoredHoleCount, 'hole')}?`,
-      message:
-        'Your scores are kept, but the round won’t count towards your average or best score.',
-      confirmLabel: 'End round',
-      cancelLabel: 'Keep playing',
-    });
-    if (isConfirmed) await finishRound();
   }
 
   return (
     <Screen
-      header={<ScorecardHeader course={round.course} onOpenSheet={setVisibleSheet} />}
+      header={<ScorecardHeader course={course} onOpenSheet={setVisibleSheet} />}
       footer={
         <ScorecardFooter
           {...entryProps}
-          round={round}
+
           onSelectHole={selectHole}
           onFinish={finishRound}
           onDone={navigation.goBack}
@@ -134,18 +126,13 @@ function Scorecard({
       contentStyle={styles.content}
     >
       <HoleSwipeArea {...swipeProps}>
-        <HoleHeading round={round} hole={hole} isCompact={isCompact} editRound={editRound} />
+        <HoleHeading holeNumber={holeNumber} isCompact={isCompact} editRound={editRound} />
       </HoleSwipeArea>
-      <HoleStrip
-        holes={round.holes}
-        firstHoleNumber={round.firstHoleNumber}
-        selectedHoleNumber={hole.number}
-        onSelect={selectHole}
-      />
+      <HoleStrip selectedHoleNumber={holeNumber} onSelect={selectHole} />
       <TeeClubPicker
         clubs={clubs}
-        holeNumber={hole.number}
-        teeClubId={hole.teeClubId}
+        holeNumber={holeNumber}
+
         isCompact={isCompact}
         editRound={editRound}
       />
@@ -154,22 +141,22 @@ function Scorecard({
       </HoleSwipeArea>
       <WholeCardSheet
         visible={visibleSheet === 'card'}
-        round={round}
+
         onSelectHole={selectHole}
         onFinish={finishRound}
         onClose={() => setVisibleSheet(null)}
       />
       <ScorecardMenu
         visible={visibleSheet === 'menu'}
-        round={round}
+
         isCountingPutts={isCountingPutts}
-        onEditBooking={() => navigation.navigate('RoundForm', { mode: 'edit', roundId: round.id })}
-        onEndEarly={() => void endRoundEarly()}
+        onEditBooking={() => navigation.navigate('RoundForm', { mode: 'edit', roundId })}
+        onFinish={finishRound}
         onClose={() => setVisibleSheet(null)}
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, paddingBottom: 0 },

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
@@ -12,7 +12,7 @@ export type AppTextProps = TextProps & {
   align?: 'left' | 'center' | 'right';
 };
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align,
@@ -20,16 +20,19 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const typography = TYPOGRAPHY[variant];
   // Both platforms scale their own large titles less than body text.
   const maxFontScale =
-    typography.fontSize >= LARGE_FONT_SIZE ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default;
+    TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE
+      ? MAX_FONT_SCALE.compact
+      : MAX_FONT_SCALE.default;
 
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
-      style={[typography, { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );
-}
+});
+
+const styles = StyleSheet.create(TYPOGRAPHY);

@@ -2,7 +2,7 @@ import {
   calculateRoundTotals,
   getCountdownDays,
   getDisplayHoleNumber,
-  type HoleScore,
+  getHole,
   isPlayed,
   type Round,
 } from '@niblick/domain';
@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HoleActions } from '@/components/rounds/scorecard/hole-actions';
 import { ProgressRing } from '@/components/rounds/scorecard/progress-ring';
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
@@ -22,9 +23,11 @@ function getStatusLabel(round: Round, now: Date): string {
   return getCountdownDays(new Date(round.teeTime), now) === 0 ? 'In play' : 'Scoring';
 }
 
-type HoleHeadingProps = { round: Round; hole: HoleScore; isCompact: boolean; editRound: EditRound };
+type HoleHeadingProps = { holeNumber: number; isCompact: boolean; editRound: EditRound };
 
-export function HoleHeading({ round, hole, isCompact, editRound }: HoleHeadingProps): ReactElement {
+export function HoleHeading({ holeNumber, isCompact, editRound }: HoleHeadingProps): ReactElement {
+  const round = useScorecardRound();
+  const hole = getHole(round, holeNumber);
   const status = getStatusLabel(round, useNow());
   const { scoreToPar, scoredHoleCount } = calculateRoundTotals(round.holes);
   const isScored = hole.strokes !== null;
@@ -45,10 +48,10 @@ export function HoleHeading({ round, hole, isCompact, editRound }: HoleHeadingPr
             aria-live="polite"
             variant={isCompact ? 'metricSmall' : 'display'}
           >
-            {`Hole ${getDisplayHoleNumber(hole.number, round.firstHoleNumber)}`}
+            {`Hole ${getDisplayHoleNumber(holeNumber, round.firstHoleNumber)}`}
           </AppText>
           <HoleActions
-            holeNumber={hole.number}
+            holeNumber={holeNumber}
             par={hole.par}
             canClear={isScored && !isRequired}
             editRound={editRound}

@@ -1,6 +1,6 @@
 import {
   getStepperValues,
-  type HoleScore,
+  getHole,
   MAX_STROKE_COUNT,
   MIN_STROKE_COUNT,
   stepPutts,
@@ -9,23 +9,24 @@ import {
 import { useCallback, type ReactElement } from 'react';
 
 import { ScoreStepper } from '@/components/rounds/scorecard/score-stepper';
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import type { EditRound } from '@/lib/data/editable-round';
 
 type HoleSteppersProps = {
-  hole: HoleScore;
+  holeNumber: number;
   typicalScoreToPar: number;
   isCountingPutts: boolean;
   editRound: EditRound;
 };
 
 export function HoleSteppers({
-  hole,
+  holeNumber,
   typicalScoreToPar,
   isCountingPutts,
   editRound,
 }: HoleSteppersProps): ReactElement {
+  const hole = getHole(useScorecardRound(), holeNumber);
   const { strokes, putts } = getStepperValues(hole, typicalScoreToPar);
-  const holeNumber = hole.number;
 
   // A step is relative to the latest round, so taps that arrive before a render still add up.
   const handleStrokesStep = useCallback(

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScoreMark } from '@/components/rounds/score-mark';
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
@@ -11,19 +12,13 @@ import { describeHole } from '@/lib/format/hole';
 import { createThemedStyles } from '@/lib/theme';
 
 type HoleStripProps = {
-  holes: HoleResult[];
-  firstHoleNumber: number;
   selectedHoleNumber: number;
   onSelect: (holeNumber: number) => void;
 };
 
 /** Every hole's score in one scrolling line, centred on the selected hole. */
-export function HoleStrip({
-  holes,
-  firstHoleNumber,
-  selectedHoleNumber,
-  onSelect,
-}: HoleStripProps): ReactElement {
+export function HoleStrip({ selectedHoleNumber, onSelect }: HoleStripProps): ReactElement {
+  const { holes, firstHoleNumber } = useScorecardRound();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);

@@ -2,15 +2,15 @@ import {
   areAllHolesScored,
   getNextHoleNumber,
   getStepperValues,
-  type HoleScore,
+  getHole,
   isPlayed,
-  type Round,
   stepPutts,
   stepStrokes,
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
@@ -19,8 +19,7 @@ import { formatCount } from '@/lib/format/text';
 import { playLightHaptic } from '@/lib/haptics';
 
 type ScorecardFooterProps = {
-  round: Round;
-  hole: HoleScore;
+  holeNumber: number;
   typicalScoreToPar: number;
   isCountingPutts: boolean;
   editRound: EditRound;
@@ -30,8 +29,7 @@ type ScorecardFooterProps = {
 };
 
 export function ScorecardFooter({
-  round,
-  hole,
+  holeNumber,
   typicalScoreToPar,
   isCountingPutts,
   editRound,
@@ -39,16 +37,18 @@ export function ScorecardFooter({
   onFinish,
   onDone,
 }: ScorecardFooterProps): ReactElement {
+  const round = useScorecardRound();
+  const hole = getHole(round, holeNumber);
   const { strokes, putts } = getStepperValues(hole, typicalScoreToPar);
   const isHoleRecorded = hole.strokes !== null && (hole.putts !== null || !isCountingPutts);
 
   function handleSave(): void {
     playLightHaptic();
-    const target = { holeNumber: hole.number, typicalScoreToPar };
+    const target = { holeNumber, typicalScoreToPar };
     const stepScore = isCountingPutts ? stepPutts : stepStrokes;
     // A step of 0 records the values as shown.
     void editRound((latestRound, now) => stepScore(latestRound, target, 0, now));
-    onSelectHole(getNextHoleNumber(round.holes, hole.number));
+    onSelectHole(getNextHoleNumber(round.holes, holeNumber));
   }
 
   function getMainAction(): ButtonProps {
@@ -68,8 +68,8 @@ export function ScorecardFooter({
         icon="chevron-left"
         label="Previous hole"
         variant="outlined"
-        disabled={hole.number === 1}
-        onPress={() => onSelectHole(hole.number - 1)}
+        disabled={holeNumber === 1}
+        onPress={() => onSelectHole(holeNumber - 1)}
       />
       <Button {...getMainAction()} style={styles.mainButton} />
     </View>

@@ -1,27 +1,43 @@
-import { areAllHolesScored, hasScoredHole, isPlayed, type Round } from '@niblick/domain';
+import { areAllHolesScored, calculateRoundTotals, hasScoredHole, isPlayed } from '@niblick/domain';
 import type { ReactElement } from 'react';
 
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { useDeviceServices } from '@/lib/device/device-services';
+import { formatCount } from '@/lib/format/text';
 import { setIsCountingPutts } from '@/lib/scorecard-settings';
 
 type ScorecardMenuProps = {
   visible: boolean;
-  round: Round;
   isCountingPutts: boolean;
   onEditBooking: () => void;
-  onEndEarly: () => void;
+  onFinish: () => Promise<void>;
   onClose: () => void;
 };
 
 export function ScorecardMenu({
   visible,
-  round,
   isCountingPutts,
   onEditBooking,
-  onEndEarly,
+  onFinish,
   onClose,
 }: ScorecardMenuProps): ReactElement {
+  const round = useScorecardRound();
+  const { dialogs } = useDeviceServices();
+
+  async function endRoundEarly(): Promise<void> {
+    const { scoredHoleCount } = calculateRoundTotals(round.holes);
+    const isConfirmed = await dialogs.confirm({
+      title: `End after ${formatCount(scoredHoleCount, 'hole')}?`,
+      message:
+        'Your scores are kept, but the round won’t count towards your average or best score.',
+      confirmLabel: 'End round',
+      cancelLabel: 'Keep playing',
+    });
+    if (isConfirmed) await onFinish();
+  }
+
   const actions: SheetAction[] = [];
   if (!isPlayed(round)) {
     actions.push({
@@ -33,7 +49,7 @@ export function ScorecardMenu({
       actions.push({
         label: 'End early',
         description: 'Rain or darkness? Keep the holes you played',
-        onPress: onEndEarly,
+        onPress: () => void endRoundEarly(),
       });
     }
   }

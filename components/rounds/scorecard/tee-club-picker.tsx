@@ -1,7 +1,8 @@
-import { type Club, scoreHole } from '@niblick/domain';
+import { type Club, getHole, scoreHole } from '@niblick/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppText } from '@/components/ui/app-text';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { SPACING } from '@/constants/theme';
@@ -12,18 +13,22 @@ import { playLightHaptic } from '@/lib/haptics';
 type TeeClubPickerProps = {
   clubs: Club[];
   holeNumber: number;
-  teeClubId: string | null;
   isCompact: boolean;
   editRound: EditRound;
 };
 
-export const TeeClubPicker = memo(function TeeClubPicker({
+export function TeeClubPicker(props: TeeClubPickerProps): ReactElement {
+  const { teeClubId } = getHole(useScorecardRound(), props.holeNumber);
+  return <TeeClubChips {...props} teeClubId={teeClubId} />;
+}
+
+const TeeClubChips = memo(function TeeClubChips({
   clubs,
   holeNumber,
   teeClubId,
   isCompact,
   editRound,
-}: TeeClubPickerProps): ReactElement {
+}: TeeClubPickerProps & { teeClubId: string | null }): ReactElement {
   const addStandardClubs = useAddStandardClubs();
   const hasActiveClub = clubs.some((club) => club.active);
   // A retired club stays visible on the holes that record it.

@@ -1,9 +1,10 @@
-import { areAllHolesScored, calculateRoundTotals, isPlayed, type Round } from '@niblick/domain';
+import { areAllHolesScored, calculateRoundTotals, isPlayed } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ScoreHeadline } from '@/components/rounds/score-headline';
 import { ScorecardTable } from '@/components/rounds/scorecard-table';
+import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -11,7 +12,6 @@ import { formatCount } from '@/lib/format/text';
 
 type WholeCardSheetProps = {
   visible: boolean;
-  round: Round;
   onSelectHole: (holeNumber: number) => void;
   onFinish: () => Promise<void>;
   onClose: () => void;
@@ -19,11 +19,11 @@ type WholeCardSheetProps = {
 
 export function WholeCardSheet({
   visible,
-  round,
   onSelectHole,
   onFinish,
   onClose,
 }: WholeCardSheetProps): ReactElement {
+  const round = useScorecardRound();
   const { scoredHoleCount, totalPutts } = calculateRoundTotals(round.holes);
 
   function handleHolePress(holeNumber: number): void {
