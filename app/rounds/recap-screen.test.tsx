@@ -92,7 +92,7 @@ describe('proposal', () => {
       issues: [buildIssue({ title: 'Lag putting', category: 'putting' })],
     });
 
-    await pressButton('Keep at it');
+    await pressButton(/Keep working on it/);
 
     expect(screen.getByText('Taken to practice')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Mark reviewed' })).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('proposal', () => {
       issues: [buildIssue({ category: 'putting', stage: 'overcome' })],
     });
 
-    expect(screen.queryByText(/already working on/)).toBeNull();
+    expect(screen.queryByText(/Already open/)).toBeNull();
   });
 
   it('follows a corrected score', async () => {

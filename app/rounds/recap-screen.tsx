@@ -25,9 +25,9 @@ import { RoundIssuesSection } from '@/components/rounds/round-issues-section';
 import { RoundScoreSection } from '@/components/rounds/round-score-section';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
 import { DerivedStatsSections } from '@/components/stats/derived-stats-sections';
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { Notice } from '@/components/ui/notice';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
@@ -123,11 +123,11 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
     if (!wasReviewed) {
       return (
         <>
-          <AppText
-            variant="detailStrong"
-            color="highlight"
-            align="center"
-          >{`A reviewed round earns ${REVIEWED_ROUND_POINTS} points`}</AppText>
+          <Notice
+            tone="highlight"
+            icon="coins"
+            message={`A reviewed round earns ${REVIEWED_ROUND_POINTS} points.`}
+          />
           <Button label="Mark reviewed" onPress={markReviewed} />
         </>
       );

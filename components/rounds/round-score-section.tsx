@@ -60,10 +60,8 @@ export function RoundScoreSection({ round }: { round: Round }): ReactElement {
 function SmallMetric({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <AppText variant="listTitle" align="right">
-        {value}
-      </AppText>
-      <AppText variant="caption" color="tertiaryText" align="right">
+      <AppText variant="listTitle">{value}</AppText>
+      <AppText variant="caption" color="tertiaryText">
         {label}
       </AppText>
     </View>

@@ -131,7 +131,7 @@ test('recap with an open issue', async ({ openApp }) => {
   const page = await openAppWithRounds(openApp, [buildScoredRound(18)], [issue]);
   await pressButton(page, 'Resume round');
   await pressButton(page, 'Finish');
-  await expect(page.getByRole('button', { name: 'Keep at it' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Keep working on it' })).toBeVisible();
   await captureScreen(page, 'recap-open-issue');
 });
 

@@ -63,7 +63,7 @@ export function PackingEditor({ items, onChange }: PackingEditorProps): ReactEle
         </ChipRow>
         <TextField
           label="New item"
-          placeholder="Sunscreen, snacks, towel…"
+          placeholder="e.g. Sunscreen"
           value={newLabel}
           error={error}
           returnKeyType="next"
