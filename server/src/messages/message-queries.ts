@@ -1,13 +1,50 @@
 import { getNextTimestamp, EPOCH_TIMESTAMP, type Message, type Page } from '@niblick/domain';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 
-import type { Database } from '../db/client';
+import { defineStatement, type Database } from '../db/client';
 import { messages, threads, type MessageRow } from '../db/schema';
 import { requireFound } from '../http/errors';
 import { createPage, type PageQuery } from '../http/pagination';
 import { publishToUsers } from '../realtime/publish';
 
-type NewMessage = Omit<typeof messages.$inferInsert, 'sentAt'>;
+type NewMessage = Omit<typeof messages.$inferInsert, 'sentAt' | 'readAt' | 'hidden'>;
+
+const isThread = eq(threads.id, sql.placeholder('threadId'));
+
+const lockThread = defineStatement((db) =>
+  db.select().from(threads).where(isThread).for('update').prepare('lock_thread'),
+);
+
+const updateLastMessage = defineStatement((db) =>
+  db
+    .update(threads)
+    .set({
+      lastMessageAt: sql.placeholder('sentAt').getSQL(),
+      lastSenderId: sql.placeholder('senderId').getSQL(),
+    })
+    .where(isThread)
+    .prepare('update_last_message'),
+);
+
+const insertMessage = defineStatement((db) =>
+  db
+    .insert(messages)
+    .values({
+      id: sql.placeholder('id'),
+      threadId: sql.placeholder('threadId'),
+      senderId: sql.placeholder('senderId'),
+      recipientId: sql.placeholder('recipientId'),
+      text: sql.placeholder('text'),
+      callOutcome: sql.placeholder('callOutcome'),
+      callDurationSeconds: sql.placeholder('callDurationSeconds'),
+      // As SQL, a placeholder takes an ISO string or null and bypasses the column's Date encoder.
+      sentAt: sql.placeholder('sentAt').getSQL(),
+      readAt: sql.placeholder('readAt').getSQL(),
+    })
+    .onConflictDoNothing({ target: messages.id })
+    .returning()
+    .prepare('insert_message'),
+);
 
 export function toMessage(row: MessageRow): Message {
   const { id, threadId, senderId, hidden, callOutcome } = row;
@@ -53,6 +90,7 @@ export async function listMessages(
 /**
  * Appends `newMessage` to its thread and publishes it to both members, or returns undefined if its
  * ID exists. The thread stays locked until `tx` ends, so messages commit in the order of `sentAt`.
+ * An answered or declined call is stored as read.
  */
 export async function appendMessage(
   tx: Database,
@@ -60,24 +98,30 @@ export async function appendMessage(
   now: Date = new Date(),
 ): Promise<Message | undefined> {
   const { threadId, senderId, recipientId } = newMessage;
-  const [thread] = await tx.select().from(threads).where(eq(threads.id, threadId)).for('update');
-  const { lastMessageAt, lastSenderId } = requireFound(thread);
-  const previousTimestamp = lastMessageAt?.toISOString() ?? EPOCH_TIMESTAMP;
-  const sentAt = new Date(getNextTimestamp(previousTimestamp, now));
+  const { text = '', callOutcome = null, callDurationSeconds = 0 } = newMessage;
+  const isUnread = callOutcome === null || callOutcome === 'missed';
 
-  const [row] = await tx
-    .insert(messages)
-    .values({ ...newMessage, sentAt })
-    .onConflictDoNothing({ target: messages.id })
-    .returning();
+  const [thread] = await lockThread(tx).execute({ threadId });
+  const { lastMessageAt, lastSenderId } = requireFound(thread);
+  const sentAt = getNextTimestamp(lastMessageAt?.toISOString() ?? EPOCH_TIMESTAMP, now);
+  const readAt = isUnread ? null : sentAt;
+
+  const [row] = await insertMessage(tx).execute({
+    ...newMessage,
+    text,
+    callOutcome,
+    callDurationSeconds,
+    sentAt,
+    readAt,
+  });
   if (!row) {
     return undefined;
   }
-  const isAwaitingReply = row.readAt === null;
-  await tx
-    .update(threads)
-    .set({ lastMessageAt: sentAt, lastSenderId: isAwaitingReply ? senderId : lastSenderId })
-    .where(eq(threads.id, threadId));
+  await updateLastMessage(tx).execute({
+    threadId,
+    sentAt,
+    senderId: isUnread ? senderId : lastSenderId,
+  });
 
   const message = toMessage(row);
   await publishToUsers(tx, [senderId, recipientId], { type: 'message:new', message });

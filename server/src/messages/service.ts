@@ -1,15 +1,14 @@
 import type { CallOutcome, Message, SendMessageRequest } from '@niblick/domain';
 import { and, eq, lte } from 'drizzle-orm';
 
-import { getUser } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { messages } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError, requireFound } from '../http/errors';
 import { publishToUsers } from '../realtime/publish';
-import { assertMutualFollow } from '../social/profiles';
+import { assertMutualFollow, getDisplayName } from '../social/profiles';
 import { appendMessage, findMessage } from './message-queries';
-import { getThread, isUnreadBy, upsertThread } from './threads';
+import { getOtherMember, isUnreadBy, upsertThread } from './threads';
 
 interface CallEntry {
   id: string;
@@ -26,14 +25,14 @@ export async function sendMessage(
   threadId: string,
   { id, text }: SendMessageRequest,
 ): Promise<Message> {
-  const { profile: recipient } = await getThread(db, senderId, threadId);
+  const recipient = await getOtherMember(db, senderId, threadId);
   assertMutualFollow(recipient);
 
   const newMessage = await runTransaction(pool, (tx) =>
     appendMessage(tx, { id, threadId, senderId, recipientId: recipient.id, text }),
   );
   if (newMessage) {
-    const { displayName } = await getUser(db, senderId);
+    const displayName = await getDisplayName(db, senderId);
     await pushGateway.send(recipient.id, displayName, text, { type: 'thread', id: threadId });
     return newMessage;
   }
@@ -47,7 +46,7 @@ export async function sendMessage(
 
 /**
  * Adds a finished call to the participants' thread, once per `id`, and returns the thread's ID.
- * Only a missed call is unread. `tx` must be a transaction.
+ * `tx` must be a transaction.
  */
 export async function insertCallEntry(tx: Database, entry: CallEntry): Promise<string> {
   const threadId = await upsertThread(tx, entry.callerId, entry.calleeId);
@@ -58,7 +57,6 @@ export async function insertCallEntry(tx: Database, entry: CallEntry): Promise<s
     recipientId: entry.calleeId,
     callOutcome: entry.outcome,
     callDurationSeconds: entry.durationSeconds,
-    readAt: entry.outcome === 'missed' ? null : new Date(),
   });
   return threadId;
 }
@@ -70,7 +68,7 @@ export async function markMessagesRead(
   threadId: string,
   messageId: string,
 ): Promise<void> {
-  const { profile: sender } = await getThread(db, readerId, threadId);
+  const sender = await getOtherMember(db, readerId, threadId);
   const { sentAt } = requireFound(await findMessage(db, threadId, messageId));
   const readAt = new Date();
   const { rowCount } = await db

@@ -1,15 +1,15 @@
 import assert from 'node:assert';
 
-import type { Page, Thread, ThreadsQuery, UnreadTotals } from '@niblick/domain';
-import { and, count, desc, eq, exists, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Page, SocialProfile, Thread, ThreadsQuery, UnreadTotals } from '@niblick/domain';
+import { and, count, desc, eq, exists, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Database } from '../db/client';
+import { defineStatement, type Database } from '../db/client';
 import { messages, threads, users } from '../db/schema';
 import { requireFound } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { assertCanContact, getSocialProfileColumns, toSocialProfile } from '../social/profiles';
-import { isUserVisibleTo } from '../social/visibility';
+import { isUserVisibleTo, type UserId } from '../social/visibility';
 import { toMessage } from './message-queries';
 
 const lastMessages = alias(messages, 'last_messages');
@@ -39,18 +39,40 @@ function getFilterCondition(viewerId: string, { filter, weekStart }: ThreadsQuer
   }
 }
 
-/** A thread is visible to a member while the other member is. */
+/** Joins a thread of `viewerId` to its other member. A thread is visible while that member is. */
+function isVisibleOtherMember(viewerId: UserId): SQL {
+  const { firstMemberId, secondMemberId } = threads;
+  return sql`(${viewerId} in (${firstMemberId}, ${secondMemberId})
+    and ${users.id} = case ${firstMemberId} when ${viewerId} then ${secondMemberId}
+      else ${firstMemberId} end
+    and ${isUserVisibleTo(viewerId)})`;
+}
+
+const selectOtherMember = defineStatement((db) =>
+  db
+    .select(getSocialProfileColumns(sql.placeholder('viewerId')))
+    .from(threads)
+    .innerJoin(users, isVisibleOtherMember(sql.placeholder('viewerId')))
+    .where(eq(threads.id, sql.placeholder('threadId')))
+    .prepare('select_other_member'),
+);
+
+/** Throws a 404 ApiError if the thread is missing or hidden from `viewerId`. */
+export async function getOtherMember(
+  db: Database,
+  viewerId: string,
+  threadId: string,
+): Promise<SocialProfile> {
+  const [row] = await selectOtherMember(db).execute({ viewerId, threadId });
+  return toSocialProfile(requireFound(row));
+}
+
 async function findVisibleThreads(
   db: Database,
   viewerId: string,
   condition: SQL | undefined,
   limit: number,
 ): Promise<Thread[]> {
-  const { firstMemberId, secondMemberId } = threads;
-  const isMember = or(eq(firstMemberId, viewerId), eq(secondMemberId, viewerId));
-  const otherMemberId = sql`case ${firstMemberId} when ${viewerId} then ${secondMemberId}
-    else ${firstMemberId} end`;
-
   const rows = await db
     .select({
       id: threads.id,
@@ -62,12 +84,12 @@ async function findVisibleThreads(
       ),
     })
     .from(threads)
-    .innerJoin(users, eq(users.id, otherMemberId))
+    .innerJoin(users, isVisibleOtherMember(viewerId))
     .leftJoin(
       lastMessages,
       and(eq(lastMessages.threadId, threads.id), eq(lastMessages.sentAt, threads.lastMessageAt)),
     )
-    .where(and(isMember, condition, isUserVisibleTo(viewerId)))
+    .where(condition)
     .orderBy(desc(threads.lastMessageAt), desc(threads.id))
     .limit(limit);
 

@@ -1,15 +1,19 @@
 import type { ServerEvent } from '@niblick/domain';
 import { sql } from 'drizzle-orm';
 
-import type { Database } from '../db/client';
+import { defineStatement, type Database } from '../db/client';
 import { BROADCAST_CHANNEL, encodeBroadcast, type Broadcast } from './broadcast';
+
+const notifyChannel = defineStatement((db) =>
+  db
+    .select({ result: sql`pg_notify(${BROADCAST_CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) payload`)
+    .prepare('notify_channel'),
+);
 
 /** If `db` is a transaction, `broadcast` is delivered at its commit, and never after a rollback. */
 async function publishBroadcast(db: Database, broadcast: Broadcast): Promise<void> {
-  const payloads = sql.param(encodeBroadcast(broadcast));
-  await db.execute(
-    sql`select pg_notify(${BROADCAST_CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
-  );
+  await notifyChannel(db).execute({ payloads: encodeBroadcast(broadcast) });
 }
 
 /** Sends `event` to every open socket of `userIds`, on any instance. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BoardPage, BoardPost, CreatePostRequest, SharedRecordKey } from '@niblick/domain';
-import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../db/client';
 import { boardPosts, records, users } from '../db/schema';
@@ -17,6 +17,7 @@ export interface Board {
   record: SharedRecordKey;
   ownerId: string;
   viewerId: string;
+  postCount: number;
 }
 
 /** Throws a 404 ApiError if the board is missing or hidden from `viewerId`. */
@@ -26,26 +27,19 @@ export async function getBoard(
   { type, id }: SharedRecordKey,
 ): Promise<Board> {
   const [row] = await db
-    .select({ ownerId: records.ownerId })
+    .select({ ownerId: records.ownerId, postCount: getPostCountColumn(viewerId) })
     .from(records)
     .innerJoin(users, eq(users.id, records.ownerId))
     .where(and(eq(records.id, id), eq(records.type, type), isBoardVisibleTo(viewerId)));
-  return { record: { type, id }, ownerId: requireFound(row).ownerId, viewerId };
+  return { ...requireFound(row), record: { type, id }, viewerId };
 }
 
-/** Returns the counts by record ID. A record with no visible post has no entry. */
-export async function countVisiblePosts(
-  db: Database,
-  viewerId: string,
-  recordIds: string[],
-): Promise<Map<string, number>> {
-  const rows = await db
-    .select({ recordId: boardPosts.recordId, postCount: count() })
-    .from(boardPosts)
-    .innerJoin(users, eq(users.id, boardPosts.authorId))
-    .where(and(inArray(boardPosts.recordId, recordIds), isPostVisibleTo(viewerId)))
-    .groupBy(boardPosts.recordId);
-  return new Map(rows.map((row) => [row.recordId, row.postCount]));
+/** Returns a subquery for the number of posts that `viewerId` sees on the outer query's record. */
+export function getPostCountColumn(viewerId: string): SQL<number> {
+  const isAuthor = eq(users.id, boardPosts.authorId);
+  const isCounted = and(eq(boardPosts.recordId, records.id), isPostVisibleTo(viewerId));
+  return sql`(select count(*) from ${boardPosts} join ${users} on ${isAuthor}
+    where ${isCounted})`.mapWith(Number);
 }
 
 async function findPosts(
@@ -77,10 +71,9 @@ export async function listPosts(
 ): Promise<BoardPage> {
   const isOnPage = isBeforeCursor(boardPosts.createdAt, boardPosts.id, cursor);
   const posts = await findPosts(db, board, isOnPage, limit + 1);
-  const postCounts = await countVisiblePosts(db, board.viewerId, [board.record.id]);
   return {
     ...createPage(posts, limit, ({ createdAt, id }) => ({ time: new Date(createdAt), id })),
-    postCount: postCounts.get(board.record.id) ?? 0,
+    postCount: board.postCount,
   };
 }
 

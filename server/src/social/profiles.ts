@@ -4,13 +4,14 @@ import {
   type Relationship,
   type SocialProfile,
 } from '@niblick/domain';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { getAvatarUrl } from '../account/profile';
-import type { Database } from '../db/client';
+import { requireUserRow } from '../account/service';
+import { defineStatement, type Database } from '../db/client';
 import { users, type UserRow } from '../db/schema';
 import { ApiError, requireFound } from '../http/errors';
-import { hasFollow, isUserVisibleTo } from './visibility';
+import { hasFollow, isUserVisibleTo, type UserId } from './visibility';
 
 export const publicProfileColumns = {
   id: users.id,
@@ -22,12 +23,24 @@ export const publicProfileColumns = {
 export type PublicProfileRow = Pick<UserRow, keyof typeof publicProfileColumns>;
 type SocialProfileColumns = typeof publicProfileColumns & Record<keyof Relationship, SQL<boolean>>;
 
-export function getSocialProfileColumns(viewerId: string): SocialProfileColumns {
+export function getSocialProfileColumns(viewerId: UserId): SocialProfileColumns {
   return {
     ...publicProfileColumns,
     isFollowing: hasFollow(viewerId, users.id),
     isFollower: hasFollow(users.id, viewerId),
   };
+}
+
+const selectDisplayName = defineStatement((db) =>
+  db
+    .select({ displayName: users.displayName })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('select_display_name'),
+);
+
+export async function getDisplayName(db: Database, userId: string): Promise<string> {
+  return requireUserRow(await selectDisplayName(db).execute({ userId })).displayName;
 }
 
 export function toPublicProfile(row: PublicProfileRow): PublicProfile {

@@ -1,7 +1,6 @@
 import type { FollowDirection, Page, PublicProfile, SocialProfile } from '@niblick/domain';
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
-import { getUser } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { blocks, follows, users } from '../db/schema';
 import type { Dependencies } from '../dependencies';
@@ -9,6 +8,7 @@ import { ApiError } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { publishToUsers } from '../realtime/publish';
 import {
+  getDisplayName,
   getSocialProfileColumns,
   getVisibleProfile,
   publicProfileColumns,
@@ -78,7 +78,7 @@ export async function followProfile(
     return;
   }
   await publishRelationshipChange(db, userId, profileId);
-  const { displayName } = await getUser(db, userId);
+  const displayName = await getDisplayName(db, userId);
   const body = isFollowBack
     ? 'Followed you back. You can now message and call.'
     : 'Started following you.';

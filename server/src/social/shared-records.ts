@@ -16,7 +16,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/client';
 import { records, users } from '../db/schema';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
-import { countVisiblePosts } from './posts';
+import { getPostCountColumn } from './posts';
 import { getSocialProfileColumns, getVisibleProfile, toSocialProfile } from './profiles';
 import { hasFollow, isRecordSharedWith } from './visibility';
 
@@ -42,23 +42,22 @@ async function findSharedRecords(
       change: records.change,
       approvedAt: records.approvedAt,
       owner: getSocialProfileColumns(viewerId),
+      postCount: getPostCountColumn(viewerId),
     })
     .from(records)
     .innerJoin(users, eq(users.id, records.ownerId))
     .where(and(condition, isRecordSharedWith(viewerId)))
     .orderBy(desc(records.approvedAt), desc(records.id))
     .limit(limit);
-  const recordIds = rows.map((row) => row.id);
-  const postCounts = await countVisiblePosts(db, viewerId, recordIds);
 
-  return rows.map(({ id, change, approvedAt, owner }) => {
+  return rows.map(({ id, change, approvedAt, owner, postCount }) => {
     assert(approvedAt, `approved record ${id} must have approvedAt`);
     return {
       ...getSharedContent(change),
       id,
       owner: toSocialProfile(owner),
       approvedAt: approvedAt.toISOString(),
-      postCount: postCounts.get(id) ?? 0,
+      postCount,
     };
   });
 }

@@ -1,11 +1,12 @@
-import { exists, sql, type Column, type SQL } from 'drizzle-orm';
+import { exists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { blocks, boardPosts, follows, records, users } from '../db/schema';
 
 // Who may see what, as SQL conditions. Every social query filters with these, so that hidden and
 // missing rows are indistinguishable.
 
-type UserId = string | Column;
+/** A value, a column, or the placeholder of a prepared statement. */
+export type UserId = string | SQLWrapper;
 
 export function hasFollow(followerId: UserId, followeeId: UserId): SQL<boolean> {
   return exists(sql`(select 1 from ${follows}
@@ -20,7 +21,7 @@ function hasBlock(blockerId: UserId, blockedId: UserId): SQL {
 }
 
 /** A user is visible unless they are suspended or there is a block in either direction. */
-export function isUserVisibleTo(viewerId: string): SQL {
+export function isUserVisibleTo(viewerId: UserId): SQL {
   return sql`(${users.suspendedAt} is null
     and not ${hasBlock(viewerId, users.id)} and not ${hasBlock(users.id, viewerId)})`;
 }
