@@ -62,6 +62,13 @@ describe('the production build', () => {
     expect(response).toMatchObject({ status: 200, body: expect.stringContaining('<form') });
   });
 
+  it.each(['base.css', 'Fraunces_500Medium.ttf'])(
+    'serves the moderation asset %s',
+    async (name) => {
+      expect((await request('GET', `/moderation/assets/${name}`)).status).toBe(200);
+    },
+  );
+
   it('has the command that appoints a moderator', async () => {
     const { email } = await signUp();
     const env = { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl };
