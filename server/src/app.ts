@@ -28,11 +28,13 @@ export function createApp(dependencies: Dependencies): Hono {
   app.route('/', createGuideFileRoutes(dependencies));
   app.route('/moderation', createModerationSite(dependencies));
 
+  // Sync authenticates on its own, which saves a query on the busiest route.
+  app.route('/', createSyncRoutes(dependencies));
+
   // Every route below this line needs an access token.
   app.use(requireUser(dependencies));
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createMediaUploadRoutes(dependencies));
-  app.route('/', createSyncRoutes(dependencies));
   app.route('/', createProfileRoutes(dependencies));
   app.route('/', createSharedRecordRoutes(dependencies));
   app.route('/', createReportRoutes(dependencies));

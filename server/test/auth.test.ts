@@ -171,3 +171,24 @@ describe('access tokens', () => {
     expect((await getProfile(user.accessToken)).status).toBe(401);
   });
 });
+
+describe('authentication on POST /sync', () => {
+  const body = { cursor: 0, changes: [] };
+
+  it('returns 401 with no token', async () => {
+    expect((await server.request('POST', '/sync', body)).status).toBe(401);
+  });
+
+  it('returns 401 for a suspended account', async () => {
+    const user = await createTestUser(server, { suspendedAt: new Date() });
+
+    expect((await user.request('POST', '/sync', body)).status).toBe(401);
+  });
+
+  it('returns 401 for a deleted account', async () => {
+    const user = await createTestUser(server);
+    await user.request('DELETE', '/me', { password: TEST_PASSWORD });
+
+    expect((await user.request('POST', '/sync', body)).status).toBe(401);
+  });
+});

@@ -102,10 +102,14 @@ describe('the limit per address', () => {
   it('lets 144 golfers behind one address sign in', async () => {
     const statuses = new Set<number>();
 
-    for (let golferIndex = 0; golferIndex < 144; golferIndex += 1) {
-      const { email } = await createTestUser(defaultServer);
-      statuses.add((await signIn(defaultServer, email)).status);
+    async function signInGolfers(count: number) {
+      for (let index = 0; index < count; index += 1) {
+        const { email } = await createTestUser(defaultServer);
+        statuses.add((await signIn(defaultServer, email)).status);
+      }
     }
+
+    await Promise.all([36, 36, 36, 36].map(signInGolfers));
 
     expect([...statuses]).toEqual([200]);
   });

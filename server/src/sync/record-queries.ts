@@ -1,5 +1,5 @@
 import { isPublishableChange, setPublicationFields, SYNC_PAGE_SIZE } from '@niblick/domain';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import { requireUserRow } from '../account/service';
 import { defineStatement, type Database } from '../db/client';
@@ -25,7 +25,7 @@ const selectSnapshot = defineStatement((db) =>
     .select({ version: users.syncVersion, points: users.points, record: storedColumns })
     .from(users)
     .leftJoin(records, sql`${records.id} = any(${sql.placeholder('recordIds')})`)
-    .where(eq(users.id, sql.placeholder('userId')))
+    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.suspendedAt)))
     .prepare('select_sync_snapshot'),
 );
 
@@ -55,7 +55,8 @@ function toStoredRecord(row: Pick<RecordRow, keyof typeof storedColumns>): Store
 
 /**
  * Reads the user's version and points, and the records with `recordIds`, at one instant. The
- * records may belong to anyone, so that the caller can reject another user's ID.
+ * records may belong to anyone, so that the caller can reject another user's ID. Throws a 401
+ * ApiError if the account is suspended or deleted.
  */
 export async function getSyncSnapshot(
   db: Database,

@@ -1,15 +1,20 @@
 import { syncRequestSchema } from '@niblick/domain';
 import { Hono } from 'hono';
 
-import type { UserEnv } from '../auth/middleware';
+import { requireToken, type UserEnv } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
 import { createCompressedJson } from '../http/compression';
 import { validate } from '../http/validation';
 import { syncRecords } from './service';
 
 export function createSyncRoutes(dependencies: Dependencies): Hono<UserEnv> {
-  return new Hono<UserEnv>().post('/sync', validate('json', syncRequestSchema), async (c) => {
-    const response = await syncRecords(dependencies, c.var.userId, c.req.valid('json'));
-    return createCompressedJson(c, response);
-  });
+  return new Hono<UserEnv>().post(
+    '/sync',
+    requireToken(dependencies),
+    validate('json', syncRequestSchema),
+    async (c) => {
+      const response = await syncRecords(dependencies, c.var.userId, c.req.valid('json'));
+      return createCompressedJson(c, response);
+    },
+  );
 }
