@@ -1,5 +1,5 @@
 import type { GuideVideo } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { GuideArticle } from '@/components/guides/guide-article';
@@ -9,7 +9,7 @@ import { VideoSlot } from '@/components/guides/player/video-slot';
 import { UnlockPanel } from '@/components/guides/unlock-panel';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonList } from '@/components/ui/skeleton';
-import { StackHeader } from '@/components/ui/stack-header';
+import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
 import { UnavailableState } from '@/components/ui/unavailable-state';
 import { SIZE } from '@/constants/theme';
 import { useGuides } from '@/lib/data/guides';
@@ -50,8 +50,19 @@ type UnlockedGuideProps = { guide: GuideVideo; issueId: string | undefined };
 function UnlockedGuide({ guide, issueId }: UnlockedGuideProps): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { openGuide } = useGuidePlayer();
+  const { openGuide, closePlayer } = useGuidePlayer();
+  const [isVideoVisible, setIsVideoVisible] = useState(true);
   useAutoplay(guide, issueId);
+
+  function showVideo(): void {
+    setIsVideoVisible(true);
+    openGuide(guide, issueId);
+  }
+
+  function hideVideo(): void {
+    setIsVideoVisible(false);
+    closePlayer();
+  }
 
   function logPractice(): void {
     navigation.navigate('PracticeForm', {
@@ -59,14 +70,23 @@ function UnlockedGuide({ guide, issueId }: UnlockedGuideProps): ReactElement {
     });
   }
 
-  // The slot is pinned, because the video above it does not scroll.
+  const modeButton = isVideoVisible ? (
+    <HeaderTextButton label="Read" aria-label="Read without the video" onPress={hideVideo} />
+  ) : (
+    <HeaderTextButton label="Watch" onPress={showVideo} />
+  );
+  // The slot is pinned, because VideoOverlay does not scroll.
   const header = (
     <>
       <View style={styles.titleBar}>
-        <StackHeader title="Guide" />
+        <StackHeader title="Guide" action={modeButton} />
       </View>
-      <VideoSlot guide={guide} onPlay={() => openGuide(guide, issueId)} />
-      <PlayerControls guide={guide} />
+      {isVideoVisible && (
+        <>
+          <VideoSlot guide={guide} onPlay={showVideo} />
+          <PlayerControls guide={guide} />
+        </>
+      )}
     </>
   );
   return (

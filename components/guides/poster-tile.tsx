@@ -1,6 +1,6 @@
 import type { GuideVideo } from '@niblick/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AccessBadge } from '@/components/guides/access-badge';
 import { Poster, POSTER_ASPECT_RATIO } from '@/components/guides/poster';
@@ -10,10 +10,16 @@ import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { describeGuide, GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
 import { createThemedStyles } from '@/lib/theme';
 
+const CATEGORY_OPACITY = 0.84;
+/** In a narrower window, a title of two lines at the regular size would overlap the artwork. */
+const MIN_REGULAR_WINDOW_WIDTH = 380;
+
 type PosterTileProps = { guide: GuideVideo; onPress: () => void };
 
 export function PosterTile({ guide, onPress }: PosterTileProps): ReactElement {
   const styles = useStyles();
+  const titleVariant =
+    useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 'chip' : 'listTitle';
   const textProps: AppTextProps = {
     color: guide.posterTone === 'dark' ? 'onMedia' : 'media',
     maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
@@ -23,11 +29,11 @@ export function PosterTile({ guide, onPress }: PosterTileProps): ReactElement {
     <AppPressable aria-label={describeGuide(guide)} onPress={onPress}>
       <Poster guide={guide} style={styles.poster}>
         <AccessBadge guide={guide} style={styles.badge} />
-        <View style={styles.caption}>
+        <View>
           <AppText variant="label" numberOfLines={1} style={styles.category} {...textProps}>
             {GUIDE_CATEGORY_LABELS[guide.category]}
           </AppText>
-          <AppText variant="listTitle" numberOfLines={3} {...textProps}>
+          <AppText variant={titleVariant} numberOfLines={3} {...textProps}>
             {guide.title}
           </AppText>
         </View>
@@ -36,16 +42,13 @@ export function PosterTile({ guide, onPress }: PosterTileProps): ReactElement {
   );
 }
 
-const CATEGORY_OPACITY = 0.84;
-
 const useStyles = createThemedStyles((colors) => ({
   poster: {
     aspectRatio: POSTER_ASPECT_RATIO,
     justifyContent: 'space-between',
-    padding: SPACING.md,
+    padding: SPACING.sm + SPACING.xxs,
     borderRadius: RADIUS.md,
   },
   badge: { alignSelf: 'flex-start', backgroundColor: colors.background },
-  caption: { gap: SPACING.xxs },
   category: { opacity: CATEGORY_OPACITY },
 }));

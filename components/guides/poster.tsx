@@ -8,7 +8,7 @@ import { useMediaUrl } from '@/lib/api/use-media-url';
 import { useIsOffline } from '@/lib/data/connectivity';
 import { createThemedStyles } from '@/lib/theme';
 
-export const POSTER_ASPECT_RATIO = 4 / 5;
+export const POSTER_ASPECT_RATIO = 3 / 4;
 /** The artwork is in the upper part of a poster, so a wide crop keeps that part. */
 const ARTWORK_POSITION = { top: '28%', left: '50%' };
 
@@ -23,17 +23,18 @@ export function Poster({ guide, style, children }: PosterProps): ReactElement {
 
   return (
     <View style={[styles.poster, styles[guide.posterTone], style]}>
-      <Image
-        // The new key requests a failed image again when the connection returns.
-        key={hasFailed && !isOffline ? 'retry' : 'initial'}
-        source={url}
-        alt=""
-        recyclingKey={guide.id}
-        contentPosition={ARTWORK_POSITION}
-        transition={MOTION.enterDurationMs}
-        onError={() => setHasFailed(true)}
-        style={StyleSheet.absoluteFill}
-      />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Image
+          // The new key requests a failed image again when the connection returns.
+          key={hasFailed && !isOffline ? 'retry' : 'initial'}
+          source={url}
+          recyclingKey={guide.id}
+          contentPosition={ARTWORK_POSITION}
+          transition={MOTION.enterDurationMs}
+          onError={() => setHasFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       {children}
     </View>
   );

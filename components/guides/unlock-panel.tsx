@@ -2,7 +2,7 @@ import { countRoundsToEarn, type GuideVideo, REVIEWED_ROUND_POINTS } from '@nibl
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Poster, POSTER_ASPECT_RATIO } from '@/components/guides/poster';
+import { Poster } from '@/components/guides/poster';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -18,7 +18,7 @@ import { playSuccessHaptic } from '@/lib/haptics';
 import { useStackNavigation } from '@/lib/navigation/routes';
 import { createThemedStyles } from '@/lib/theme';
 
-const POSTER_WIDTH = 88;
+const POSTER_SIZE = 96;
 
 type UnlockPanelProps = { guide: GuideVideo; onUnlocked?: () => void };
 
@@ -41,7 +41,7 @@ export function UnlockPanel({ guide, onUnlocked }: UnlockPanelProps): ReactEleme
           </AppText>
           <AppText>{guide.summary}</AppText>
           <AppText variant="detail" color="secondaryText">
-            {`${formatVideoTime(guide.durationSeconds)} video and written guide`}
+            {`${formatVideoTime(guide.durationSeconds)} video · written guide`}
           </AppText>
         </View>
       </View>
@@ -120,7 +120,7 @@ function InsufficientPoints({ missingPoints }: { missingPoints: number }): React
 const useStyles = createThemedStyles((colors) => ({
   panel: { gap: SPACING.lg },
   preview: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  poster: { width: POSTER_WIDTH, aspectRatio: POSTER_ASPECT_RATIO, borderRadius: RADIUS.md },
+  poster: { width: POSTER_SIZE, height: POSTER_SIZE, borderRadius: RADIUS.md },
   description: { flex: 1, gap: SPACING.xs },
   figures: {
     paddingBottom: SPACING.md,

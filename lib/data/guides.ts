@@ -14,6 +14,8 @@ import { OWN_PROFILE_QUERY_KEY, setCachedPoints } from '@/lib/data/profile-cache
 
 const CATALOGUE_QUERY_KEY = ['guides', 'catalogue'];
 const CATALOGUE_STALE_TIME_MS = 60_000;
+/** Offline, a request fails instead of pausing, so the player and pull to refresh stop waiting. */
+const NETWORK_OPTIONS = { networkMode: 'always', refetchOnReconnect: true } as const;
 
 export function useGuides(): UseQueryResult<GuideVideo[]> {
   const { api } = useSession();
@@ -21,8 +23,7 @@ export function useGuides(): UseQueryResult<GuideVideo[]> {
     queryKey: CATALOGUE_QUERY_KEY,
     queryFn: async () => (await api.get<Page<GuideVideo>>('/videos')).items,
     staleTime: CATALOGUE_STALE_TIME_MS,
-    // A paused refetch would keep pull to refresh spinning until the network returns.
-    networkMode: 'always',
+    ...NETWORK_OPTIONS,
   });
 }
 
@@ -30,7 +31,7 @@ function getDetailOptions(api: ApiClient, guideId: string): FetchQueryOptions<Gu
   return {
     queryKey: ['guides', 'detail', guideId],
     queryFn: () => api.get<GuideVideoDetail>(`/videos/${guideId}`),
-    networkMode: 'always',
+    ...NETWORK_OPTIONS,
   };
 }
 

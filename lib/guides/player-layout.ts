@@ -17,7 +17,12 @@ const MINI_PLAYER_SIZES = {
 /** A rectangle in the coordinates of the root view. */
 export type Frame = { left: number; top: number; width: number; height: number };
 
-export type MiniPlayerLayout = { cardFrame: Frame; videoFrame: Frame; bottomInset: number };
+export type MiniPlayerLayout = {
+  cardFrame: Frame;
+  videoFrame: Frame;
+  bottomInset: number;
+  isCompact: boolean;
+};
 
 /** The frame of the video on the guide screen, directly below the header. */
 export function useVideoSlotFrame(): Frame {
@@ -35,8 +40,8 @@ export function useVideoSlotFrame(): Frame {
 export function useMiniPlayerLayout(rootHeight: number, hasTabBar: boolean): MiniPlayerLayout {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { videoHeight, padding } =
-    MINI_PLAYER_SIZES[rootHeight < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular'];
+  const isCompact = rootHeight < COMPACT_WINDOW_HEIGHT;
+  const { videoHeight, padding } = MINI_PLAYER_SIZES[isCompact ? 'compact' : 'regular'];
   const contentBottom = rootHeight - insets.bottom - (hasTabBar ? SIZE.tabBar : 0);
   const cardHeight = videoHeight + 2 * padding;
 
@@ -52,5 +57,5 @@ export function useMiniPlayerLayout(rootHeight: number, hasTabBar: boolean): Min
     width: videoHeight * VIDEO_ASPECT_RATIO,
     height: videoHeight,
   };
-  return { cardFrame, videoFrame, bottomInset: cardHeight + 2 * padding };
+  return { cardFrame, videoFrame, bottomInset: cardHeight + 2 * padding, isCompact };
 }

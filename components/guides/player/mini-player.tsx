@@ -29,7 +29,7 @@ export function MiniPlayer({ guide, layout }: MiniPlayerProps): ReactElement {
   const status = usePlaybackStatus(guide.id);
   const issueId = usePlaybackField('issueId');
   const positionSeconds = usePlaybackField('positionSeconds') ?? 0;
-  const { cardFrame, videoFrame } = layout;
+  const { cardFrame, videoFrame, isCompact } = layout;
   const posterFrame = {
     width: videoFrame.width,
     height: videoFrame.height,
@@ -46,7 +46,7 @@ export function MiniPlayer({ guide, layout }: MiniPlayerProps): ReactElement {
         <Poster guide={guide} style={[styles.poster, posterFrame]} />
         <View style={styles.text}>
           <AppText
-            variant="listTitle"
+            variant={isCompact ? 'chip' : 'listTitle'}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
           >

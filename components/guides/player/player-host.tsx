@@ -1,12 +1,12 @@
 import type { StackNavigationState } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MiniPlayer } from '@/components/guides/player/mini-player';
 import { VideoOverlay } from '@/components/guides/player/video-overlay';
 import { RADIUS } from '@/constants/theme';
 import { BottomInsetContext } from '@/lib/bottom-inset';
-import { usePlaybackField } from '@/lib/guides/player-context';
+import { useGuidePlayer, usePlaybackField } from '@/lib/guides/player-context';
 import { useMiniPlayerLayout, useVideoSlotFrame } from '@/lib/guides/player-layout';
 import type { StackParamList } from '@/lib/navigation/routes';
 
@@ -18,6 +18,7 @@ type PlayerHostProps = { state: StackNavigationState<StackParamList>; children: 
  */
 export function PlayerHost({ state, children }: PlayerHostProps): ReactElement {
   const route = state.routes[state.index];
+  const { closePlayer } = useGuidePlayer();
   const guide = usePlaybackField('guide');
   const slotFrame = useVideoSlotFrame();
   // Measured, because on Android the window's height can exclude the system bars.
@@ -26,6 +27,12 @@ export function PlayerHost({ state, children }: PlayerHostProps): ReactElement {
   const isOnGuideScreen =
     route?.params !== undefined && 'guideId' in route.params && route.params.guideId === guide?.id;
   const isMinimized = guide !== undefined && !isOnGuideScreen;
+
+  // A compact window has no room for both the score steppers and the mini player.
+  const isCompactScorecard = route?.name === 'Scorecard' && miniLayout.isCompact;
+  useEffect(() => {
+    if (isCompactScorecard) closePlayer();
+  }, [isCompactScorecard, closePlayer]);
 
   return (
     <View onLayout={(event) => setRootHeight(event.nativeEvent.layout.height)} style={styles.host}>

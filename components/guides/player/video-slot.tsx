@@ -40,7 +40,12 @@ export function VideoSlot({ guide, onPlay }: VideoSlotProps): ReactElement {
       case 'failed':
         return (
           <SlotMessage icon="circle-alert" title="The video didn’t play">
-            <Button label="Try again" variant="onBrand" onPress={retryPlayback} />
+            <Button
+              label="Try again"
+              variant="onBrand"
+              onPress={retryPlayback}
+              style={styles.retryButton}
+            />
           </SlotMessage>
         );
       case 'idle':
@@ -99,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
   },
+  retryButton: { marginTop: SPACING.sm },
   scrim: { backgroundColor: colors.scrim },
   message: { backgroundColor: colors.brandShadow },
 }));
