@@ -5,7 +5,7 @@ import {
   markRoundPlayed,
   type Round,
 } from '@niblick/domain';
-import { memo, useState, type ReactElement } from 'react';
+import { use, memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
@@ -25,6 +25,7 @@ import { WholeCardSheet } from '@/components/rounds/scorecard/whole-card-sheet';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
+import { BottomInsetContext } from '@/lib/bottom-inset';
 import { useClubs } from '@/lib/data/clubs';
 import { type EditRound, useEditableRound } from '@/lib/data/editable-round';
 import { useTypicalScoreToPar } from '@/lib/data/rounds';
@@ -95,7 +96,8 @@ const Scorecard = memo(function Scorecard({
 }: ScorecardProps): ReactElement {
   const navigation = useStackNavigation();
   const applyEdit = useApplyEdit();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const availableHeight = useWindowDimensions().height - use(BottomInsetContext);
+  const isCompact = availableHeight < MIN_REGULAR_WINDOW_HEIGHT;
   const isCountingPutts = useScorecardSettings((settings) => settings.isCountingPutts);
   const [visibleSheet, setVisibleSheet] = useState<ScorecardSheetName | null>(null);
   const [selectedHoleNumber, selectHole] = useState(initialHoleNumber);
