@@ -39,7 +39,7 @@ describe('sign-in', () => {
     server.isReachable = false;
     await enterText('Password', 'test-password');
     await pressButton('Sign in');
-    await screen.findByText(/You’re offline/);
+    await screen.findByText(/You're offline/);
     server.isReachable = true;
 
     await pressButton('Sign in');

@@ -49,7 +49,7 @@ describe('profile', () => {
 
     await submitName('Sam Reed');
 
-    await screen.findByText('You’re offline. Check your connection and try again.');
+    await screen.findByText("You're offline. Check your connection and try again.");
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam Reed');
   });
 

@@ -38,7 +38,7 @@ export function PosterGrid({ guides, onSelect }: PosterGridProps): ReactElement 
         isOffline ? (
           <Notice
             icon="wifi-off"
-            message="You're offline. You can still read the guides you’ve opened before."
+            message="You're offline. You can still read any guide you have opened before."
             style={styles.notice}
           />
         ) : null

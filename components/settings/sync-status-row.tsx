@@ -11,7 +11,7 @@ import { formatCount } from '@/lib/format/text';
 import type { SyncStatus } from '@/lib/sync/sync-loop';
 
 function getTitle(status: SyncStatus, isOffline: boolean): string {
-  if (isOffline) return 'You’re offline';
+  if (isOffline) return "You're offline";
   if (status.failureCount > 0) return 'Waiting to sync';
   if (status.pendingCount > 0 || status.lastSyncedAt === null) return 'Syncing';
   return status.rejectedCount > 0 ? 'Partly synced' : 'Everything is synced';

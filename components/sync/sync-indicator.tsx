@@ -20,7 +20,7 @@ export function SyncIndicator(): ReactElement | null {
     return (
       <StatusLine
         icon="cloud-off"
-        text={joinDetails('You’re offline', pendingCount > 0 && pendingText)}
+        text={joinDetails("You're offline", pendingCount > 0 && pendingText)}
       />
     );
   }

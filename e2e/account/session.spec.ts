@@ -41,7 +41,7 @@ test('a cold start with an expired token and no server shows Home with its figur
 
   await page.reload();
 
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByText('90.0')).toBeVisible();
 });
 

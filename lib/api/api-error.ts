@@ -1,7 +1,7 @@
 import { type ErrorCode, errorResponseSchema } from '@niblick/domain';
 import { isAxiosError } from 'axios';
 
-const OFFLINE_MESSAGE = 'You’re offline. Check your connection and try again.';
+const OFFLINE_MESSAGE = "You're offline. Check your connection and try again.";
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 /** A reverse proxy sends these when it cannot reach the server. */
 const GATEWAY_STATUSES = [502, 503, 504];
