@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { Root } from '@/app/root';
@@ -13,6 +14,9 @@ import { nativeSecureStore } from '@/lib/device/native-secure-store';
 import { nativeSharing } from '@/lib/device/native-sharing';
 import { createNativeJpegUpload } from '@/lib/device/native-upload-file';
 import { nativeWebRtc } from '@/lib/device/native-webrtc';
+
+// Root hides the splash screen once the fonts and the session have loaded.
+void preventAutoHideAsync();
 
 const services: DeviceServices = {
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
