@@ -47,3 +47,25 @@ it('declares only the Android permissions that the app uses', () => {
     'WAKE_LOCK',
   ]);
 });
+
+it('declares no iOS entitlement', () => {
+  expect(ios.entitlements).toEqual({});
+});
+
+it('uses the accent colour in the Android theme', () => {
+  const theme = android.styles.resources.style.find(
+    (element: ManifestElement) => element.$.name === 'AppTheme',
+  );
+
+  expect(theme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
+});
+
+it.each([
+  ['colors', '#0B4F38'],
+  ['colorsNight', '#9CCBA8'],
+])('defines the Android accent colour in %s', (resourceName, expectedColor) => {
+  expect(android[resourceName].resources.color).toContainEqual({
+    $: { name: 'colorAccent' },
+    _: expectedColor,
+  });
+});
