@@ -7,6 +7,7 @@ import type { Dependencies } from './dependencies';
 import { createGuideFileRoutes, createGuideRoutes } from './guides/routes';
 import { createHealthRoutes } from './health/routes';
 import { limitBodySize } from './http/body-limit';
+import { disableCaching } from './http/cache-control';
 import { createErrorHandler, createNotFoundError } from './http/errors';
 import { logRequests } from './http/request-log';
 import { createMediaFileRoutes, createMediaUploadRoutes } from './media/routes';
@@ -20,7 +21,7 @@ import { createSyncRoutes } from './sync/routes';
 export function createApp(dependencies: Dependencies): Hono {
   const app = new Hono();
   app.onError(createErrorHandler(dependencies.logger));
-  app.use(logRequests(dependencies.logger), limitBodySize);
+  app.use(logRequests(dependencies.logger), limitBodySize, disableCaching);
 
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createLogger } from '../src/logger';
 import { createTestUser, startTestServer, TEST_PASSWORD } from './support';
+import { uploadAvatar } from './support/media';
 import { syncChanges } from './support/sync';
 
 const logLines: string[] = [];
@@ -117,5 +118,21 @@ describe('logs', () => {
 
     expect(logLines.join()).toContain('violates check constraint');
     expect(logLines.join()).not.toMatch(/refused@niblick\.test|argon2/);
+  });
+});
+
+describe('Cache-Control', () => {
+  it('forbids storing account data', async () => {
+    const { headers } = await user.request('GET', '/me');
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+
+  it('allows storing an avatar', async () => {
+    const { url } = (await uploadAvatar(user)).body;
+
+    const { headers } = await server.request('GET', url);
+
+    expect(headers.get('Cache-Control')).toBe('private, max-age=31536000, immutable');
   });
 });
