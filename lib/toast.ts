@@ -9,7 +9,10 @@ export type ToastOptions = {
 
 export type Toast = ToastOptions & { id: number; message: string };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** `hostIds` is in the order in which the hosts were mounted. */
+type ToastState = { toast: Toast | null; hostIds: string[] };
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
 
 let lastToastId = 0;
 
@@ -21,4 +24,11 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that unregisters the host. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
 }

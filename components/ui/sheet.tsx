@@ -2,12 +2,13 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { ToastHost } from '@/components/ui/toast-host';
 import { MOTION, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -58,6 +59,8 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
       <SheetPanel title={title} onClose={onClose}>
         {children}
       </SheetPanel>
+      {/* A native modal covers the root view's ToastHost. */}
+      {visible && <ToastHost />}
     </Modal>
   );
 }
@@ -69,12 +72,21 @@ function SheetPanel({
 }: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const translateY = useSharedValue(ENTER_OFFSET);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
 
   useEffect(() => {
     translateY.set(withTiming(0, { duration: MOTION.enterDurationMs }));
   }, [translateY]);
+
+  // The keyboard shortens the panel, and a form's inputs and submit button are at its end.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -110,6 +122,7 @@ function SheetPanel({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollViewRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

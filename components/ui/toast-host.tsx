@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useId, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,15 +8,19 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { MOTION, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
-import { hideToast, useToastStore, type Toast } from '@/lib/toast';
+import { hideToast, registerToastHost, useToastStore, type Toast } from '@/lib/toast';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Displays the toast from showToast. Mount it once, after the navigator. */
+/** Displays the toast from showToast, unless another host was mounted after this one. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+
+  useEffect(() => registerToastHost(hostId), [hostId]);
 
   return (
     <View style={[styles.host, { top: insets.top + SPACING.xs }]}>
@@ -28,12 +32,12 @@ export function ToastHost(): ReactElement {
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { title, message, tone, onPress } = toast;
+  useAnnouncement(title ? `${title}: ${message}` : message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title ? `${title}: ${message}` : message);
     const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [title, message]);
+  }, []);
 
   function handlePress(): void {
     hideToast();
