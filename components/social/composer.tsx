@@ -57,7 +57,12 @@ export function Composer({
           containerStyle={styles.input}
         />
         {isSubmitting ? (
-          <ActivityIndicator aria-label="Sending" color={colors.primary} style={styles.button} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Sending"
+            color={colors.primary}
+            style={styles.button}
+          />
         ) : (
           <IconButton
             icon="arrow-up"

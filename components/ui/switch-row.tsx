@@ -37,7 +37,8 @@ export function SwitchRow({
       divider={divider}
       trailing={
         <Switch
-          aria-label={label}
+          // Switch does not translate aria-label for its native view.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

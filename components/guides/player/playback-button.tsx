@@ -16,7 +16,8 @@ export function PlaybackButton({ status }: { status: PlaybackStatus }): ReactEle
     case 'buffering':
       return (
         <ActivityIndicator
-          aria-label="Loading video"
+          accessible
+          accessibilityLabel="Loading video"
           color={colors.primary}
           style={styles.spinner}
         />
