@@ -14,6 +14,7 @@ import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
 import { useRoundsBetween } from '@/lib/data/rounds';
 import { useSyncNow } from '@/lib/data/sync-status';
 import { formatCalendarDate } from '@/lib/format/dates';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useNow } from '@/lib/use-now';
 
 export function CalendarScreen(): ReactElement {
@@ -23,6 +24,8 @@ export function CalendarScreen(): ReactElement {
   const [selectedDate, setSelectedDate] = useState(today);
   const month = getCalendarMonth(selectedDate);
   const rounds = useRoundsBetween(month.firstDate, month.lastDate);
+  const monthTitle = formatCalendarDate(selectedDate, 'monthYear');
+  useAnnouncement(monthTitle);
 
   function shiftMonth(monthOffset: number): void {
     setSelectedDate(toCalendarDate(addMonths(parseCalendarDate(selectedDate), monthOffset)));
@@ -39,8 +42,8 @@ export function CalendarScreen(): ReactElement {
       onRefresh={syncNow}
     >
       <View style={styles.monthRow}>
-        <AppText role="heading" aria-live="polite" variant="metricSmall" style={styles.monthTitle}>
-          {formatCalendarDate(selectedDate, 'monthYear')}
+        <AppText role="heading" variant="metricSmall" style={styles.monthTitle}>
+          {monthTitle}
         </AppText>
         <IconButton icon="chevron-left" label="Previous month" onPress={() => shiftMonth(-1)} />
         <IconButton icon="chevron-right" label="Next month" onPress={() => shiftMonth(1)} />

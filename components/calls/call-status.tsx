@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { formatElapsedTime } from '@/lib/format/call';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -15,11 +16,12 @@ export function CallStatus({ call }: { call: Call }): ReactElement {
   if (call.phase === 'active' && call.connectedAt !== undefined) {
     return <CallTimer connectedAt={call.connectedAt} />;
   }
-  return (
-    <AppText aria-live="polite" color="onMedia">
-      {getStatusText(call)}
-    </AppText>
-  );
+  return <ConnectionStatus text={getStatusText(call)} />;
+}
+
+function ConnectionStatus({ text }: { text: string }): ReactElement {
+  useAnnouncement(text);
+  return <AppText color="onMedia">{text}</AppText>;
 }
 
 function CallTimer({ connectedAt }: { connectedAt: number }): ReactElement {

@@ -1,12 +1,13 @@
 import type { PublicProfile } from '@niblick/domain';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CallControlRow } from '@/components/calls/call-control';
 import { CallSurface } from '@/components/calls/call-surface';
 import { PeerPortrait } from '@/components/calls/peer-portrait';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 type PortraitLayoutProps = {
   peer: PublicProfile;
@@ -27,9 +28,7 @@ export function PortraitLayout({
   detail,
   children,
 }: PortraitLayoutProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${kicker}, ${title}`);
-  }, [kicker, title]);
+  useAnnouncement(`${kicker}, ${title}`);
 
   return (
     <CallSurface>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 type FieldProps = {
   label?: string;
@@ -23,6 +24,8 @@ export function Field({
   style,
   children,
 }: FieldProps): ReactElement {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       {label !== undefined && (

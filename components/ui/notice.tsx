@@ -6,6 +6,7 @@ import { TONE_COLORS, type BadgeTone } from '@/components/ui/badge';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
+import { useAnnouncement } from '@/lib/use-announcement';
 
 type NoticeProps = {
   message: string;
@@ -26,6 +27,7 @@ export function Notice({
   const { colors } = useTheme();
   const { background, content } = TONE_COLORS[tone];
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>

@@ -16,6 +16,7 @@ import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
 import { formatScoreToPar } from '@/lib/format/hole';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useNow } from '@/lib/use-now';
 
 function getStatusLabel(round: Round, now: Date): string {
@@ -33,6 +34,8 @@ export function HoleHeading({ holeNumber, isCompact, editRound }: HoleHeadingPro
   const isScored = hole.strokes !== null;
   // A played round needs at least one scored hole.
   const isRequired = isPlayed(round) && scoredHoleCount === 1;
+  const title = `Hole ${getDisplayHoleNumber(holeNumber, round.firstHoleNumber)}`;
+  useAnnouncement(`${title}, par ${hole.par}`);
 
   return (
     <View style={styles.heading}>
@@ -43,12 +46,8 @@ export function HoleHeading({ holeNumber, isCompact, editRound }: HoleHeadingPro
             : `${status} · ${formatScoreToPar(scoreToPar)} through ${scoredHoleCount}`}
         </AppText>
         <View style={isCompact && styles.compactLine}>
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant={isCompact ? 'metricSmall' : 'display'}
-          >
-            {`Hole ${getDisplayHoleNumber(holeNumber, round.firstHoleNumber)}`}
+          <AppText role="heading" variant={isCompact ? 'metricSmall' : 'display'}>
+            {title}
           </AppText>
           <HoleActions
             holeNumber={holeNumber}
