@@ -39,7 +39,9 @@ export function TopicButton(props: TopicProps): ReactElement {
     <>
       <AppPressable onPress={() => setIsOpen(true)} style={[styles.row, styles.button]}>
         <TopicSummary {...props} />
-        <Icon name="chevron-up" size="md" color="onBrandSecondary" />
+        <View style={styles.chevron}>
+          <Icon name="chevron-up" size="md" color="onBrandSecondary" />
+        </View>
       </AppPressable>
       <Sheet visible={isOpen} title={getTopicTitle(props)} onClose={() => setIsOpen(false)}>
         <TopicRecord topic={props.topic} />
@@ -101,5 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.brandShadow,
   },
   button: { borderBottomWidth: SIZE.border, borderBottomColor: colors.mediaControl },
-  text: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+  text: { flexShrink: 1, gap: SPACING.xxs },
+  chevron: { marginLeft: 'auto' },
 }));

@@ -85,6 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.error },
-  value: { flex: 1 },
+  value: { flexShrink: 1 },
   picker: { alignItems: 'center' },
 }));
