@@ -61,6 +61,12 @@ it('creates no player when it is closed before the URL arrives', async () => {
   expect(FakeVideoPlayer.instances).toEqual([]);
 });
 
+it('does not interrupt the audio of other apps', async () => {
+  const { player } = await startPlayback();
+
+  expect(player).toMatchObject({ audioMixingMode: 'mixWithOthers' });
+});
+
 it('stays paused after buffering', async () => {
   const { controller, player } = await startPlayback();
   controller.togglePlayback();

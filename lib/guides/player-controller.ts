@@ -84,6 +84,8 @@ export function createPlayerController(
     }
 
     const player = createVideoPlayer(url);
+    // The videos are silent, and the default mode would stop the user's music.
+    player.audioMixingMode = 'mixWithOthers';
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
     subscriptions = [
       player.addListener('statusChange', ({ status }) => handleStatusChange(status)),
