@@ -59,7 +59,12 @@ export function StackNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
       <Stack.Screen name="Recap" component={RecapScreen} />
-      <Stack.Screen name="Guide" component={GuideScreen} />
+      {/* From iOS 26 a swipe anywhere goes back, which competes with the seek bar. */}
+      <Stack.Screen
+        name="Guide"
+        component={GuideScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Handicap" component={HandicapScreen} />
       <Stack.Screen name="BlockedProfiles" component={BlockedProfilesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
