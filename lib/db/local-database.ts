@@ -50,8 +50,14 @@ async function applyMigrations(connection: SqlConnection): Promise<void> {
 }
 
 export async function openLocalDatabase(connection: SqlConnection): Promise<LocalDatabase> {
-  await connection.execute('PRAGMA journal_mode = WAL');
-  await applyMigrations(connection);
+  try {
+    await connection.execute('PRAGMA journal_mode = WAL');
+    await applyMigrations(connection);
+  } catch (error) {
+    // expo-sqlite counts the opens of a file, and refuses to delete it until each one is closed.
+    await connection.close();
+    throw error;
+  }
 
   const mutex = new Mutex();
   const db = drizzle(
