@@ -86,6 +86,21 @@ describe('deletions', () => {
     });
   });
 
+  it('unlinks the practice sessions of an issue that is deleted with its round', async () => {
+    const session = buildPracticeSession({ issueId: issue.id });
+    const store = await createStore({
+      rounds: [round],
+      issues: [issue],
+      practiceSessions: [session],
+    });
+
+    await store.applyEdit(deleteRound(round.id, 'delete'));
+
+    expect(await store.read((db) => findPracticeSession(db, session.id))).toMatchObject({
+      issueId: null,
+    });
+  });
+
   it('retires a club that a round records', async () => {
     const club = buildClub();
     const store = await createStore({

@@ -3,11 +3,13 @@ import {
   createDeletion,
   createRound,
   type Round,
+  type SyncChange,
   toIssueChange,
   toRoundChange,
   updateFields,
 } from '@niblick/domain';
 
+import { deleteIssue } from '@/lib/db/issue-edits';
 import { listRoundIssueSummaries } from '@/lib/db/issue-queries';
 import { assertRecordExists } from '@/lib/db/missing-record-error';
 import type { RecordEdit } from '@/lib/db/record-store';
@@ -34,12 +36,15 @@ export function deleteRound(roundId: string, issuePolicy: 'keep' | 'delete'): Re
   return async (db, now) => {
     const round = await findRound(db, roundId);
     assertRecordExists(round, roundId);
-    const issueSummaries = await listRoundIssueSummaries(db, roundId);
-    const issueChanges = issueSummaries.map(({ issue }) =>
-      issuePolicy === 'keep'
-        ? toIssueChange(updateFields(issue, { sourceRoundId: null }, now))
-        : createDeletion(toIssueChange(issue), now),
-    );
-    return [createDeletion(toRoundChange(round), now), ...issueChanges];
+    const changes: SyncChange[] = [createDeletion(toRoundChange(round), now)];
+    for (const { issue } of await listRoundIssueSummaries(db, roundId)) {
+      if (issuePolicy === 'keep') {
+        changes.push(toIssueChange(updateFields(issue, { sourceRoundId: null }, now)));
+      } else {
+        const issueEdit = deleteIssue(issue.id);
+        changes.push(...(await issueEdit(db, now)));
+      }
+    }
+    return changes;
   };
 }
