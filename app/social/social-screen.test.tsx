@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
+import { pressButton } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 import {
   buildSharedPractice,
@@ -59,6 +60,17 @@ it('opens the thread of a pressed push', async () => {
   fireEvent.press(screen.getByText('Friday?'));
 
   expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+});
+
+it('hides a push at sign-out', async () => {
+  await renderApp();
+  await navigateTo('Settings');
+  await emitServerEvent({ type: 'notification', title: 'Robin', body: 'Friday?' });
+
+  await pressButton('Sign out');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByText('Friday?')).not.toBeOnTheScreen();
 });
 
 it('removes a record from the feed once it returns 404', async () => {

@@ -8,6 +8,7 @@ import { getDatabaseFileName, openSession, type Session } from '@/lib/auth/sessi
 import { deleteCredentials, loadCredentials, saveCredentials } from '@/lib/auth/stored-credentials';
 import type { DatabaseFiles } from '@/lib/device/database-files';
 import type { SecureStore } from '@/lib/device/secure-store';
+import { hideToast } from '@/lib/toast';
 
 export type SessionState =
   | { status: 'loading' }
@@ -66,6 +67,8 @@ export function createSessionManager(
   async function endSession(session: Session, notice: string | null): Promise<void> {
     await deleteCredentials(secureStore);
     state.setState({ status: 'signed_out', notice }, true);
+    // A toast can hold the text of a private message.
+    hideToast();
     await session.eraseQueryCache();
     await session.close();
   }
