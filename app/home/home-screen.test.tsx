@@ -8,6 +8,7 @@ import {
 import { screen, userEvent } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
+import { buildErrorResponse, FakeServer } from '@/test/fake-server';
 import { renderApp } from '@/test/render-app';
 
 function getTeeTime(dayOffset: number) {
@@ -75,6 +76,15 @@ it('flags an average that includes a doubled nine', async () => {
   });
 
   expect(await screen.findByLabelText('2-round avg: 89.0*')).toBeOnTheScreen();
+});
+
+it('explains the empty log when the first sync fails', async () => {
+  const server = new FakeServer();
+  server.setRoute('POST /sync', () => buildErrorResponse(500, 'internal_error'));
+
+  await renderApp({ server, rounds: [buildPlayedRound()] });
+
+  expect(screen.getByText('Waiting to sync · Your log hasn’t downloaded yet')).toBeOnTheScreen();
 });
 
 describe('when the database cannot commit', () => {
