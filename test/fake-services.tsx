@@ -15,9 +15,9 @@ function createFakeSecureStore() {
   };
 }
 
-/** Set its value with `fireEvent(screen.getByTestId('date-time-picker'), 'change', date)`. */
-function FakeDateTimePicker({ label }: DateTimePickerProps) {
-  return <View testID="date-time-picker" aria-label={label} />;
+/** Set its value with `fireEvent(picker, 'change', date)`. */
+export function FakeDateTimePicker({ label }: DateTimePickerProps) {
+  return <View aria-label={label} />;
 }
 
 /** The services of one phone. Dialogs confirm, or choose their first option, unless a test says otherwise. */
@@ -38,6 +38,7 @@ export function createFakeServices() {
       addPressListener: jest.fn().mockReturnValue(() => undefined),
     },
     createJpegUpload: createNativeJpegUpload,
+    deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareCsvFile: jest.fn().mockResolvedValue(undefined),

@@ -5,8 +5,10 @@ import {
   buildRound,
   repeatValue,
 } from '@niblick/domain/test/builders';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 
+import { FakeDateTimePicker } from '@/test/fake-services';
 import { enterText, pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 
@@ -84,6 +86,28 @@ describe('remembered courses', () => {
     await pressControl('radio', 'Oak Hollow');
 
     expect(await screen.findByText('Rating 71.5 · Slope 128')).toBeOnTheScreen();
+  });
+
+  it('drops a remembered rating when the course changes after a par was edited', async () => {
+    await openNewForm('book', [buildOakHollowRound()]);
+    await pressControl('radio', 'Oak Hollow');
+    await pressButton('Hole 1, par 3');
+
+    await enterText('Course', 'Saltings');
+
+    expect(screen.getByText('Optional, for your handicap estimate')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed rating when the course changes', async () => {
+    await openNewForm('book', [buildOakHollowRound()]);
+    await pressControl('radio', 'Oak Hollow');
+    await pressButton(/^Course rating and slope/);
+    await enterText('Slope', '131');
+    await pressButton('Save');
+
+    await enterText('Course', 'Oak Hollow West');
+
+    expect(screen.getByText('Rating 71.5 · Slope 131')).toBeOnTheScreen();
   });
 
   it('takes the pars of the back nine from a full round', async () => {
@@ -188,5 +212,28 @@ describe('editing', () => {
     await openEditForm(buildPlayedRound());
 
     expect(await screen.findByText('This round is finished')).toBeOnTheScreen();
+  });
+});
+
+describe('a round that was booked in another time zone', () => {
+  // 08:40 on 13 June in Auckland.
+  const round = buildRound({ teeTime: '2099-06-12T20:40:00.000Z', timeZone: 'Pacific/Auckland' });
+
+  it('shows the date and tee time as they were booked', async () => {
+    await openEditForm(round);
+
+    expect(await screen.findByLabelText(/^Date: /)).toHaveAccessibleName('Date: Jun 13, 2099');
+    expect(screen.getByLabelText(/^Tee time: 8:40\sAM/)).toBeOnTheScreen();
+  });
+
+  it('keeps its tee time when it moves to another date', async () => {
+    await openEditForm(round);
+    await pressButton(/^Date: /);
+    const picker = screen.UNSAFE_getByType(FakeDateTimePicker);
+
+    await fireEventAsync(picker, 'change', addDays(picker.props.value, 1));
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/2099/)).toHaveTextContent(/Jun 14, 2099, 8:40\sAM/);
   });
 });

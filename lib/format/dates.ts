@@ -1,3 +1,6 @@
+import { getCalendarDateInZone } from '@niblick/domain';
+import { parseISO } from 'date-fns';
+
 const DATE_STYLES = {
   /** 8:40 */
   time: { hour: 'numeric', minute: '2-digit' },
@@ -30,6 +33,21 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 
 export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Returns the instant at which the device's clock shows the date and time of `timestamp` in `timeZone`. */
+export function transposeToDeviceZone(timestamp: string, timeZone: string): Date {
+  const instant = new Date(timestamp);
+  if (timeZone === getDeviceTimeZone()) {
+    return instant;
+  }
+  const time = instant.toLocaleTimeString('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  return parseISO(`${getCalendarDateInZone(timestamp, timeZone)}T${time}`);
 }
 
 /** Formats an instant in the device's locale, in `timeZone` or else the device's zone. */

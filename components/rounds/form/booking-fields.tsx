@@ -1,18 +1,9 @@
-import {
-  FULL_ROUND_HOLE_COUNT,
-  type HoleScore,
-  type Par,
-  type RatingFields,
-} from '@niblick/domain';
+import { FULL_ROUND_HOLE_COUNT, type HoleScore, type Par } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  type BookingForm,
-  type RoundFormMode,
-  toRatingInput,
-} from '@/components/rounds/form/booking-form';
+import { type BookingForm, type RoundFormMode } from '@/components/rounds/form/booking-form';
 import { CourseField } from '@/components/rounds/form/course-field';
 import { HoleRangeFields } from '@/components/rounds/form/hole-range-fields';
 import { PackingEditor } from '@/components/rounds/form/packing-editor';
@@ -36,7 +27,7 @@ export function BookingFields({
   courseNames,
   existingHoles,
 }: BookingFieldsProps): ReactElement {
-  const { isRemembered, fillFromLatestRound, keepValues } = useRememberedCourse(
+  const { isRemembered, fillFromLatestRound, keepPars, saveRating } = useRememberedCourse(
     form,
     existingHoles,
   );
@@ -46,20 +37,13 @@ export function BookingFields({
   });
 
   function handleHoleRangeChange(): void {
-    keepValues();
+    keepPars();
     void fillFromLatestRound();
   }
 
   function handleParsChange(visiblePars: Par[]): void {
-    keepValues();
+    keepPars();
     form.setValue('pars', [...visiblePars, ...pars.slice(holeCount)], { shouldDirty: true });
-  }
-
-  function handleRatingSave(rating: RatingFields): void {
-    const input = toRatingInput(rating);
-    keepValues();
-    form.setValue('courseRating', input.courseRating, { shouldDirty: true });
-    form.setValue('slopeRating', input.slopeRating, { shouldDirty: true });
   }
 
   return (
@@ -90,7 +74,7 @@ export function BookingFields({
         />
       )}
       {holeCount === FULL_ROUND_HOLE_COUNT && (
-        <RatingRow values={{ courseRating, slopeRating }} onSave={handleRatingSave} />
+        <RatingRow values={{ courseRating, slopeRating }} onSave={saveRating} />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BookingForm, RoundFormMode } from '@/components/rounds/form/booking-form';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { SPACING } from '@/constants/theme';
-import { getDeviceTimeZone } from '@/lib/format/dates';
+import { getDeviceTimeZone, transposeToDeviceZone } from '@/lib/format/dates';
 
 export function TeeTimeFields({
   form,
@@ -15,12 +15,13 @@ export function TeeTimeFields({
   form: BookingForm;
   mode: RoundFormMode;
 }): ReactElement {
-  const teeTime = new Date(useWatch({ control: form.control, name: 'teeTime' }));
+  const [teeTime, timeZone] = useWatch({ control: form.control, name: ['teeTime', 'timeZone'] });
+  // The picker works in the device's zone, which can differ from the zone of the booking.
+  const pickerValue = transposeToDeviceZone(teeTime, timeZone);
   const { errors } = useFormState({ control: form.control, name: 'teeTime' });
 
   function handleChange(value: Date): void {
     form.setValue('teeTime', value.toISOString(), { shouldDirty: true, shouldValidate: true });
-    // The picker works in the device's zone, which can differ from the zone of the booking.
     form.setValue('timeZone', getDeviceTimeZone());
   }
 
@@ -29,7 +30,7 @@ export function TeeTimeFields({
       <DateTimeField
         label="Date"
         mode="date"
-        value={teeTime}
+        value={pickerValue}
         minimumDate={mode === 'book' ? startOfToday() : undefined}
         maximumDate={mode === 'past' ? endOfToday() : undefined}
         error={errors.teeTime?.message}
@@ -39,7 +40,7 @@ export function TeeTimeFields({
       <DateTimeField
         label="Tee time"
         mode="time"
-        value={teeTime}
+        value={pickerValue}
         onChange={handleChange}
         style={styles.field}
       />
