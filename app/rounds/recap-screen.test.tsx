@@ -126,16 +126,40 @@ describe('review', () => {
 
     await waitFor(() => expect(server.api.getPoints(credentials.profile.id)).toBe(260));
   });
+});
 
-  it('stays reviewed after a correction', async () => {
-    await openRecap(buildPlayedRound({ totalStrokes: 90, stage: 'reviewed' }));
-
+describe('after a reviewed 90 is corrected to 88', () => {
+  async function correctReviewedRound() {
+    const app = await openRecap(buildPlayedRound({ totalStrokes: 90, stage: 'reviewed' }));
     await pressButton(/^Hole 7,/);
     await pressButton('Decrease strokes');
     await pressButton('Decrease strokes');
     await pressButton('Done');
+    return app;
+  }
+
+  it('shows 88 on the recap', async () => {
+    await correctReviewedRound();
 
     expect(await screen.findByLabelText('Total 88, +16')).toBeOnTheScreen();
+  });
+
+  it('stays reviewed', async () => {
+    await correctReviewedRound();
+
+    await screen.findByText('Where the strokes went');
     expect(screen.queryByRole('button', { name: 'Mark reviewed' })).toBeNull();
+  });
+
+  it.each([
+    ['Home', /^Best: 88/],
+    ['Stats', /^1st: 88/],
+  ] as const)('shows 88 on %s', async (tabName, expectedLabel) => {
+    await correctReviewedRound();
+
+    await pressButton('Back');
+    await navigateTo('Tabs', { screen: tabName });
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 });
