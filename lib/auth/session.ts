@@ -77,8 +77,9 @@ export async function openSession({
     if (isServerReachable) {
       invalidateServerQueries(queryClient);
     }
-    // While the server is unreachable, the retries of the sync loop detect its return.
-    if (!sync.status.getState().isSyncing) {
+    // While the server is unreachable, the retries of the sync loop detect its return. A running
+    // attempt may already have its response, so a failure always queues another.
+    if (!isServerReachable || !sync.status.getState().isSyncing) {
       void sync.syncNow();
     }
   }
