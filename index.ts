@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { Root } from '@/app/root';
 import { parseApiUrl } from '@/lib/device/api-url';
 import type { DeviceServices } from '@/lib/device/device-services';
+import { deleteNativeCachedFiles } from '@/lib/device/native-cached-files';
 import { createNativeCallAudio } from '@/lib/device/native-call-audio';
 import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
 import { NativeDateTimePicker } from '@/lib/device/native-date-time-picker';
@@ -27,6 +28,7 @@ const services: DeviceServices = {
   notifications: createNativeNotifications(),
   sharing: nativeSharing,
   createJpegUpload: createNativeJpegUpload,
+  deleteCachedFiles: deleteNativeCachedFiles,
   webRtc: nativeWebRtc,
   callAudio: createNativeCallAudio(),
 };

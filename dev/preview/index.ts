@@ -25,6 +25,8 @@ const services: DeviceServices = {
   notifications: browserNotifications,
   sharing: browserSharing,
   createJpegUpload: createBrowserJpegUpload,
+  // The preview writes no files.
+  deleteCachedFiles: async () => undefined,
   webRtc: browserWebRtc,
   callAudio: browserCallAudio,
 };

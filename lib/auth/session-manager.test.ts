@@ -90,6 +90,21 @@ describe('when the access token has expired', () => {
   });
 });
 
+it('finds the server again when a request fails at the end of a sync', async () => {
+  const session = await signIn();
+  const { applySyncResponse } = session.records;
+  jest.spyOn(session.records, 'applySyncResponse').mockImplementationOnce(async (...parameters) => {
+    server.isReachable = false;
+    await expect(session.api.get('/me')).rejects.toThrow('Network Error');
+    server.isReachable = true;
+    await applySyncResponse(...parameters);
+  });
+
+  await session.sync.syncNow();
+
+  await waitFor(() => expect(session.reachability.getState().isServerReachable).toBe(true));
+});
+
 describe('after a sign-out with a queued change', () => {
   async function signOutWithQueuedClub() {
     const session = await signIn();
@@ -128,6 +143,20 @@ describe('after a sign-out with a queued change', () => {
 });
 
 it('deletes the database file of an erased account', async () => {
+  await sessionManager.eraseAccount(await signIn());
+
+  expect(services.databaseFiles.databasesByFileName.size).toBe(0);
+});
+
+it('deletes the cached files of an erased account', async () => {
+  await sessionManager.eraseAccount(await signIn());
+
+  expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1);
+});
+
+it('deletes the database file of an erased account when the cached files cannot be deleted', async () => {
+  services.deleteCachedFiles.mockRejectedValue(new Error('file is locked'));
+
   await sessionManager.eraseAccount(await signIn());
 
   expect(services.databaseFiles.databasesByFileName.size).toBe(0);

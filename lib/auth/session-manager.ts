@@ -6,8 +6,7 @@ import type { ApiClient } from '@/lib/api/api-client';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { getDatabaseFileName, openSession, type Session } from '@/lib/auth/session';
 import { deleteCredentials, loadCredentials, saveCredentials } from '@/lib/auth/stored-credentials';
-import type { DatabaseFiles } from '@/lib/device/database-files';
-import type { SecureStore } from '@/lib/device/secure-store';
+import type { DeviceServices } from '@/lib/device/device-services';
 import { hideToast } from '@/lib/toast';
 
 export type SessionState =
@@ -33,7 +32,7 @@ export type SessionManager = {
 
 export function createSessionManager(
   publicApi: ApiClient,
-  { secureStore, databaseFiles }: { secureStore: SecureStore; databaseFiles: DatabaseFiles },
+  { secureStore, databaseFiles, deleteCachedFiles }: DeviceServices,
 ): SessionManager {
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
   // Serializes sign-in, sign-out and token writes, so that a late refresh cannot undo a sign-out.
@@ -71,6 +70,8 @@ export function createSessionManager(
     hideToast();
     await session.eraseQueryCache();
     await session.close();
+    // A failure must not stop an account deletion. The system also clears the cache directory.
+    await deleteCachedFiles().catch(() => undefined);
   }
 
   async function restoreSession(): Promise<void> {

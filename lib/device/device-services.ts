@@ -21,6 +21,8 @@ export type DeviceServices = {
   notifications: Notifications;
   sharing: Sharing;
   createJpegUpload: CreateJpegUpload;
+  /** Deletes the exported files, the copies of picked photos and the downloaded images. */
+  deleteCachedFiles: () => Promise<void>;
   webRtc: WebRtc;
   callAudio: CallAudio;
 };
