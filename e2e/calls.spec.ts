@@ -1,31 +1,33 @@
 import { API_URL_STORAGE_KEY } from '../dev/preview/storage-keys';
 import { startDevServerProcess } from '../dev/server-process';
-import { callApi, expect, test } from './support';
+import {
+  callApi,
+  createMutualFollowers,
+  createSharedRound,
+  expect,
+  getVisibleText,
+  openSharedRecord,
+  openSocialTab,
+  openThread,
+  pressButton,
+  sendMessage,
+  test,
+} from './support';
 import {
   acceptCall,
   callFromProfile,
   countLiveTracks,
   createActiveCall,
-  expectMediaToFlow,
+  waitForDecodedMedia,
   getCallStats,
   openFriendApps,
-  pressButton,
   recordCallObjects,
 } from './support/calls';
-import {
-  createFriends,
-  createSharedRound,
-  getVisibleText,
-  openSharedRecord,
-  openSocialTab,
-  openThread,
-  sendMessage,
-} from './support/social';
 
 test('a call carries video and sound both ways', async ({ openApp }) => {
   const { alexPage, robinPage } = await createActiveCall(openApp);
 
-  await expectMediaToFlow(alexPage, robinPage);
+  await waitForDecodedMedia(alexPage, robinPage);
 });
 
 test('hanging up releases both cameras and microphones', async ({ openApp }) => {
@@ -92,7 +94,7 @@ test('a call restarts ICE and continues after its socket drops', async ({ openAp
   await robinPage.evaluate(() => window.sockets.forEach((socket) => socket.close()));
 
   await expect.poll(() => getCallStats(robinPage)).not.toMatchObject({ iceUsernameFragment });
-  await expectMediaToFlow(alexPage, robinPage);
+  await waitForDecodedMedia(alexPage, robinPage);
 });
 
 test('a block ends the call', async ({ openApp }) => {
@@ -109,7 +111,7 @@ test('a call connects users on two server instances', async ({ openApp }) => {
     environment: { PORT: '0', DATABASE_URL: process.env.E2E_DATABASE_URL ?? '' },
   });
   try {
-    const { alex, robin } = await createFriends();
+    const { alex, robin } = await createMutualFollowers();
     const alexPage = await openApp(alex, { beforeLoad: recordCallObjects });
     const robinPage = await openApp(robin, { beforeLoad: recordCallObjects });
     await robinPage.evaluate(({ key, url }) => localStorage.setItem(key, url), {
@@ -121,7 +123,7 @@ test('a call connects users on two server instances', async ({ openApp }) => {
     await callFromProfile(alexPage, robin);
     await acceptCall(robinPage, alexPage);
 
-    await expectMediaToFlow(alexPage, robinPage);
+    await waitForDecodedMedia(alexPage, robinPage);
   } finally {
     await secondServer.stop();
   }

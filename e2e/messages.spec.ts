@@ -1,6 +1,6 @@
 import {
   callApi,
-  createFriends,
+  createMutualFollowers,
   expect,
   getVisibleText,
   openProfile,
@@ -14,7 +14,7 @@ import {
 } from './support';
 
 test('a first message raises the badge, and is marked read when opened', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const alexPage = await openApp(alex);
   const robinPage = await openApp(robin);
   await openProfile(alexPage, robin);
@@ -29,7 +29,7 @@ test('a first message raises the badge, and is marked read when opened', async (
 });
 
 test('a message appears live in the open thread', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await sendMessage(alex, robin, 'Friday?');
   const page = await openApp(alex);
   await openThread(page, robin);
@@ -41,7 +41,7 @@ test('a message appears live in the open thread', async ({ openApp }) => {
 });
 
 test('a message written offline survives a restart and is sent on retry', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const { threadId } = await sendMessage(robin, alex, 'How was it?');
   const page = await openApp(alex);
   await openThread(page, robin);
@@ -61,7 +61,7 @@ test('a message written offline survives a restart and is sent on retry', async 
 });
 
 test('scrolling up loads the older messages', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   for (let number = 1; number <= 40; number += 1) {
     await sendMessage(robin, alex, `Tip ${number}.`);
   }
@@ -78,7 +78,7 @@ test('scrolling up loads the older messages', async ({ openApp }) => {
 });
 
 test('the open thread becomes read-only after an unfollow', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await sendMessage(robin, alex, 'Good game');
   const page = await openApp(alex);
   await openThread(page, robin);
@@ -90,7 +90,7 @@ test('the open thread becomes read-only after an unfollow', async ({ openApp }) 
 });
 
 test('a reply removes the thread from Awaiting reply', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await sendMessage(robin, alex, 'What club?');
   const page = await openApp(alex);
   await openSocialTab(page);

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import {
   callApi,
-  createFriends,
+  createMutualFollowers,
   createSharedRound,
   expect,
   MODERATION_URL,
@@ -25,7 +25,7 @@ async function submitReport(page: Page, actionName: string): Promise<void> {
 }
 
 test('a reported message reaches the moderator', async ({ openApp, page: moderatorPage }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const text = `Cheap drivers, code ${randomUUID()}`;
   await sendMessage(robin, alex, text);
   const page = await openApp(alex);
@@ -41,7 +41,7 @@ test('a reported message reaches the moderator', async ({ openApp, page: moderat
 });
 
 test('a post can be reported', async ({ openApp, browser }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const round = await createSharedRound(browser, robin);
   await callApi(robin, 'POST', `/records/round/${round.id}/posts`, { text: 'Buy my putter' });
   const page = await openApp(alex);
@@ -54,7 +54,7 @@ test('a post can be reported', async ({ openApp, browser }) => {
 });
 
 test('a profile can be reported', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const page = await openApp(alex);
   await openProfile(page, robin);
 
@@ -65,7 +65,7 @@ test('a profile can be reported', async ({ openApp }) => {
 });
 
 test('blocking from a message hides the thread on both phones', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await sendMessage(robin, alex, 'Cheap drivers');
   const alexPage = await openApp(alex);
   const robinPage = await openApp(robin);
@@ -81,7 +81,7 @@ test('blocking from a message hides the thread on both phones', async ({ openApp
 });
 
 test('a blocker’s round is gone from the cached feed offline', async ({ openApp, browser }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await createSharedRound(browser, robin);
   const page = await openApp(alex);
   await openSocialTab(page);
@@ -101,7 +101,7 @@ test('a blocker’s round is gone from the cached feed offline', async ({ openAp
 });
 
 test('a golfer can be unblocked in Settings', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);
   const page = await openApp(alex);
   await page.getByRole('button', { name: 'Settings' }).click();

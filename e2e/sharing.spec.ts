@@ -2,7 +2,7 @@ import { buildPracticeSession } from '@niblick/domain/test/builders';
 
 import {
   callApi,
-  createFriends,
+  createMutualFollowers,
   createSharedRound,
   createTestUser,
   expect,
@@ -16,7 +16,7 @@ import {
 } from './support';
 
 test('a post appears live on the owner’s round', async ({ openApp, browser }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await createSharedRound(browser, robin);
   const robinPage = await openApp(robin);
   await openOwnRound(robinPage, 'Heron Marsh');
@@ -29,7 +29,7 @@ test('a post appears live on the owner’s round', async ({ openApp, browser }) 
 });
 
 test('the owner removes another golfer’s post', async ({ openApp, browser }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const round = await createSharedRound(browser, alex);
   await callApi(robin, 'POST', `/records/round/${round.id}/posts`, { text: 'Bandit!' });
   const page = await openApp(alex);
@@ -43,7 +43,7 @@ test('the owner removes another golfer’s post', async ({ openApp, browser }) =
 });
 
 test('a round switched off while offline is hidden on reconnect', async ({ openApp, browser }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const round = await createSharedRound(browser, alex);
   const page = await openApp(alex);
   await openOwnRound(page, 'Heron Marsh');

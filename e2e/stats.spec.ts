@@ -4,7 +4,8 @@ import { buildDailyRounds } from '@niblick/domain/test/history-builders';
 import type { Page } from '@playwright/test';
 
 import { expect, reloadOffline, setOffline, test } from './support';
-import { getBarChart, getCenter, openStats, openStatsTab, startTouchDrag } from './support/stats';
+import { getBarChart, openStats, openStatsTab } from './support/stats';
+import { getCenter, startTouchDrag } from './support/touch';
 
 test.describe('3D chart', () => {
   /** Far enough to turn the row past end-on. */
@@ -58,8 +59,8 @@ test.describe('3D chart', () => {
   test('a tap selects the bar under the finger after a turn', async ({ openApp }) => {
     // Reduced motion removes the momentum, so the chart stops where the finger lifts.
     const page = await openStats(openApp, { rounds: buildRounds() }, { reducedMotion: 'reduce' });
-    const liftFinger = await startTouchDrag(getBarChart(page), HALF_TURN_DRAG);
-    await liftFinger();
+    const endTouch = await startTouchDrag(getBarChart(page), HALF_TURN_DRAG);
+    await endTouch();
     await expect(getBarChart(page)).toHaveAttribute('aria-valuenow', /^1\d\d$/);
 
     await tapBar(page, '97');

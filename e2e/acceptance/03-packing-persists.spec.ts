@@ -1,14 +1,10 @@
-import { buildRound } from '@niblick/domain/test/builders';
-import { addDays } from 'date-fns';
-
 import { createTestUser, expect, pushRecords, reloadOffline, setOffline, test } from '../support';
+import { buildUpcomingRound } from '../support/account';
 import { openLog } from '../support/log';
 
 test('packing ticks survive a restart, without the server', async ({ openApp }) => {
   const user = await createTestUser();
-  await pushRecords(user, {
-    rounds: [buildRound({ teeTime: addDays(new Date(), 10).toISOString() })],
-  });
+  await pushRecords(user, { rounds: [buildUpcomingRound()] });
   const page = await openApp(user);
   await page.getByRole('checkbox', { name: 'Balls' }).waitFor();
   await setOffline(page, true);

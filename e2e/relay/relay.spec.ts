@@ -3,7 +3,7 @@ import { subMinutes } from 'date-fns';
 
 import { createIceConfiguration } from '../../server/src/calls/ice-configuration';
 import { expect, PREVIEW_URL, test } from '../support';
-import { createActiveCall, expectMediaToFlow, getCallStats } from '../support/calls';
+import { createActiveCall, waitForDecodedMedia, getCallStats } from '../support/calls';
 
 // global-setup.ts sets these variables.
 const TURN_URL = process.env.TURN_URLS ?? '';
@@ -36,7 +36,7 @@ async function gatherRelayCandidates(page: Page, turnSecret: string, issuedAt: D
 test('a relay-only call carries video and sound both ways', async ({ openApp }) => {
   const { alexPage, robinPage } = await createActiveCall(openApp);
 
-  await expectMediaToFlow(alexPage, robinPage);
+  await waitForDecodedMedia(alexPage, robinPage);
   expect((await getCallStats(alexPage)).localCandidateType).toBe('relay');
   expect((await getCallStats(robinPage)).localCandidateType).toBe('relay');
 });
@@ -52,7 +52,7 @@ test('a call reconnects after the relay stops forwarding for a time', async ({ o
   }
 
   await expect(alexPage.getByRole('timer')).toBeVisible();
-  await expectMediaToFlow(alexPage, robinPage);
+  await waitForDecodedMedia(alexPage, robinPage);
 });
 
 test('the relay accepts credentials issued nine minutes ago', async ({ page }) => {

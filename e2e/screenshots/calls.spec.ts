@@ -1,39 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ClientEvent, ServerEvent } from '@niblick/domain';
-import type { Page } from '@playwright/test';
 
-import { captureScreen, createTestUser, expect, type OpenApp, setOffline, test } from '../support';
 import {
-  acceptCall,
-  callFromProfile,
-  expectMediaToFlow,
-  openFriendApps,
-  pressButton,
-} from '../support/calls';
-import {
-  createFriends,
+  captureState,
+  createMutualFollowers,
   createSharedRound,
+  createTestUser,
+  expect,
+  type OpenApp,
   openProfile,
   openSharedRecord,
   openThread,
+  pressButton,
   sendMessage,
-} from '../support/social';
+  setOffline,
+  test,
+} from '../support';
+import { acceptCall, callFromProfile, waitForDecodedMedia, openFriendApps } from '../support/calls';
 import { setCameraScene } from './fake-camera';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-async function captureState(page: Page, visibleText: string, name: string) {
-  await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `call-${name}`);
-}
 
 /** Opens Alex's app on a scripted socket, so that a state lasts until it has been captured. */
 async function openScriptedApp(
   openApp: OpenApp,
   getReply: (event: ClientEvent) => ServerEvent | false,
 ) {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const page = await openApp(alex, {
     beforeLoad: (page) =>
       page.routeWebSocket('**/ws', (socket) => {
@@ -50,14 +44,14 @@ async function openScriptedApp(
 }
 
 test('buttons', async ({ openApp }) => {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   await sendMessage(robin, alex, 'That birdie on the 6th! What club?');
   const page = await openApp(alex);
   await openThread(page, robin);
-  await captureState(page, 'What club?', 'button-thread');
+  await captureState(page, 'What club?', 'call-button-thread');
   await pressButton(page, 'Back');
   await openProfile(page, robin);
-  await captureState(page, 'Nothing shared yet', 'button-profile');
+  await captureState(page, 'Nothing shared yet', 'call-button-profile');
 });
 
 test('call about a stranger’s round', async ({ browser, openApp }) => {
@@ -66,9 +60,9 @@ test('call about a stranger’s round', async ({ browser, openApp }) => {
   const page = await openApp(await createTestUser());
   await openSharedRecord(page, robin, 'Heron Marsh');
   await pressButton(page, 'Call about this');
-  await captureState(page, 'Follow each other to call', 'about-follow');
+  await captureState(page, 'Follow each other to call', 'call-about-follow');
   await page.getByRole('dialog').getByRole('button', { name: 'Follow Robin Shaw' }).click();
-  await captureState(page, 'as soon as they follow you back', 'about-waiting');
+  await captureState(page, 'as soon as they follow you back', 'call-about-waiting');
 });
 
 for (const { name, camera, microphone, text } of [
@@ -87,7 +81,7 @@ for (const { name, camera, microphone, text } of [
       { camera, microphone },
     );
     await callFromProfile(page, robin);
-    await captureState(page, text, name);
+    await captureState(page, text, `call-${name}`);
   });
 }
 
@@ -109,7 +103,7 @@ for (const { name, displayName, course } of [
         course === null ? null : { type: 'round', id: randomUUID(), course, date: '2027-01-02' },
     };
     const { page } = await openScriptedApp(openApp, ({ type }) => type === 'call:check' && ring);
-    await captureState(page, 'Incoming video call', name);
+    await captureState(page, 'Incoming video call', `call-${name}`);
   });
 }
 
@@ -117,7 +111,7 @@ test('outgoing', async ({ openApp }) => {
   const { page, robin } = await openScriptedApp(openApp, () => false);
   await callFromProfile(page, robin);
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 540);
-  await captureState(page, 'Calling…', 'outgoing');
+  await captureState(page, 'Calling…', 'call-outgoing');
 });
 
 test('connecting', async ({ openApp }) => {
@@ -129,7 +123,7 @@ test('connecting', async ({ openApp }) => {
   );
   await callFromProfile(page, robin);
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 540);
-  await captureState(page, 'Connecting…', 'connecting');
+  await captureState(page, 'Connecting…', 'call-connecting');
 });
 
 for (const reason of ['declined', 'busy', 'missed', 'failed'] as const) {
@@ -139,7 +133,7 @@ for (const reason of ['declined', 'busy', 'missed', 'failed'] as const) {
       (event) => event.type === 'call:ring' && { type: 'call:end', callId: event.callId, reason },
     );
     await callFromProfile(page, robin);
-    await captureState(page, 'Call again', reason);
+    await captureState(page, 'Call again', `call-${reason}`);
   });
 }
 
@@ -151,7 +145,7 @@ test('refused', async ({ openApp }) => {
       type === 'call:ring' && { type: 'error', eventType: type, code: 'conflict', message },
   );
   await callFromProfile(page, robin);
-  await captureState(page, message, 'refused');
+  await captureState(page, message, 'call-refused');
 });
 
 test('camera unavailable', async ({ openApp }) => {
@@ -160,7 +154,7 @@ test('camera unavailable', async ({ openApp }) => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('NotReadableError'));
   });
   await callFromProfile(page, robin);
-  await captureState(page, 'Your camera didn’t start', 'camera-unavailable');
+  await captureState(page, 'Your camera didn’t start', 'call-camera-unavailable');
 });
 
 test('offline', async ({ openApp }) => {
@@ -169,7 +163,7 @@ test('offline', async ({ openApp }) => {
   await expect(page.getByText('Nothing shared yet')).toBeVisible();
   await setOffline(page, true);
   await pressButton(page, 'Video call');
-  await captureState(page, 'when you have a signal', 'offline');
+  await captureState(page, 'when you have a signal', 'call-offline');
 });
 
 test('a whole call', async ({ browser, openApp }) => {
@@ -179,22 +173,22 @@ test('a whole call', async ({ browser, openApp }) => {
   await setCameraScene(robinPage, 'sunny');
   await createSharedRound(browser, robin);
   await openSharedRecord(alexPage, robin, 'Heron Marsh');
-  await captureState(alexPage, 'Call about this', 'button-record');
+  await captureState(alexPage, 'Call about this', 'call-button-record');
 
   await pressButton(alexPage, 'Call about this');
   await acceptCall(robinPage, alexPage);
-  await expectMediaToFlow(alexPage);
-  await captureState(alexPage, 'About their round', 'active');
+  await waitForDecodedMedia(alexPage);
+  await captureState(alexPage, 'About their round', 'call-active');
 
   await alexPage.getByRole('button', { name: 'About their round' }).click();
-  await captureState(alexPage, 'Putts', 'active-record');
+  await captureState(alexPage, 'Putts', 'call-active-record');
   await pressButton(alexPage, 'Dismiss');
 
   for (const page of [alexPage, robinPage]) {
     await page.getByRole('switch', { name: 'Mute' }).click();
     await page.getByRole('switch', { name: 'Video off' }).click();
   }
-  await captureState(alexPage, 'Their camera is off', 'active-muted');
+  await captureState(alexPage, 'Their camera is off', 'call-active-muted');
   for (const page of [alexPage, robinPage]) {
     await page.getByRole('switch', { name: 'Mute' }).click();
     await page.getByRole('switch', { name: 'Video off' }).click();
@@ -205,8 +199,8 @@ test('a whole call', async ({ browser, openApp }) => {
     Object.defineProperty(connection, 'connectionState', { value: 'disconnected' });
     connection.dispatchEvent(new Event('connectionstatechange'));
   });
-  await captureState(alexPage, 'Reconnecting…', 'reconnecting');
+  await captureState(alexPage, 'Reconnecting…', 'call-reconnecting');
 
   await pressButton(robinPage, 'End');
-  await captureState(alexPage, 'Call ended', 'ended');
+  await captureState(alexPage, 'Call ended', 'call-ended');
 });

@@ -6,9 +6,8 @@ import {
   repeatValue,
 } from '@niblick/domain/test/builders';
 import { buildPuttingHistory } from '@niblick/domain/test/history-builders';
-import type { Locator, Page, Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
 import {
   callApi,
   captureScreen,
@@ -16,8 +15,9 @@ import {
   expect,
   openOwnRound,
   pushRecords,
+  scrollToTop,
   setOffline,
-  signInTestUser,
+  signInSeededUser,
   test,
 } from '../support';
 import { getGuideButton, openGuides, playGuide } from '../support/guides';
@@ -28,10 +28,6 @@ const WALL_HEIGHT = 3400;
 
 function rejectRequest(route: Route): Promise<void> {
   return route.fulfill({ status: 400, headers: { 'Access-Control-Allow-Origin': '*' } });
-}
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView());
 }
 
 /** Opens a guide and pauses it halfway, which gives a stable picture. */
@@ -141,9 +137,7 @@ test('guide without video', async ({ openApp }) => {
 });
 
 test('mini player with tabs and a composer', async ({ openApp }) => {
-  const page = await openApp(
-    await signInTestUser({ email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD }),
-  );
+  const page = await openApp(await signInSeededUser());
   await openPausedGuide(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Fairway' }).click();

@@ -7,7 +7,6 @@ import {
 } from '@niblick/domain/test/builders';
 import { addDays } from 'date-fns';
 
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
 import {
   API_URL,
   captureScreen,
@@ -15,7 +14,7 @@ import {
   expect,
   pushRecords,
   setOffline,
-  signInTestUser,
+  signInSeededUser,
   test,
 } from '../support';
 
@@ -40,9 +39,7 @@ test('loading', async ({ openApp }) => {
 });
 
 test('a full season', async ({ openApp }) => {
-  const page = await openApp(
-    await signInTestUser({ email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD }),
-  );
+  const page = await openApp(await signInSeededUser());
 
   await expect(page.getByRole('checkbox', { name: 'Tees' })).toBeVisible();
   await captureScreen(page, 'home');

@@ -1,7 +1,7 @@
 import { buildIssue, type TestRecords } from '@niblick/domain/test/builders';
 import { buildPuttingHistory } from '@niblick/domain/test/history-builders';
 
-import { captureScreen, createTestUser, expect, pushRecords, test } from '../support';
+import { captureScreen, createTestUser, expect, pushRecords, scrollToTop, test } from '../support';
 import { openStats } from '../support/stats';
 
 const TITLE = 'Three-putts from long range';
@@ -70,9 +70,7 @@ test('issue progress on the recap', async ({ openApp }) => {
   const page = await openStats(openApp, buildPuttingHistory(PUTTS_BEFORE, [38]));
   await page.getByRole('button', { name: '38 putts' }).click();
   await page.getByRole('button', { name: /recap|^Review/i }).click();
-  await page
-    .getByRole('heading', { name: 'What you’re working on' })
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToTop(page.getByRole('heading', { name: 'What you’re working on' }));
 
   await captureScreen(page, 'issue-progress-recap');
 });

@@ -1,19 +1,14 @@
 import { buildClub } from '@niblick/domain/test/builders';
 
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
 import {
   captureScreen,
   createTestUser,
   expect,
   pushRecords,
-  signInTestUser,
+  signInSeededUser,
   test,
 } from '../support';
 import { openLog } from '../support/log';
-
-function signInAlex() {
-  return signInTestUser({ email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD });
-}
 
 const LISTS = [
   { listName: 'Rounds', emptyTitle: 'No rounds yet', rowName: /putts/ },
@@ -32,7 +27,7 @@ for (const { listName, emptyTitle, rowName } of LISTS) {
   });
 
   test(`${listName}, filled`, async ({ openApp }) => {
-    const page = await openApp(await signInAlex());
+    const page = await openApp(await signInSeededUser());
     await openLog(page, listName);
 
     await expect(page.getByRole('button', { name: rowName }).first()).toBeVisible();
@@ -41,7 +36,7 @@ for (const { listName, emptyTitle, rowName } of LISTS) {
 }
 
 test('calendar', async ({ openApp }) => {
-  const page = await openApp(await signInAlex());
+  const page = await openApp(await signInSeededUser());
   await openLog(page, 'Rounds');
   await page.getByRole('button', { name: 'Calendar' }).click();
 
@@ -56,7 +51,7 @@ test('calendar', async ({ openApp }) => {
 });
 
 test('practice detail and form', async ({ openApp }) => {
-  const page = await openApp(await signInAlex());
+  const page = await openApp(await signInSeededUser());
   await openLog(page, 'Practice');
   await page
     .getByRole('button', { name: /Ladder/ })
@@ -75,7 +70,7 @@ test('practice detail and form', async ({ openApp }) => {
 });
 
 test('club detail', async ({ openApp }) => {
-  const page = await openApp(await signInAlex());
+  const page = await openApp(await signInSeededUser());
   await openLog(page, 'Clubs');
   await page.getByRole('button', { name: /^Driver/ }).click();
 
@@ -102,7 +97,7 @@ test('a bag over the limit', async ({ openApp }) => {
 });
 
 test('issue detail and form', async ({ openApp }) => {
-  const page = await openApp(await signInAlex());
+  const page = await openApp(await signInSeededUser());
   await openLog(page, 'Issues');
   await page.getByRole('button', { name: /Overcome/ }).click();
 

@@ -3,7 +3,15 @@ import { buildClub, buildHoles, buildIssue, buildRound } from '@niblick/domain/t
 import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns';
 
-import { captureScreen, createTestUser, expect, pushRecords, test, type OpenApp } from '../support';
+import {
+  captureScreen,
+  createTestUser,
+  expect,
+  type OpenApp,
+  pressButton,
+  pushRecords,
+  test,
+} from '../support';
 import { startRound } from '../support/scorecard';
 
 const PARS: Par[] = [4, 5, 3, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4];
@@ -39,10 +47,6 @@ async function openAppWithRounds(
   }
   await pushRecords(user, { rounds, clubs, issues });
   return openApp(user);
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 test('round form', async ({ openApp }) => {

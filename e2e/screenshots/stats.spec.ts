@@ -3,8 +3,9 @@ import { buildHoles, buildPracticeSession, repeatValue } from '@niblick/domain/t
 import { buildDailyRounds } from '@niblick/domain/test/history-builders';
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, test } from '../support';
-import { getBarChart, openStats, startTouchDrag } from '../support/stats';
+import { captureScreen, expect, scrollToTop, test } from '../support';
+import { getBarChart, openStats } from '../support/stats';
+import { startTouchDrag } from '../support/touch';
 
 const COURSES = ['Heron Marsh', 'Oak Hollow', 'Saltings'];
 const PARS: Par[] = [4, 5, 3, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4];
@@ -30,9 +31,7 @@ function buildSeason(roundCount: number) {
 }
 
 async function captureSection(page: Page, heading: string, name: string) {
-  await page
-    .getByRole('heading', { name: heading })
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToTop(page.getByRole('heading', { name: heading }));
   await captureScreen(page, name);
 }
 
@@ -73,8 +72,8 @@ test('stats with the chart turned, three-digit scores and a nine', async ({ open
   const page = await openStats(openApp, { rounds }, { reducedMotion: 'reduce' });
 
   await captureScreen(page, 'stats-high-scores');
-  const liftFinger = await startTouchDrag(getBarChart(page), { x: 150, y: 0 });
-  await liftFinger();
+  const endTouch = await startTouchDrag(getBarChart(page), { x: 150, y: 0 });
+  await endTouch();
   await captureScreen(page, 'stats-turned');
 });
 

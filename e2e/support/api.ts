@@ -1,33 +1,20 @@
+import { buildChanges, type TestRecords } from '@niblick/domain/test/builders';
 import { randomUUID } from 'node:crypto';
 
 import {
   SYNC_PAGE_SIZE,
-  toClubChange,
-  toIssueChange,
-  toPracticeChange,
-  toRoundChange,
   type AuthResponse,
-  type Club,
-  type Issue,
-  type PracticeSession,
-  type Round,
   type SyncChange,
   type SyncResponse,
 } from '@niblick/domain';
 import { expect } from '@playwright/test';
 
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/test-logins';
 import { API_URL } from './urls';
 
 type Credentials = { email: string; password: string };
 
 export type TestUser = AuthResponse & Credentials;
-
-type Records = {
-  rounds?: Round[];
-  practiceSessions?: PracticeSession[];
-  clubs?: Club[];
-  issues?: Issue[];
-};
 
 /** Sends a JSON request as `user` and returns the response body. Throws unless the status is 2xx. */
 export async function callApi<Body>(
@@ -58,21 +45,20 @@ export async function createTestUser({ displayName = 'Alex Morgan' } = {}): Prom
   return { ...session, ...credentials };
 }
 
-/** Starts a new session for an existing account, such as one in dev/test-logins.ts. */
+/** Starts a new session for an existing account. */
 export async function signInTestUser({ email, password }: Credentials): Promise<TestUser> {
   const session = await callApi<AuthResponse>(null, 'POST', '/auth/signin', { email, password });
   return { ...session, email, password };
 }
 
+/** Signs in as the seeded golfer, who has a full season and friends. */
+export function signInSeededUser(): Promise<TestUser> {
+  return signInTestUser({ email: TEST_LOGINS.alex.email, password: TEST_LOGIN_PASSWORD });
+}
+
 /** Stores `records` on the server, as another of the user's devices would. */
-export async function pushRecords(user: TestUser, records: Records): Promise<void> {
-  const { rounds = [], practiceSessions = [], clubs = [], issues = [] } = records;
-  const changes = [
-    ...rounds.map(toRoundChange),
-    ...practiceSessions.map(toPracticeChange),
-    ...clubs.map(toClubChange),
-    ...issues.map(toIssueChange),
-  ];
+export async function pushRecords(user: TestUser, records: TestRecords): Promise<void> {
+  const changes = buildChanges(records);
   for (let index = 0; index < changes.length; index += SYNC_PAGE_SIZE) {
     const { rejected } = await callApi<SyncResponse>(user, 'POST', '/sync', {
       cursor: 0,

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { TestUser } from './api';
+import { pressButton } from './elements';
 import type { OpenApp } from './fixtures';
-import { createFriends, openProfile } from './social';
+import { createMutualFollowers, openProfile } from './social';
 
 declare global {
   interface Window {
@@ -39,13 +40,9 @@ export async function recordCallObjects(page: Page): Promise<void> {
   });
 }
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Opens the apps of two mutual followers, each on Home. */
 export async function openFriendApps(openApp: OpenApp, beforeLoad = recordCallObjects) {
-  const { alex, robin } = await createFriends();
+  const { alex, robin } = await createMutualFollowers();
   const alexPage = await openApp(alex, { beforeLoad });
   const robinPage = await openApp(robin, { beforeLoad });
   return { alex, robin, alexPage, robinPage };
@@ -89,7 +86,7 @@ export function getCallStats(page: Page) {
 }
 
 /** Waits until each page decodes further video frames and plays further sound. */
-export async function expectMediaToFlow(...pages: Page[]): Promise<void> {
+export async function waitForDecodedMedia(...pages: Page[]): Promise<void> {
   for (const page of pages) {
     const initialStats = await getCallStats(page);
     for (const counter of ['decodedFrameCount', 'audioEnergy'] as const) {

@@ -5,6 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { REGULAR_DISPLAY, setDisplay, SMALL_DISPLAY } from './device';
+import { getVisibleText } from './elements';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const MAX_SCREENSHOT_COUNT = 6;
@@ -62,4 +63,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   await setDisplay(page, REGULAR_DISPLAY);
+}
+
+/** Waits for `expectedText`, then calls `captureScreen`. */
+export async function captureState(
+  page: Page,
+  expectedText: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { startTouchDrag } from './touch';
+
 type Score = { strokes: number; putts: number };
 
 /** Opens the scorecard of a new round of par 4s from an empty Home. */
@@ -35,19 +37,9 @@ export async function enterScores(page: Page, scores: Score[]): Promise<number> 
   return tapCount;
 }
 
-/** Drags a finger from the strokes value by `distance` pixels; negative is to the left. */
+/** Drags a finger across the strokes value by `distance` pixels; negative is to the left. */
 export async function swipeHole(page: Page, distance: number): Promise<void> {
-  const { x, y } = await page.getByRole('slider', { name: 'Strokes' }).evaluate((element) => {
-    const { left, top, width, height } = element.getBoundingClientRect();
-    return { x: left + width / 2, y: top + height / 2 };
-  });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: [{ x: x + fraction * distance, y }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const stepper = page.getByRole('slider', { name: 'Strokes' });
+  const endTouch = await startTouchDrag(stepper, { x: distance, y: 0 });
+  await endTouch();
 }

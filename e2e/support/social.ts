@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Message, Round, Thread } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
-import type { Browser, Locator, Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 import { callApi, createTestUser, pushRecords, type TestUser } from './api';
 import { approveRecord } from './moderation';
@@ -12,7 +12,7 @@ export async function followUser(follower: TestUser, followee: TestUser): Promis
 }
 
 /** Creates Alex Morgan and Robin Shaw, who follow each other. */
-export async function createFriends(): Promise<{ alex: TestUser; robin: TestUser }> {
+export async function createMutualFollowers(): Promise<{ alex: TestUser; robin: TestUser }> {
   const alex = await createTestUser({ displayName: 'Alex Morgan' });
   const robin = await createTestUser({ displayName: 'Robin Shaw' });
   await followUser(alex, robin);
@@ -86,9 +86,4 @@ export async function submitMessage(page: Page, text: string): Promise<void> {
 export async function submitPost(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Add a comment' }).fill(text);
   await page.getByRole('button', { name: 'Post comment' }).click();
-}
-
-/** Skips the screens lower in the stack, which stay mounted. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
 }
