@@ -13,6 +13,9 @@ export type TestApp = { server: FakeServer; services: FakeServices; credentials:
 
 /** Renders the whole app on `services` as they are: signed out, or as an earlier render left them. */
 export function renderRoot(services: FakeServices) {
+  // The app runs on real timers, which can fire between two awaited steps, where `act` cannot wrap
+  // them. This flag tells React that such updates are expected.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<Root services={services} />);
 }
 

@@ -1,9 +1,10 @@
 import type { Relationship } from '@niblick/domain';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '@/lib/navigation/routes';
 import { ACCEPT_EVENT, CALL_ID, HANG_UP_EVENT, RING_EVENT } from '@/test/calls';
 import { FakeWebSocket } from '@/test/fake-web-socket';
+import { pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 import {
   buildSharedPractice,
@@ -13,11 +14,6 @@ import {
   setListResponse,
   setResponse,
 } from '@/test/social';
-
-async function press(name: string, role: 'button' | 'switch' = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 function getRouteNames() {
   return navigationRef.getRootState().routes.map(({ name }) => name);
@@ -33,7 +29,7 @@ async function renderConnectedApp() {
 async function renderActiveCall() {
   const app = await renderConnectedApp();
   await emitServerEvent(RING_EVENT);
-  await press('Accept');
+  await pressButton('Accept');
   await emitServerEvent(ACCEPT_EVENT);
   await act(async () => app.webRtc.emitConnected());
   return app;
@@ -54,7 +50,7 @@ describe('an incoming call', () => {
     await navigateTo('Calendar');
     await emitServerEvent(RING_EVENT);
 
-    await press('Decline');
+    await pressButton('Decline');
 
     expect(getRouteNames()).toEqual(['Tabs', 'Calendar']);
   });
@@ -64,7 +60,7 @@ describe('an incoming call', () => {
     webRtc.getPermission.mockResolvedValue('prompt');
     await emitServerEvent(RING_EVENT);
 
-    await press('Accept');
+    await pressButton('Accept');
 
     expect(screen.getByText('Be seen and heard')).toBeOnTheScreen();
     expect(webRtc.requestPermission).not.toHaveBeenCalled();
@@ -77,9 +73,9 @@ describe('an incoming call', () => {
     const { webRtc, socket } = await renderConnectedApp();
     webRtc.getPermission.mockResolvedValue('prompt');
     await emitServerEvent(RING_EVENT);
-    await press('Accept');
+    await pressButton('Accept');
 
-    await press(buttonName);
+    await pressButton(buttonName);
 
     expect(socket.sentEvents.at(-1)).toEqual(expectedEvent);
   });
@@ -88,9 +84,9 @@ describe('an incoming call', () => {
     const { webRtc } = await renderConnectedApp();
     webRtc.getPermission.mockResolvedValue('denied');
     await emitServerEvent(RING_EVENT);
-    await press('Accept');
+    await pressButton('Accept');
 
-    await press('Open Settings');
+    await pressButton('Open Settings');
 
     expect(webRtc.openPermissionSettings).toHaveBeenCalledTimes(1);
   });
@@ -110,7 +106,7 @@ describe('an active call', () => {
   ])('applies %s to the %s track', async (name, kind) => {
     const { webRtc } = await renderActiveCall();
 
-    await press(name, 'switch');
+    await pressControl('switch', name);
 
     expect(webRtc.localMedia.setTrackEnabled).toHaveBeenCalledWith(kind, false);
   });
@@ -118,7 +114,7 @@ describe('an active call', () => {
   it('flips to the back camera', async () => {
     await renderActiveCall();
 
-    await press('Flip');
+    await pressButton('Flip');
 
     expect(screen.getByLabelText('Your back camera')).toBeOnTheScreen();
   });
@@ -127,7 +123,7 @@ describe('an active call', () => {
     const { webRtc } = await renderActiveCall();
     webRtc.localMedia.setFacingMode.mockRejectedValue(new Error('OverconstrainedError'));
 
-    await press('Flip');
+    await pressButton('Flip');
 
     expect(screen.getByText('The other camera didn’t start.')).toBeOnTheScreen();
   });
@@ -176,7 +172,7 @@ describe('an ended call', () => {
     const { socket } = await renderActiveCall();
     await emitServerEvent(HANG_UP_EVENT);
 
-    await press('Call back');
+    await pressButton('Call back');
 
     expect(socket.sentEvents.at(-1)).toMatchObject({
       type: 'call:ring',
@@ -189,7 +185,7 @@ describe('an ended call', () => {
     setResponse(server, 'POST /threads', buildThread());
     await emitServerEvent(HANG_UP_EVENT);
 
-    await press('Message');
+    await pressButton('Message');
 
     expect(getRouteNames()).toEqual(['Tabs', 'Thread']);
   });
@@ -199,7 +195,7 @@ describe('Call about this', () => {
   it('rings the owner with the record', async () => {
     const { socket, record } = await renderSharedRecord();
 
-    await press('Call about this');
+    await pressButton('Call about this');
 
     expect(socket.sentEvents.at(-1)).toMatchObject({
       type: 'call:ring',
@@ -211,7 +207,7 @@ describe('Call about this', () => {
     const { socket } = await renderSharedRecord();
     await act(async () => socket.close());
 
-    await press('Call about this');
+    await pressButton('Call about this');
 
     expect(screen.getByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
   });
@@ -219,7 +215,7 @@ describe('Call about this', () => {
   it('offers Follow when the user does not follow the owner', async () => {
     await renderSharedRecord({ isFollowing: false, isFollower: false });
 
-    await press('Call about this');
+    await pressButton('Call about this');
 
     const sheet = within(screen.getByLabelText('Follow each other to call'));
     expect(sheet.getByRole('button', { name: 'Follow Robin' })).toBeOnTheScreen();
@@ -228,7 +224,7 @@ describe('Call about this', () => {
   it('explains that the owner has not followed back', async () => {
     await renderSharedRecord({ isFollower: false });
 
-    await press('Call about this');
+    await pressButton('Call about this');
 
     expect(screen.getByText(/as soon as they follow you back/)).toBeOnTheScreen();
   });

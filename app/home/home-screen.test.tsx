@@ -5,10 +5,11 @@ import {
   buildRound,
   repeatValue,
 } from '@niblick/domain/test/builders';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
+import { pressButton, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/render-app';
 
 function getTeeTime(dayOffset: number) {
@@ -52,7 +53,7 @@ it('asks about an unfinished round from an earlier day', async () => {
 it('deletes an unfinished round from its prompt', async () => {
   await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(-2) })] });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(await screen.findByRole('button', { name: 'Book your first round' })).toBeOnTheScreen();
 });
@@ -91,7 +92,7 @@ describe('when the database cannot commit', () => {
   async function tickGloveOnFullDisk() {
     const { services } = await renderApp({ rounds: [buildRound({ teeTime: getTeeTime(3) })] });
     services.databaseFiles.isDiskFull = true;
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Glove' }));
+    await pressControl('checkbox', 'Glove');
   }
 
   it('says that the tick was not saved', async () => {

@@ -1,3 +1,4 @@
+import type { RecordType } from '@niblick/domain';
 import {
   buildClub,
   buildHoles,
@@ -7,19 +8,12 @@ import {
   buildRound,
   repeatValue,
 } from '@niblick/domain/test/builders';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-function openLog(recordType) {
+function openLog(recordType: RecordType) {
   return navigateTo('Tabs', { screen: 'Log', params: { recordType } });
 }
 
@@ -29,8 +23,8 @@ describe('practice', () => {
     await openLog('practice');
     await pressButton('Log your first session');
 
-    await fillField('Minutes', '45');
-    await fillField('Cost', '12,50');
+    await enterText('Minutes', '45');
+    await enterText('Cost', '12,50');
     await pressButton('Save practice');
 
     expect(await screen.findByText('45 min · $12.50')).toBeOnTheScreen();
@@ -40,7 +34,7 @@ describe('practice', () => {
     await renderApp();
     await navigateTo('PracticeForm', {});
 
-    await fillField('Minutes', '601');
+    await enterText('Minutes', '601');
     await pressButton('Save practice');
 
     expect(await screen.findByText('Enter whole minutes, from 1 to 600')).toBeOnTheScreen();
@@ -57,7 +51,7 @@ describe('practice', () => {
   it('keeps the typed text when the save fails', async () => {
     const { services } = await renderApp();
     await navigateTo('PracticeForm', {});
-    await fillField('Minutes', '45');
+    await enterText('Minutes', '45');
     services.databaseFiles.isDiskFull = true;
 
     await pressButton('Save practice');
@@ -72,7 +66,7 @@ describe('practice', () => {
     await navigateTo('PracticeDetail', { sessionId: session.id });
 
     await pressButton('Edit');
-    await fillField('Minutes', '90');
+    await enterText('Minutes', '90');
     await pressButton('Save practice');
 
     expect(await screen.findByLabelText('Minutes: 90')).toBeOnTheScreen();
@@ -104,7 +98,7 @@ describe('clubs', () => {
     await openLog('club');
     await pressButton('Add a club');
 
-    await fillField('Name', '2 iron');
+    await enterText('Name', '2 iron');
     await pressButton('Save club');
     await screen.findByText('15 of 14');
 
@@ -141,7 +135,7 @@ describe('issues', () => {
     await openLog('issue');
     await pressButton('Add one yourself');
 
-    await fillField('What do you want to beat?', 'Thin chips');
+    await enterText('What do you want to beat?', 'Thin chips');
     await pressButton('Save issue');
 
     expect(await screen.findByRole('button', { name: /Thin chips/ })).toBeOnTheScreen();
