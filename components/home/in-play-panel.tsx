@@ -4,7 +4,7 @@ import { RoundPanel } from '@/components/home/round-panel';
 import { Button } from '@/components/ui/button';
 import type { RoundSummary } from '@/lib/db/round-summary';
 import { formatScoreToPar } from '@/lib/format/hole';
-import { ROUND_STAGE_LABELS } from '@/lib/format/round';
+import { formatScoredHoles, ROUND_STAGE_LABELS } from '@/lib/format/round';
 import { formatCount, joinDetails } from '@/lib/format/text';
 import { useStackNavigation } from '@/lib/navigation/routes';
 
@@ -17,7 +17,7 @@ export function InPlayPanel({ round }: { round: RoundSummary }): ReactElement {
       kicker={ROUND_STAGE_LABELS.in_play}
       headline={formatScoreToPar(round.scoreToPar)}
       detail={joinDetails(
-        `${round.scoredHoleCount} of ${round.holeCount} holes`,
+        formatScoredHoles(round.scoredHoleCount, round.holeCount),
         formatCount(round.totalStrokes, 'stroke'),
       )}
       action={

@@ -1,13 +1,11 @@
-import { getCountdownDays, getDisplayStage, setPackItemDone } from '@niblick/domain';
+import { getCountdownDays, getDisplayStage } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RoundPanel } from '@/components/home/round-panel';
 import { PackingList } from '@/components/rounds/packing-list';
 import { Button } from '@/components/ui/button';
-import { useRound } from '@/lib/data/rounds';
-import { useApplyEdit } from '@/lib/data/use-apply-edit';
-import { updateRound } from '@/lib/db/round-edits';
+import { useEditableRound } from '@/lib/data/editable-round';
 import type { RoundSummary } from '@/lib/db/round-summary';
 import { formatCountdown, formatTeeDateTime, ROUND_STAGE_LABELS } from '@/lib/format/round';
 import { formatCount, joinDetails } from '@/lib/format/text';
@@ -16,17 +14,8 @@ import { useStackNavigation } from '@/lib/navigation/routes';
 /** The countdown to `round`, above its packing list. */
 export function NextRound({ round, now }: { round: RoundSummary; now: Date }): ReactElement {
   const navigation = useStackNavigation();
-  const applyEdit = useApplyEdit();
-  const packing = useRound(round.id).data?.packing ?? [];
+  const { round: editableRound, editRound } = useEditableRound(round.id);
   const dayCount = getCountdownDays(new Date(round.teeTime), now);
-
-  function handleToggle(itemIndex: number, done: boolean): void {
-    void applyEdit(
-      updateRound(round.id, (stored, editTime) =>
-        setPackItemDone(stored, itemIndex, done, editTime),
-      ),
-    );
-  }
 
   return (
     <View>
@@ -45,7 +34,7 @@ export function NextRound({ round, now }: { round: RoundSummary; now: Date }): R
           )
         }
       />
-      {packing.length > 0 && <PackingList items={packing} onToggle={handleToggle} />}
+      {editableRound && <PackingList items={editableRound.packing} editRound={editRound} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Metric, MetricRow } from '@/components/ui/metric';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
 import type { ScoringOverview } from '@/lib/data/rounds';
+import { formatLastRounds } from '@/lib/format/stats';
 import { formatOneDecimal } from '@/lib/format/text';
 
 function getFootnote({ stats, trendPoints }: ScoringOverview): string | null {
@@ -27,7 +28,7 @@ export function ScoringSection({ overview }: { overview: ScoringOverview }): Rea
     <>
       <SectionHeader
         title="Form"
-        detail={trendPoints.length > 1 ? `Last ${trendPoints.length} rounds` : undefined}
+        detail={trendPoints.length > 1 ? formatLastRounds(trendPoints.length) : undefined}
       />
       <MetricRow>
         <Metric

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
 import type { RoundSummary } from '@/lib/db/round-summary';
 import { formatScoreToPar } from '@/lib/format/hole';
-import { formatTeeTime } from '@/lib/format/round';
+import { formatScoredHoles, formatTeeTime } from '@/lib/format/round';
 import { formatCount, joinDetails } from '@/lib/format/text';
 import { useStackNavigation } from '@/lib/navigation/routes';
 import { useNow } from '@/lib/use-now';
@@ -20,7 +20,7 @@ function describeUnfinishedRound(round: RoundSummary): string {
   if (round.scoredHoleCount > 0) {
     return joinDetails(
       formatTeeTime(round),
-      `${round.scoredHoleCount} of ${round.holeCount} holes`,
+      formatScoredHoles(round.scoredHoleCount, round.holeCount),
     );
   }
   return joinDetails(

@@ -1,15 +1,16 @@
-import type { PackItem } from '@niblick/domain';
+import { type PackItem, setPackItemDone } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/checkbox';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
+import type { EditRound } from '@/lib/data/editable-round';
 
-type PackingListProps = { items: PackItem[]; onToggle: (itemIndex: number, done: boolean) => void };
+type PackingListProps = { items: PackItem[]; editRound: EditRound };
 
 /** The Packing section, with its header. Renders nothing for an empty list. */
-export function PackingList({ items, onToggle }: PackingListProps): ReactElement | null {
+export function PackingList({ items, editRound }: PackingListProps): ReactElement | null {
   if (items.length === 0) return null;
   const doneCount = items.filter((item) => item.done).length;
 
@@ -25,7 +26,9 @@ export function PackingList({ items, onToggle }: PackingListProps): ReactElement
             key={index}
             label={item.label}
             checked={item.done}
-            onChange={(done) => onToggle(index, done)}
+            onChange={(done) =>
+              void editRound((round, now) => setPackItemDone(round, index, done, now))
+            }
             style={styles.item}
           />
         ))}

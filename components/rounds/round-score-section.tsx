@@ -15,6 +15,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
 import { formatRecordDate } from '@/lib/format/dates';
+import { formatScoredHoles } from '@/lib/format/round';
 import { formatOneDecimal, joinDetails } from '@/lib/format/text';
 import { useStackNavigation } from '@/lib/navigation/routes';
 
@@ -49,7 +50,7 @@ export function RoundScoreSection({ round }: { round: Round }): ReactElement {
       />
       {scoredHoleCount < round.holeCount && (
         <Notice
-          message={`${scoredHoleCount} of ${round.holeCount} holes played. This round is left out of your average and best score.`}
+          message={`${formatScoredHoles(scoredHoleCount, round.holeCount)} played. This round is left out of your average and best score.`}
           style={styles.notice}
         />
       )}

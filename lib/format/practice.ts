@@ -1,12 +1,12 @@
-const MINUTES_PER_HOUR = 60;
+import { minutesInHour } from 'date-fns/constants';
 
 // Constructing a formatter takes far longer than using one.
 const formattersByCurrency = new Map<string, Intl.NumberFormat>();
 
 /** Returns "45 min", "2 h" or "2 h 5 min". */
 export function formatMinutes(totalMinutes: number): string {
-  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
-  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
   if (hours === 0) {
     return `${minutes} min`;
   }

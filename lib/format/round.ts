@@ -28,3 +28,8 @@ export function formatTeeTime(round: TeeTimeInZone): string {
 export function formatTeeDateTime(round: TeeTimeInZone): string {
   return `${formatRecordDate(getRoundDate(round), 'shortDate')}, ${formatTeeTime(round)}`;
 }
+
+/** Returns "7 of 18 holes". */
+export function formatScoredHoles(scoredHoleCount: number, holeCount: number): string {
+  return `${scoredHoleCount} of ${holeCount} holes`;
+}

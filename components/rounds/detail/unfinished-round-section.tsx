@@ -4,7 +4,6 @@ import {
   getDisplayStage,
   getRoundDate,
   type Round,
-  setPackItemDone,
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
 
@@ -16,7 +15,12 @@ import { SectionHeader } from '@/components/ui/section-header';
 import type { EditRound } from '@/lib/data/editable-round';
 import { formatCalendarDate } from '@/lib/format/dates';
 import { formatScoreToPar } from '@/lib/format/hole';
-import { formatCountdown, formatTeeDateTime, ROUND_STAGE_LABELS } from '@/lib/format/round';
+import {
+  formatCountdown,
+  formatScoredHoles,
+  formatTeeDateTime,
+  ROUND_STAGE_LABELS,
+} from '@/lib/format/round';
 import { formatCount, joinDetails } from '@/lib/format/text';
 import { useNow } from '@/lib/use-now';
 
@@ -39,12 +43,6 @@ export function UnfinishedRoundSection({
   const now = useNow();
   const { scoredHoleCount } = calculateRoundTotals(round.holes);
 
-  function handleToggle(itemIndex: number, done: boolean): void {
-    void editRound((latestRound, editTime) =>
-      setPackItemDone(latestRound, itemIndex, done, editTime),
-    );
-  }
-
   return (
     <>
       <ContourPanel>
@@ -55,10 +53,12 @@ export function UnfinishedRoundSection({
           detail={joinDetails(formatTeeDateTime(round), formatCount(round.holeCount, 'hole'))}
         />
       </ContourPanel>
-      <PackingList items={round.packing} onToggle={handleToggle} />
+      <PackingList items={round.packing} editRound={editRound} />
       <SectionHeader
         title="Scorecard"
-        detail={scoredHoleCount > 0 ? `${scoredHoleCount} of ${round.holeCount} holes` : undefined}
+        detail={
+          scoredHoleCount > 0 ? formatScoredHoles(scoredHoleCount, round.holeCount) : undefined
+        }
       />
       <ScorecardTable holes={round.holes} firstHoleNumber={round.firstHoleNumber} />
     </>

@@ -8,6 +8,7 @@ import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { formatScoredHoles } from '@/lib/format/round';
 import { formatCount } from '@/lib/format/text';
 
 type WholeCardSheetProps = {
@@ -41,7 +42,7 @@ export function WholeCardSheet({
       <View>
         {scoredHoleCount > 0 && (
           <ScoreHeadline
-            kicker={`${scoredHoleCount} of ${round.holeCount} holes`}
+            kicker={formatScoredHoles(scoredHoleCount, round.holeCount)}
             holes={round.holes}
           >
             {totalPutts !== null && (
