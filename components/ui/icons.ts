@@ -1,14 +1,11 @@
 // Metro does not tree-shake, so each icon is imported by path to keep the rest out of the bundle.
-import Archive from 'lucide-react-native/icons/archive';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
-import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
-import Captions from 'lucide-react-native/icons/captions';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -19,14 +16,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
-import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Eraser from 'lucide-react-native/icons/eraser';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
@@ -34,16 +28,10 @@ import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
 import Globe from 'lucide-react-native/icons/globe';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import LandPlot from 'lucide-react-native/icons/land-plot';
-import List from 'lucide-react-native/icons/list';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
 import Maximize from 'lucide-react-native/icons/maximize';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
@@ -52,8 +40,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
-import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
 import Play from 'lucide-react-native/icons/play';
@@ -73,30 +59,24 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 
 /** The app's icons, keyed by their Lucide names. */
 export const ICONS = {
-  archive: Archive,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   ban: Ban,
-  bell: Bell,
   'book-open': BookOpen,
   calendar: Calendar,
   'calendar-days': CalendarDays,
   camera: Camera,
-  captions: Captions,
   'chart-column': ChartColumn,
   check: Check,
   'chevron-down': ChevronDown,
@@ -107,14 +87,11 @@ export const ICONS = {
   'circle-check': CircleCheck,
   'circle-play': CirclePlay,
   clock: Clock,
-  'cloud-check': CloudCheck,
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
   coins: Coins,
   copy: Copy,
-  download: Download,
   ellipsis: Ellipsis,
-  eraser: Eraser,
   eye: Eye,
   'eye-off': EyeOff,
   flag: Flag,
@@ -122,16 +99,10 @@ export const ICONS = {
   globe: Globe,
   'grid-3x3': Grid3x3,
   hourglass: Hourglass,
-  image: Image,
   info: Info,
-  'key-round': KeyRound,
-  'land-plot': LandPlot,
-  list: List,
-  'list-checks': ListChecks,
   lock: Lock,
   'lock-open': LockOpen,
   'log-out': LogOut,
-  mail: Mail,
   maximize: Maximize,
   'message-circle': MessageCircle,
   mic: Mic,
@@ -140,8 +111,6 @@ export const ICONS = {
   'notebook-text': NotebookText,
   pause: Pause,
   pencil: Pencil,
-  phone: Phone,
-  'phone-missed': PhoneMissed,
   'phone-off': PhoneOff,
   'picture-in-picture-2': PictureInPicture2,
   play: Play,
@@ -161,15 +130,12 @@ export const ICONS = {
   'triangle-alert': TriangleAlert,
   trophy: Trophy,
   user: User,
-  'user-check': UserCheck,
   'user-minus': UserMinus,
   'user-plus': UserPlus,
   'user-search': UserSearch,
   users: Users,
   video: Video,
   'video-off': VideoOff,
-  'volume-2': Volume2,
-  'volume-x': VolumeX,
   'wifi-off': WifiOff,
   x: X,
 };

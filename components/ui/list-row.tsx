@@ -17,7 +17,6 @@ type ListRowProps = {
   trailing?: ReactNode;
   divider?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
   'aria-label'?: string;
 };
 
@@ -29,7 +28,6 @@ export function ListRow({
   trailing,
   divider = true,
   onPress,
-  onLongPress,
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -55,12 +53,7 @@ export function ListRow({
 
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <AppPressable
-      aria-label={accessibleName}
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      style={rowStyle}
-    >
+    <AppPressable aria-label={accessibleName} onPress={() => onPress()} style={rowStyle}>
       {content}
       {trailing === undefined && <Icon name="chevron-right" size="md" color="secondaryText" />}
     </AppPressable>

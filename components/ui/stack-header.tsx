@@ -13,18 +13,11 @@ const SIDE_MIN_WIDTH = 2 * SIZE.touchTarget;
 type StackHeaderProps = {
   title: string;
   leading?: 'back' | 'close';
-  /** Replaces the default, which goes back. */
-  onLeadingPress?: () => void;
   /** IconButtons or a HeaderTextButton. */
   action?: ReactNode;
 };
 
-export function StackHeader({
-  title,
-  leading = 'back',
-  onLeadingPress,
-  action,
-}: StackHeaderProps): ReactElement {
+export function StackHeader({ title, leading = 'back', action }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
   const isBack = leading === 'back';
 
@@ -35,7 +28,7 @@ export function StackHeader({
           icon={isBack ? 'chevron-left' : 'x'}
           label={isBack ? 'Back' : 'Close'}
           color="text"
-          onPress={onLeadingPress ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
       </View>
       <AppText

@@ -7,17 +7,15 @@ import { StateIcon, StateLayout } from '@/components/ui/state-layout';
 type UnavailableStateProps = {
   /** The user's word for what is missing, such as "round". */
   subject: string;
-  message?: string;
 };
 
-export function UnavailableState({ subject, message }: UnavailableStateProps): ReactElement {
+export function UnavailableState({ subject }: UnavailableStateProps): ReactElement {
   const navigation = useNavigation();
 
   return (
     <StateLayout
       illustration={<StateIcon name="eye-off" />}
       title={`This ${subject} is no longer available`}
-      message={message}
     >
       <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
     </StateLayout>
