@@ -37,7 +37,10 @@ export async function getBoard(
 /** Returns a subquery for the number of posts that `viewerId` sees on the outer query's record. */
 export function getPostCountColumn(viewerId: string): SQL<number> {
   const isAuthor = eq(users.id, boardPosts.authorId);
-  const isCounted = and(eq(boardPosts.recordId, records.id), isPostVisibleTo(viewerId));
+  const isCounted = and(
+    eq(boardPosts.recordId, records.id),
+    isPostVisibleTo(viewerId, records.ownerId),
+  );
   return sql`(select count(*) from ${boardPosts} join ${users} on ${isAuthor}
     where ${isCounted})`.mapWith(Number);
 }
@@ -52,7 +55,7 @@ async function findPosts(
     .select({ post: boardPosts, author: publicProfileColumns })
     .from(boardPosts)
     .innerJoin(users, eq(users.id, boardPosts.authorId))
-    .where(and(eq(boardPosts.recordId, record.id), condition, isPostVisibleTo(viewerId)))
+    .where(and(eq(boardPosts.recordId, record.id), condition, isPostVisibleTo(viewerId, ownerId)))
     .orderBy(desc(boardPosts.createdAt), desc(boardPosts.id))
     .limit(limit);
   return rows.map(({ post, author }) => ({

@@ -37,7 +37,11 @@ export function isBoardVisibleTo(viewerId: string): SQL {
     or (${records.ownerId} = ${viewerId} and ${records.change} ->> 'deletedAt' is null))`;
 }
 
-/** Applies within a visible board. The query must join the post's author as `users`. */
-export function isPostVisibleTo(viewerId: string): SQL {
-  return sql`(not ${boardPosts.hidden} and ${isUserVisibleTo(viewerId)})`;
+/**
+ * Applies within a visible board. Nobody sees a post that the board's owner cannot see and remove.
+ * The query must join the post's author as `users`.
+ */
+export function isPostVisibleTo(viewerId: string, ownerId: UserId): SQL {
+  return sql`(not ${boardPosts.hidden}
+    and ${isUserVisibleTo(viewerId)} and ${isUserVisibleTo(ownerId)})`;
 }

@@ -185,6 +185,23 @@ describe('a message board', () => {
     expect(response.body).toEqual({ items: [], nextCursor: null, postCount: 0 });
   });
 
+  it.each([
+    { blocker: 'owner', blocked: 'author' },
+    { blocker: 'author', blocked: 'owner' },
+  ] as const)(
+    'hides a post from everyone once the $blocker blocks the $blocked',
+    async ({ blocker, blocked }) => {
+      const { owner, viewer, round, path } = await createSharedRound();
+      const users = { owner, author: await createTestUser(server) };
+      await postComment(users.author, round.id);
+
+      await users[blocker].request('PUT', `/blocks/${users[blocked].id}`);
+
+      const response = await viewer.request('GET', `${path}/posts`);
+      expect(response.body).toEqual({ items: [], nextCursor: null, postCount: 0 });
+    },
+  );
+
   describe('of a deleted record', () => {
     async function createDeletedRound() {
       const fixture = await createSharedRound();
