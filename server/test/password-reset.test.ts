@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { createSession } from '../src/auth/sessions';
 import { passwordResets } from '../src/db/schema';
 import { getListeningPort } from '../src/http/http-server';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
@@ -97,6 +98,14 @@ describe('POST /auth/password-reset/confirm', () => {
     await confirmReset(email, await requestCode(email));
 
     expect((await server.request('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
+  });
+
+  it('gives no session to a sign-in that verified the old password just before', async () => {
+    const verifiedUser = await createTestUser(server);
+
+    await confirmReset(verifiedUser.email, await requestCode(verifiedUser.email));
+
+    await expect(createSession(server.pool, verifiedUser)).rejects.toMatchObject({ status: 401 });
   });
 
   it('accepts a code typed with spaces', async () => {

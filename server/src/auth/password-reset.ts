@@ -94,5 +94,5 @@ export async function resetPassword(
     }
     await tx.delete(sessions).where(eq(sessions.userId, user.id));
   });
-  return user;
+  return { ...user, passwordHash };
 }

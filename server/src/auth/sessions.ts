@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { Pool } from 'pg';
 
+import { requireUserRow } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { refreshTokens, sessions, users, type UserRow } from '../db/schema';
 import { computeSha256 } from './hashing';
@@ -29,10 +30,26 @@ async function issueRefreshToken(
   return token;
 }
 
+/**
+ * Stores a session and returns its ID. Throws a 401 ApiError if the password has changed since
+ * `user` was read. The row lock makes a concurrent reset wait, so that it revokes this session too.
+ */
+export async function insertSession(tx: Database, user: UserRow): Promise<string> {
+  requireUserRow(
+    await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash)))
+      .for('share'),
+  );
+  const sessionId = randomUUID();
+  await tx.insert(sessions).values({ id: sessionId, userId: user.id });
+  return sessionId;
+}
+
 export function createSession(pool: Pool, user: UserRow): Promise<SessionGrant> {
   return runTransaction(pool, async (tx) => {
-    const sessionId = randomUUID();
-    await tx.insert(sessions).values({ id: sessionId, userId: user.id });
+    const sessionId = await insertSession(tx, user);
     return { user, refreshToken: await issueRefreshToken(tx, sessionId, null) };
   });
 }

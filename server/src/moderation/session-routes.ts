@@ -22,7 +22,7 @@ export function createSessionRoutes(dependencies: Dependencies): Hono {
     if (user.role !== 'moderator') {
       throw new ApiError(403, 'forbidden', 'This account isn’t a moderator.');
     }
-    await startSession(c, dependencies, user.id);
+    await startSession(c, dependencies, user);
   }
 
   routes.get('/sign-in', (c) => c.html(renderSignInPage({})));

@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context, MiddlewareHandler } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import type { CookieOptions } from 'hono/utils/cookie';
 
-import { sessions, users } from '../db/schema';
+import { insertSession } from '../auth/sessions';
+import { runTransaction } from '../db/client';
+import { sessions, users, type UserRow } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 
 const SESSION_AUDIENCE = 'moderation';
@@ -32,11 +32,10 @@ export interface ModeratorEnv {
 /** The cookie names a row in `sessions`, so that a sign-out or a password reset revokes it. */
 export async function startSession(
   c: Context,
-  { db, tokenSigner }: Dependencies,
-  userId: string,
+  { pool, tokenSigner }: Dependencies,
+  user: UserRow,
 ): Promise<void> {
-  const sessionId = randomUUID();
-  await db.insert(sessions).values({ id: sessionId, userId });
+  const sessionId = await runTransaction(pool, (tx) => insertSession(tx, user));
   const token = await tokenSigner.sign({
     audience: SESSION_AUDIENCE,
     subject: sessionId,
