@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { computeSha256 } from '../src/auth/hashing';
 import { createSession } from '../src/auth/sessions';
-import { refreshTokens } from '../src/db/schema';
+import { refreshTokens, sessions } from '../src/db/schema';
 import { createRequestSender, createTestUser, startTestServer } from './support';
 
 const server = await startTestServer();
@@ -14,6 +14,13 @@ function refreshSession(refreshToken: string) {
 
 async function getSuccessor(refreshToken: string): Promise<string> {
   return (await refreshSession(refreshToken)).body.refreshToken;
+}
+
+async function setTokenExpiry(refreshToken: string, expiresAt: Date) {
+  await server.db
+    .update(refreshTokens)
+    .set({ expiresAt })
+    .where(eq(refreshTokens.hash, computeSha256(refreshToken)));
 }
 
 function signOut(refreshToken: string) {
@@ -81,10 +88,7 @@ describe('POST /auth/refresh', () => {
 
   it('refuses an expired token', async () => {
     const user = await createTestUser(server);
-    await server.db
-      .update(refreshTokens)
-      .set({ expiresAt: new Date(0) })
-      .where(eq(refreshTokens.hash, computeSha256(user.refreshToken)));
+    await setTokenExpiry(user.refreshToken, new Date(0));
 
     expect((await refreshSession(user.refreshToken)).status).toBe(401);
   });
@@ -102,6 +106,28 @@ describe('POST /auth/refresh', () => {
 
     expect(JSON.stringify(rows)).not.toContain(user.refreshToken);
   });
+});
+
+describe('a new session', () => {
+  it.each([
+    { tokenState: 'expired', expiresAt: new Date(0), expectedCount: 1 },
+    { tokenState: 'valid', expiresAt: new Date('2999-01-01'), expectedCount: 2 },
+  ])(
+    'leaves $expectedCount in total beside an old one whose token is $tokenState',
+    async ({ expiresAt, expectedCount }) => {
+      const user = await createTestUser(server);
+      const isOwnSession = eq(sessions.userId, user.id);
+      await server.db
+        .update(sessions)
+        .set({ createdAt: new Date(0) })
+        .where(isOwnSession);
+      await setTokenExpiry(user.refreshToken, expiresAt);
+
+      await createSession(server.pool, user);
+
+      expect(await server.db.$count(sessions, isOwnSession)).toBe(expectedCount);
+    },
+  );
 });
 
 describe('POST /auth/signout', () => {

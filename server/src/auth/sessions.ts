@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, notExists } from 'drizzle-orm';
 import type { Pool } from 'pg';
 
 import { requireUserRow } from '../account/service';
@@ -30,6 +30,23 @@ async function issueRefreshToken(
   return token;
 }
 
+/** A moderation session has no refresh token, so the age condition protects a current one. */
+async function deleteExpiredSessions(db: Database, userId: string): Promise<void> {
+  const validTokens = db
+    .select()
+    .from(refreshTokens)
+    .where(and(eq(refreshTokens.sessionId, sessions.id), gt(refreshTokens.expiresAt, new Date())));
+  await db
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        lte(sessions.createdAt, new Date(Date.now() - REFRESH_TOKEN_TTL_MS)),
+        notExists(validTokens),
+      ),
+    );
+}
+
 /**
  * Stores a session and returns its ID. Throws a 401 ApiError if the password has changed since
  * `user` was read. The row lock makes a concurrent reset wait, so that it revokes this session too.
@@ -42,6 +59,7 @@ export async function insertSession(tx: Database, user: UserRow): Promise<string
       .where(and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash)))
       .for('share'),
   );
+  await deleteExpiredSessions(tx, user.id);
   const sessionId = randomUUID();
   await tx.insert(sessions).values({ id: sessionId, userId: user.id });
   return sessionId;
