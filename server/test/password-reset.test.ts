@@ -10,6 +10,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSession } from '../src/auth/sessions';
 import { passwordResets } from '../src/db/schema';
 import { getListeningPort } from '../src/http/http-server';
+import { createLogger } from '../src/logger';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
 import { createTestEmail, createTestUser, startTestServer, TEST_PASSWORD } from './support';
 import { syncChanges } from './support/sync';
@@ -171,7 +172,10 @@ describe('password reset over SMTP', () => {
     onTestFinished(() => smtp.close());
     const smtpUrl = `smtp://127.0.0.1:${getListeningPort(listener)}`;
     const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'Niblick <no-reply@niblick.test>' });
-    return startTestServer({ ...server.settings, logLevel: 'silent' }, { mailer });
+    const logLines: string[] = [];
+    const logger = createLogger('error', { write: (line) => logLines.push(line) });
+    const { request } = await startTestServer(server.settings, { mailer, logger });
+    return { request, logLines };
   }
 
   it('delivers a working code to the address of the account', async () => {
@@ -188,6 +192,18 @@ describe('password reset over SMTP', () => {
 
     const code = extractCode(messagesByRecipient.get(email));
     expect((await confirmReset(email, code)).status).toBe(200);
+  });
+
+  it('logs a refusal without the address of the account', async () => {
+    const { email } = await createTestUser(server);
+    const instance = await startSmtpInstance({
+      onRcptTo: ({ address }, _session, done) => done(new Error(`<${address}> is unknown`)),
+    });
+
+    await instance.request('POST', '/auth/password-reset', { email });
+
+    expect(instance.logLines.join()).toContain('is unknown');
+    expect(instance.logLines.join()).not.toContain(email);
   });
 
   it('returns 503 when the SMTP server refuses the mail', async () => {

@@ -49,7 +49,9 @@ export async function sendResetCode(
   try {
     await mailer.send(createResetMail(email, code));
   } catch (error) {
-    logger.error({ err: error }, 'password reset mail failed');
+    // An SMTP server's refusal usually quotes the recipient.
+    const reason = String(error).replaceAll(email, '[recipient]');
+    logger.error({ reason }, 'password reset mail failed');
     throw new ApiError(503, 'unavailable', 'We couldn’t send the email. Try again in a moment.');
   }
 }
