@@ -2,7 +2,10 @@ import type { ErrorCode, ErrorResponse } from '@niblick/domain';
 import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
+
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 /** An expected failure. The app shows `message` to the golfer. */
 export class ApiError extends Error {
@@ -36,6 +39,10 @@ export function requireFound<Value>(value: Value | undefined): Value {
   return value;
 }
 
+function isForeignKeyViolation({ cause }: Error): boolean {
+  return cause instanceof DatabaseError && cause.code === FOREIGN_KEY_VIOLATION_CODE;
+}
+
 /** Returns the ApiError to respond with, and logs `error` if it is unexpected. */
 export function resolveApiError(error: Error, c: Context, logger: Logger): ApiError {
   if (error instanceof ApiError) {
@@ -43,6 +50,10 @@ export function resolveApiError(error: Error, c: Context, logger: Logger): ApiEr
   }
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(error.status, 'invalid_request', error.message || 'Request refused.');
+  }
+  // A row that the request had checked, such as an account, was deleted before its insert.
+  if (isForeignKeyViolation(error)) {
+    return createNotFoundError();
   }
   logger.error({ err: error, method: c.req.method, path: c.req.path }, 'request failed');
   return createInternalError();

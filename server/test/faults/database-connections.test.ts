@@ -36,7 +36,7 @@ describe('dropped database connections', () => {
     const user = await createTestUser(await startNamedInstance());
     const lock = await lockTable(server, testCase.tableName);
     const interruptedRequest = user.request('POST', testCase.path, testCase.body);
-    await lock.waitForBlockedWrite();
+    await lock.waitForBlockedWrites(1);
     await terminateConnections();
     await lock.release();
     expect((await interruptedRequest).status).toBe(500);

@@ -20,7 +20,7 @@ async function killDuringWrite(tableName: string, send: (client: ApiClient) => P
   const instance = await startInstanceProcess(server);
   const lock = await lockTable(server, tableName);
   const interruptedRequest = expect(send(createInstanceClient(instance, user))).rejects.toThrow();
-  await lock.waitForBlockedWrite();
+  await lock.waitForBlockedWrites(1);
   await instance.stop('SIGKILL');
   await interruptedRequest;
   await lock.release();
@@ -90,7 +90,7 @@ describe('a graceful shutdown', () => {
     const user = await createTestUser(instance);
     const lock = await lockTable(server, 'unlocks');
     const request = user.request('POST', UNLOCK_PATH);
-    await lock.waitForBlockedWrite();
+    await lock.waitForBlockedWrites(1);
 
     await Promise.all([instance.close(), lock.release()]);
 

@@ -20,29 +20,39 @@ export function createInstanceClient(instance: { url: string }, user: TestUser):
 }
 
 interface WriteLock {
-  waitForBlockedWrite(): Promise<void>;
+  waitForBlockedWrites(writeCount: number): Promise<void>;
   release(): Promise<void>;
 }
 
-/** Blocks writes to `tableName`, which pauses a request at a known point in its transaction. */
-export async function lockTable(server: TestServer, tableName: string): Promise<WriteLock> {
+/** Runs `statement` in a transaction that keeps its locks until `release` commits it. */
+export async function holdLocks(
+  server: TestServer,
+  statement: string,
+  values: string[] = [],
+): Promise<WriteLock> {
   const client = await server.pool.connect();
   onTestFinished(() => client.release(true));
-  await client.query(`begin; lock table ${tableName} in share mode`);
+  await client.query('begin');
+  await client.query(statement, values);
 
   async function countBlockedWrites() {
     const { rowCount } = await server.pool.query(
-      `select from pg_stat_activity where datname = current_database() and wait_event = 'relation'`,
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
     );
     return rowCount;
   }
 
   return {
-    async waitForBlockedWrite() {
-      await expect.poll(countBlockedWrites, { timeout: 30_000 }).toBeGreaterThan(0);
+    async waitForBlockedWrites(writeCount) {
+      await expect.poll(countBlockedWrites, { timeout: 30_000 }).toBeGreaterThanOrEqual(writeCount);
     },
     async release() {
       await client.query('commit');
     },
   };
+}
+
+/** Blocks writes to `tableName`, which pauses a request at a known point in its transaction. */
+export function lockTable(server: TestServer, tableName: string): Promise<WriteLock> {
+  return holdLocks(server, `lock table ${tableName} in share mode`);
 }
