@@ -7,6 +7,7 @@ import { reports, users, type ReportRow } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { createPage, isAfterCursor, type PageQuery } from '../http/pagination';
+import { lockUsers } from '../social/relationships';
 import { recordAction } from './audit-log';
 import { applySanction, type Sanction } from './sanctions';
 
@@ -77,27 +78,31 @@ export async function findReportedAvatar(
 
 /** Closes the report and applies `sanctions`. With no sanction, the report is dismissed. */
 export async function closeReport(
-  { pool, realtime }: Dependencies,
+  { db, pool, realtime }: Dependencies,
   moderatorId: string,
   reportId: string,
   sanctions: Sanction[],
 ): Promise<void> {
   const isSuspension = sanctions.includes('suspend_user');
 
-  const { targetUserId } = await runTransaction(pool, async (tx) => {
+  const { reporterId, targetUserId } = await getOpenReport(db, reportId);
+
+  await runTransaction(pool, async (tx) => {
+    // An account deletion locks the user and then the report. The same order prevents a deadlock.
+    await lockUsers(tx, [reporterId, targetUserId]);
     const closedReports = await tx
       .update(reports)
       .set({ status: 'closed' })
       .where(and(eq(reports.id, reportId), isOpenReport))
       .returning();
     const report = requireOpenReport(closedReports);
-    if (isSuspension && report.targetUserId === moderatorId) {
+    if (isSuspension && targetUserId === moderatorId) {
       throw new ApiError(403, 'forbidden', 'You can’t suspend your own account.');
     }
 
     const action = {
       moderatorId,
-      targetUserId: report.targetUserId,
+      targetUserId,
       targetId: report.targetId,
       reason: REPORT_REASON_LABELS[report.reason],
     };
@@ -108,7 +113,6 @@ export async function closeReport(
       await applySanction(tx, report, sanction);
       await recordAction(tx, { ...action, type: sanction });
     }
-    return report;
   });
 
   if (isSuspension) {

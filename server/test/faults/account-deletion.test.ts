@@ -1,13 +1,15 @@
 import { expect, it } from 'vitest';
 
+import { createModerator } from '../moderation/support';
 import {
   createApprovedRound,
   createTestUser,
   postComment,
   postReport,
   startTestServer,
+  TEST_PASSWORD,
 } from '../support';
-import { holdLocks } from './support';
+import { holdLocks, lockTable } from './support';
 
 const server = await startTestServer();
 
@@ -27,3 +29,18 @@ it.each(['post', 'report'])(
     expect((await request).status).toBe(404);
   },
 );
+
+it('completes both a report decision and the concurrent deletion of the reported account', async () => {
+  const moderator = await createModerator(server);
+  const reportedUser = await createTestUser(server);
+  const { id } = (await postReport(await createTestUser(server), 'profile', reportedUser.id)).body;
+  const lock = await lockTable(server, 'moderation_actions');
+
+  const decision = moderator.submitForm(`/reports/${id}/dismiss`);
+  await lock.waitForBlockedWrites(1);
+  const deletion = reportedUser.request('DELETE', '/me', { password: TEST_PASSWORD });
+  await lock.waitForBlockedWrites(2);
+  await lock.release();
+
+  expect([(await decision).status, (await deletion).status]).toEqual([303, 204]);
+});
