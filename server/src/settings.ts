@@ -6,6 +6,7 @@ const settingsSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
     DATABASE_POOL_SIZE: positiveInteger.default(10),
+    DATABASE_LOCK_TIMEOUT_MS: positiveInteger.default(10_000),
     HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
@@ -31,6 +32,7 @@ const settingsSchema = z
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: environment.DATABASE_POOL_SIZE,
+    databaseLockTimeoutMs: environment.DATABASE_LOCK_TIMEOUT_MS,
     host: environment.HOST,
     port: environment.PORT,
     tokenSecret: environment.TOKEN_SECRET,

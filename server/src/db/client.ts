@@ -9,6 +9,7 @@ import type { Settings } from '../settings';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(settings: Settings, logger: Logger): Pool {
   const pool = new Pool({
@@ -16,6 +17,10 @@ export function createPool(settings: Settings, logger: Logger): Pool {
     max: settings.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // An instance that loses its network mid-transaction keeps its row locks. These two limits
+    // free the connections that wait for those locks, and then the locks themselves.
+    lock_timeout: settings.databaseLockTimeoutMs,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // A lost connection emits 'error' on the client and, if it was idle, again on the pool.
   // Either event ends the process unless it has a listener.

@@ -17,6 +17,8 @@ export function throwConnectionError(error: NodeJS.ErrnoException): never {
 export async function migrateDatabase(pool: Pool): Promise<void> {
   const client = await pool.connect().catch(throwConnectionError);
   try {
+    // Another instance's migration can take longer than a request may wait.
+    await client.query('set lock_timeout = 0');
     await client.query(`select pg_advisory_lock(hashtext('niblick_migrations'))`);
     await migrate(getDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createPool, runTransaction } from '../../src/db/client';
 import { createTestDatabase, createTestUser, startTestServer, type TestServer } from '../support';
-import { lockTable } from './support';
+import { holdLocks, lockTable } from './support';
 
 const APPLICATION_NAME = 'interrupted_instance';
 
@@ -64,11 +64,28 @@ describe('dropped database connections', () => {
   });
 });
 
+describe('an account that a stalled transaction keeps locked', () => {
+  it('does not use up the pool of another instance', async () => {
+    const instance = await startTestServer({
+      ...server.settings,
+      databasePoolSize: 1,
+      databaseLockTimeoutMs: 50,
+      logLevel: 'silent',
+    });
+    const user = await createTestUser(instance);
+    await holdLocks(server, 'select from users where id = $1 for update', [user.id]);
+
+    await user.request('POST', '/videos/plan-for-bogey/unlock');
+
+    expect((await instance.request('GET', '/health')).status).toBe(200);
+  });
+});
+
 describe('start-up', () => {
   it('migrates a new database when three instances start together', async () => {
-    const databaseUrl = await createTestDatabase();
+    const settings = { databaseUrl: await createTestDatabase(), databaseLockTimeoutMs: 1 };
 
-    const instances = await Promise.all([1, 2, 3].map(() => startTestServer({ databaseUrl })));
+    const instances = await Promise.all([1, 2, 3].map(() => startTestServer(settings)));
 
     const responses = await Promise.all(instances.map(({ request }) => request('GET', '/health')));
     expect(responses.map((response) => response.status)).toEqual([200, 200, 200]);
