@@ -92,7 +92,7 @@ export async function closeReport(
     await lockUsers(tx, [reporterId, targetUserId]);
     const closedReports = await tx
       .update(reports)
-      .set({ status: 'closed' })
+      .set({ status: 'closed', reportedAvatar: null })
       .where(and(eq(reports.id, reportId), isOpenReport))
       .returning();
     const report = requireOpenReport(closedReports);

@@ -150,6 +150,14 @@ describe('a sanction', () => {
     });
   });
 
+  it('leaves no copy of a reset avatar in the report', async () => {
+    const { reportId, applySanction } = await createReport('profile');
+
+    await applySanction('reset_profile');
+
+    expect((await moderator.getPage(`/reports/${reportId}/avatar`)).status).toBe(404);
+  });
+
   it('is refused once the report is closed', async () => {
     const { reportId, applySanction } = await createReport('profile');
     await moderator.submitForm(`/reports/${reportId}/dismiss`);
