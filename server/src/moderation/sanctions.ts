@@ -1,11 +1,11 @@
 import assert from 'node:assert';
 
-import type { Page, ReportTargetType } from '@niblick/domain';
+import { sharedRecordKeySchema, type Page, type ReportTargetType } from '@niblick/domain';
 import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Pool } from 'pg';
 
 import { runTransaction, type Database } from '../db/client';
-import { avatars, boardPosts, messages, users, type ReportRow } from '../db/schema';
+import { avatars, boardPosts, messages, records, users, type ReportRow } from '../db/schema';
 import { ApiError } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { publishToUsers } from '../realtime/publish';
@@ -29,7 +29,16 @@ export interface SuspendedUser extends PublicProfileRow {
 }
 
 async function hidePost(tx: Database, postId: string): Promise<void> {
-  await tx.update(boardPosts).set({ hidden: true }).where(eq(boardPosts.id, postId));
+  const [board] = await tx
+    .update(boardPosts)
+    .set({ hidden: true })
+    .from(records)
+    .where(and(eq(boardPosts.id, postId), eq(records.id, boardPosts.recordId)))
+    .returning({ ownerId: records.ownerId, type: records.type, id: records.id });
+  if (board) {
+    const record = sharedRecordKeySchema.parse(board);
+    await publishToUsers(tx, [board.ownerId], { type: 'board:changed', record });
+  }
 }
 
 async function hideMessage(tx: Database, messageId: string): Promise<void> {

@@ -118,6 +118,15 @@ describe('a sanction', () => {
     expect(await fetchAllPages(alex, `${roundPath}/posts`)).toEqual([]);
   });
 
+  it('tells the owner of the board that a post is hidden', async () => {
+    const { alex, applySanction } = await createReport('post');
+    const socket = await connectSocket(server, alex);
+
+    await applySanction('hide_post');
+
+    expect(await socket.getEvents('board:changed')).toHaveLength(1);
+  });
+
   it('hides the text of a message in the history and in the thread list', async () => {
     const { robin, threadId, applySanction } = await createReport('message');
 
