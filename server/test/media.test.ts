@@ -93,6 +93,14 @@ describe('POST /media', () => {
     expect(response.body.error.message).toBe('file: Expected a file in this multipart field');
   });
 
+  it('returns 413 for a small file of more than 64 megapixels', async () => {
+    const photo = await createTestImage(8001, 8000).jpeg({ optimiseCoding: false }).toBuffer();
+
+    const response = await uploadAvatar(await createTestUser(server), photo);
+
+    expect(response.status).toBe(413);
+  });
+
   it('returns 413 for a file over 20 MB', async () => {
     const user = await createTestUser(server);
 

@@ -11,6 +11,8 @@ import { ApiError } from '../http/errors';
 
 export const AVATAR_CONTENT_TYPE = 'image/webp';
 const AVATAR_SIZE_PX = 512;
+/** Bounds the memory of a decoded image, which the size of its file does not. */
+const MAX_MEGAPIXELS = 64;
 
 // Uploads are untrusted, so only the decoders for photo formats are enabled.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -18,21 +20,27 @@ sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp', 'Heif', 'Nsgif'].map((name) => `VipsForeignLoad${name}Buffer`),
 });
 
-/** Returns `file` upright, cropped square and without metadata, or throws a 400 ApiError. */
+function throwInvalidImageError(): never {
+  throw new ApiError(400, 'invalid_image', 'We can’t read that file. Choose a JPEG or PNG photo.');
+}
+
+/** Returns `file` upright, cropped square and without metadata, or throws a 400 or 413 ApiError. */
 export async function createAvatarImage(file: File): Promise<Buffer> {
-  const bytes = await file.arrayBuffer();
-  try {
-    return await sharp(bytes, { failOn: 'error', autoOrient: true })
-      .resize(AVATAR_SIZE_PX, AVATAR_SIZE_PX)
-      .webp()
-      .toBuffer();
-  } catch {
-    throw new ApiError(
-      400,
-      'invalid_image',
-      'We can’t read that file. Choose a JPEG or PNG photo.',
-    );
+  // sharp's constructor throws for an empty buffer.
+  if (file.size === 0) {
+    throwInvalidImageError();
   }
+  const image = sharp(await file.arrayBuffer(), { failOn: 'error', autoOrient: true });
+  const { width, height } = await image.metadata().catch(throwInvalidImageError);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    const message = `That photo is too large. Choose one under ${MAX_MEGAPIXELS} megapixels.`;
+    throw new ApiError(413, 'payload_too_large', message);
+  }
+  return image
+    .resize(AVATAR_SIZE_PX, AVATAR_SIZE_PX)
+    .webp()
+    .toBuffer()
+    .catch(throwInvalidImageError);
 }
 
 /** Replaces the user's avatar, and returns its new ID. */
