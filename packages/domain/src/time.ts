@@ -50,7 +50,13 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Unknown time zone');
+const UNKNOWN_TIME_ZONE_MESSAGE = 'Unknown time zone';
+
+/** ASCII only, because another character can lower-case to the cache key of a valid name. */
+export const timeZoneSchema = z
+  .string()
+  .regex(/^[\w/:+-]{1,64}$/, { error: UNKNOWN_TIME_ZONE_MESSAGE, abort: true })
+  .refine(isTimeZone, UNKNOWN_TIME_ZONE_MESSAGE);
 
 /** Returns the `YYYY-MM-DD` date of `timestamp` in `timeZone`. */
 export function getCalendarDateInZone(timestamp: string, timeZone: string): string {

@@ -26,3 +26,12 @@ it.each([
     rejection: { path },
   });
 });
+
+it('rejects a time zone that only lower-cases to a known one', () => {
+  parseSyncChange(toRoundChange(buildRound({ timeZone: 'Asia/Kolkata' })));
+  const timeZoneWithKelvinSign = 'Asia/\u212Aolkata';
+
+  const result = parseSyncChange(toRoundChange(buildRound({ timeZone: timeZoneWithKelvinSign })));
+
+  expect(result).toMatchObject({ rejection: { path: 'record.timeZone' } });
+});
