@@ -1,4 +1,9 @@
-import type { CallOutcome, Message, SendMessageRequest } from '@niblick/domain';
+import {
+  isMutualFollow,
+  type CallOutcome,
+  type Message,
+  type SendMessageRequest,
+} from '@niblick/domain';
 import { and, eq, lte } from 'drizzle-orm';
 
 import { runTransaction, type Database } from '../db/client';
@@ -26,22 +31,24 @@ export async function sendMessage(
   { id, text }: SendMessageRequest,
 ): Promise<Message> {
   const recipient = await getOtherMember(db, senderId, threadId);
-  assertMutualFollow(recipient);
-
-  const newMessage = await runTransaction(pool, (tx) =>
-    appendMessage(tx, { id, threadId, senderId, recipientId: recipient.id, text }),
-  );
-  if (newMessage) {
-    const displayName = await getDisplayName(db, senderId);
-    await pushGateway.send(recipient.id, displayName, text, { type: 'thread', id: threadId });
-    return newMessage;
+  if (isMutualFollow(recipient)) {
+    const newMessage = await runTransaction(pool, (tx) =>
+      appendMessage(tx, { id, threadId, senderId, recipientId: recipient.id, text }),
+    );
+    if (newMessage) {
+      const displayName = await getDisplayName(db, senderId);
+      await pushGateway.send(recipient.id, displayName, text, { type: 'thread', id: threadId });
+      return newMessage;
+    }
   }
 
+  // A retry succeeds even if an unfollow has made the thread read-only since the first attempt.
   const storedMessage = await findMessage(db, threadId, id);
-  if (storedMessage?.senderId !== senderId) {
-    throw new ApiError(409, 'conflict', 'We couldn’t send that. Write it again.');
+  if (storedMessage?.senderId === senderId) {
+    return storedMessage;
   }
-  return storedMessage;
+  assertMutualFollow(recipient);
+  throw new ApiError(409, 'conflict', 'We couldn’t send that. Write it again.');
 }
 
 /**

@@ -64,6 +64,16 @@ describe('sending', () => {
     ]);
   });
 
+  it('returns the stored message to a retry that arrives after an unfollow', async () => {
+    const { alex, robin, threadId } = await createMutualFollowers(server);
+    const message = (await postMessage(alex, threadId)).body;
+    await robin.request('DELETE', `/follows/${alex.id}`);
+
+    const response = await postMessage(alex, threadId, message.text, message.id);
+
+    expect(response.body).toEqual(message);
+  });
+
   it('refuses the ID of a message in someone else’s thread', async () => {
     const others = await createMutualFollowers(server);
     const { id } = (await postMessage(others.alex, others.threadId, 'Private')).body;
