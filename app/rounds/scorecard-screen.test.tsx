@@ -240,3 +240,22 @@ describe('ending a round', () => {
     expect(screen.queryByRole('button', { name: 'Clear hole' })).toBeNull();
   });
 });
+
+describe('correcting a played round', () => {
+  it('offers to save the suggested putts of a hole that is added', async () => {
+    await openScorecard(buildNine([BOGEY], { stage: 'played' }));
+    await pressControl('tab', /^Hole 2,/);
+
+    await pressButton('Increase strokes');
+
+    expect(screen.getByRole('button', { name: 'Save 6, 2 putts' })).toBeOnTheScreen();
+  });
+
+  it('asks for no putts when the round has none', async () => {
+    await openScorecard(buildNine([{ strokes: 5 }], { stage: 'played' }));
+
+    await pressButton('Increase strokes');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  });
+});

@@ -40,7 +40,10 @@ export function ScorecardFooter({
   const round = useScorecardRound();
   const hole = getHole(round, holeNumber);
   const { strokes, putts } = getStepperValues(hole, typicalScoreToPar);
-  const isHoleRecorded = hole.strokes !== null && (hole.putts !== null || !isCountingPutts);
+  const wasPlayedWithoutPutts =
+    isPlayed(round) && round.holes.every((roundHole) => roundHole.putts === null);
+  const isMissingPutts = hole.putts === null && isCountingPutts && !wasPlayedWithoutPutts;
+  const isHoleRecorded = hole.strokes !== null && !isMissingPutts;
 
   function handleSave(): void {
     playLightHaptic();
@@ -52,7 +55,7 @@ export function ScorecardFooter({
   }
 
   function getMainAction(): ButtonProps {
-    if (hole.strokes !== null && isPlayed(round)) return { label: 'Done', onPress: onDone };
+    if (isHoleRecorded && isPlayed(round)) return { label: 'Done', onPress: onDone };
     if (isHoleRecorded && areAllHolesScored(round.holes)) {
       return { label: 'Finish', icon: 'flag-triangle-right', onPress: onFinish };
     }
