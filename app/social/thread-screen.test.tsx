@@ -1,4 +1,5 @@
 import { type Message, sendMessageRequestSchema } from '@niblick/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/lib/navigation/routes';
@@ -82,6 +83,18 @@ describe('sending', () => {
 
     expect(screen.getByText('Use 2000 characters or fewer')).toBeOnTheScreen();
     expect(screen.getByLabelText('Send message')).toBeDisabled();
+  });
+
+  it('stores a draft on the device while the screen is open', async () => {
+    const { credentials } = await renderThread();
+
+    fireEvent.changeText(screen.getByLabelText('Write a message'), 'Friday at');
+
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem(`query-cache:${credentials.profile.id}`)).toContain(
+        'Friday at',
+      ),
+    );
   });
 
   it('keeps a draft after leaving the screen', async () => {

@@ -43,7 +43,7 @@ export function useCreatePost(
       return api.post<BoardPost>(getPostsPath(recordKey), request);
     },
     onSuccess: (post) => {
-      // The text became a draft if the user left the screen during the request.
+      // The composer cannot clear its draft if the user left the screen during the request.
       deleteDraft(queryClient, recordKey.id);
       const queryKey = [...SOCIAL_KEYS.posts, recordKey.id];
       updateCachedPages<BoardPost>(queryClient, queryKey, (posts, pageIndex) => {
