@@ -99,6 +99,21 @@ describe('the limit per address', () => {
     expect((await signIn(directServer, createTestEmail())).status).toBe(429);
   });
 
+  it.each([
+    { first: '2001:db8:0:1::1', second: '2001:db8:0:1:a:b:c:d', expectedStatus: 429 },
+    { first: '2001:db8:0:1::1', second: '2001:db8:0:2::1', expectedStatus: 401 },
+    { first: '::ffff:192.0.2.1', second: '::ffff:192.0.2.2', expectedStatus: 401 },
+  ])(
+    'returns $expectedStatus to $second once $first has reached it',
+    async ({ first, second, expectedStatus }) => {
+      await Promise.all([1, 2, 3].map(() => failSignIn(proxiedServer, createTestEmail(), first)));
+
+      const response = await failSignIn(proxiedServer, createTestEmail(), second);
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
   it('lets 144 golfers behind one address sign in', async () => {
     const statuses = new Set<number>();
 

@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import type { Pool } from 'pg';
 
-import { getClientAddress } from '../http/client-address';
+import { getClientAddress, getClientNetwork } from '../http/client-address';
 import { createRateLimiter } from '../http/rate-limiter';
 import type { Settings } from '../settings';
 
@@ -40,7 +40,8 @@ export function createAuthRateLimiter(pool: Pool, settings: Settings): AuthRateL
     limit: RESET_MAILS_PER_HOUR,
     windowSeconds: 60 * 60,
   });
-  const getAddress = (c: Context): string => getClientAddress(c, settings.trustedProxyCount);
+  const getAddress = (c: Context): string =>
+    getClientNetwork(getClientAddress(c, settings.trustedProxyCount));
 
   return {
     async countRequest(c) {
