@@ -3,12 +3,13 @@ import { text } from 'node:stream/consumers';
 
 import { toRoundChange } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
-import { eq } from 'drizzle-orm';
+import { addHours } from 'date-fns';
+import { eq, lte } from 'drizzle-orm';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createSession } from '../src/auth/sessions';
-import { passwordResets } from '../src/db/schema';
+import { passwordResets, rateLimits } from '../src/db/schema';
 import { getListeningPort } from '../src/http/http-server';
 import { createLogger } from '../src/logger';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
@@ -57,6 +58,18 @@ describe('POST /auth/password-reset', () => {
   it('returns 429 for a sixth mail in an hour', async () => {
     const { email } = await createTestUser(server);
     await Promise.all(Array.from({ length: 5 }, () => requestReset(email)));
+
+    expect((await requestReset(email)).status).toBe(429);
+  });
+
+  it('returns 429 for an eleventh mail in a day', async () => {
+    const { email } = await createTestUser(server);
+    for (let hour = 0; hour < 2; hour += 1) {
+      await Promise.all(Array.from({ length: 5 }, () => requestReset(email)));
+      await server.db
+        .delete(rateLimits)
+        .where(lte(rateLimits.expire, addHours(new Date(), 1).getTime()));
+    }
 
     expect((await requestReset(email)).status).toBe(429);
   });

@@ -9,6 +9,8 @@ const WINDOW_SECONDS = 15 * 60;
 /** The limit over all addresses is higher, so that one stranger cannot lock an account. */
 const ALL_ADDRESSES_MULTIPLIER = 10;
 const RESET_MAILS_PER_HOUR = 5;
+/** Each code allows a few guesses, so this also bounds the guesses at one account. */
+const RESET_MAILS_PER_DAY = 10;
 
 /** Each `count…` method throws a 429 ApiError above its limit. */
 export interface AuthRateLimiter {
@@ -35,10 +37,15 @@ export function createAuthRateLimiter(pool: Pool, settings: Settings): AuthRateL
     limit: settings.authLimitPerAccount * ALL_ADDRESSES_MULTIPLIER,
     windowSeconds: WINDOW_SECONDS,
   });
-  const byRecipient = createRateLimiter(pool, {
+  const byRecipientHourly = createRateLimiter(pool, {
     name: 'reset_mail',
     limit: RESET_MAILS_PER_HOUR,
     windowSeconds: 60 * 60,
+  });
+  const byRecipientDaily = createRateLimiter(pool, {
+    name: 'reset_mail_daily',
+    limit: RESET_MAILS_PER_DAY,
+    windowSeconds: 24 * 60 * 60,
   });
   const getAddress = (c: Context): string =>
     getClientNetwork(getClientAddress(c, settings.trustedProxyCount));
@@ -61,7 +68,8 @@ export function createAuthRateLimiter(pool: Pool, settings: Settings): AuthRateL
 
     async countResetMail(c, email) {
       await byAddress.consume(getAddress(c));
-      await byRecipient.consume(email);
+      await byRecipientHourly.consume(email);
+      await byRecipientDaily.consume(email);
     },
   };
 }

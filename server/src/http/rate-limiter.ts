@@ -1,3 +1,4 @@
+import { formatDistanceStrict } from 'date-fns';
 import { getTableName } from 'drizzle-orm';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -20,7 +21,7 @@ interface RateLimiterOptions {
 
 function createRateLimitError(retryAfterMs: number): ApiError {
   const seconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
-  const delay = seconds <= 60 ? 'a minute' : `${Math.ceil(seconds / 60)} minutes`;
+  const delay = formatDistanceStrict(0, seconds * 1000, { roundingMethod: 'ceil' });
   const headers = { 'Retry-After': String(seconds) };
   return new ApiError(429, 'rate_limited', `Too many tries. Try again in ${delay}.`, headers);
 }
