@@ -167,6 +167,17 @@ describe('deleting an account', () => {
     expect(await findTablesContaining(alex.id)).toEqual([]);
   });
 
+  it('tells the other member of a read-only thread', async () => {
+    const { alex, robin } = await createMutualFollowers(server);
+    await alex.request('DELETE', `/follows/${robin.id}`);
+    await robin.request('DELETE', `/follows/${alex.id}`);
+    const robinSocket = await connectSocket(server, robin);
+
+    await alex.request('DELETE', '/me', { password: TEST_PASSWORD });
+
+    expect((await robinSocket.waitForEvent('relationship:changed')).profileId).toBe(alex.id);
+  });
+
   it('tells its followers', async () => {
     const { alex, robin } = await createMutualFollowers(server);
     const robinSocket = await connectSocket(server, robin);
