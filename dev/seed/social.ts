@@ -1,6 +1,7 @@
 import type { UserRow } from '../../server/src/db/schema';
 import type { Dependencies } from '../../server/src/dependencies';
-import { blockProfile, followProfile } from '../../server/src/social/relationships';
+import { blockProfile } from '../../server/src/social/blocks';
+import { followProfile } from '../../server/src/social/follows';
 import { createReport } from '../../server/src/social/reports';
 import { TEST_LOGINS } from '../test-logins';
 import { seedUser } from './accounts';

@@ -1,5 +1,5 @@
 import type { UpdateProfileRequest } from '@niblick/domain';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '../db/client';
 import { users, type UserRow } from '../db/schema';
@@ -15,6 +15,16 @@ export function requireUserRow<Row>([row]: Row[]): Row {
 
 export async function getUser(db: Database, userId: string): Promise<UserRow> {
   return requireUserRow(await db.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Locks the users until `tx` ends. The fixed order prevents a deadlock. */
+export async function lockUsers(tx: Database, userIds: string[]): Promise<void> {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for('no key update');
 }
 
 export async function updateProfile(

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CallEndReason, CallOutcome, ClientEventOf } from '@niblick/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { getUser } from '../account/service';
+import { getUser, lockUsers } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { callSessions, type CallSession } from '../db/schema';
 import type { Dependencies } from '../dependencies';
@@ -11,7 +11,6 @@ import { requireFound } from '../http/errors';
 import { insertCallEntry } from '../messages/service';
 import type { Connection } from '../realtime/connection-registry';
 import { publishToUsers } from '../realtime/publish';
-import { lockUsers } from '../social/relationships';
 import { findOpenCall, hasParticipant, lockCall, lockOpenCalls } from './call-queries';
 
 export interface ClosedCall {

@@ -6,7 +6,7 @@ import {
 } from '@niblick/domain';
 import { and, eq, or } from 'drizzle-orm';
 
-import { getUser } from '../account/service';
+import { getUser, lockUsers } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { callSessions, type CallSession } from '../db/schema';
 import type { Dependencies } from '../dependencies';
@@ -14,7 +14,6 @@ import { ApiError } from '../http/errors';
 import type { Connection } from '../realtime/connection-registry';
 import { publishToConnection, publishToUsers } from '../realtime/publish';
 import { assertCanContact, toPublicProfile } from '../social/profiles';
-import { lockUsers } from '../social/relationships';
 import { findSharedRecord } from '../social/shared-records';
 import {
   findOpenCall,

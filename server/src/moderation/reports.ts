@@ -2,12 +2,12 @@ import { REPORT_REASON_LABELS, type Page } from '@niblick/domain';
 import { and, eq, getTableColumns, isNotNull, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { lockUsers } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { reports, users, type ReportRow } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { createPage, isAfterCursor, type PageQuery } from '../http/pagination';
-import { lockUsers } from '../social/relationships';
 import { recordAction } from './audit-log';
 import { applySanction, type Sanction } from './sanctions';
 

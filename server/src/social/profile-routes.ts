@@ -6,15 +6,9 @@ import type { Dependencies } from '../dependencies';
 import { pageQuerySchema } from '../http/pagination';
 import { createRateLimiter } from '../http/rate-limiter';
 import { validate, validateIdParam } from '../http/validation';
+import { blockProfile, listBlockedProfiles, unblockProfile } from './blocks';
+import { followProfile, listFollows, unfollowProfile } from './follows';
 import { findProfilesByFriendId, getVisibleProfile } from './profiles';
-import {
-  blockProfile,
-  followProfile,
-  listBlockedProfiles,
-  listFollows,
-  unblockProfile,
-  unfollowProfile,
-} from './relationships';
 
 const SEARCH_RATE_LIMIT = { name: 'profile_search', limit: 120, windowSeconds: 60 };
 const FOLLOW_RATE_LIMIT = { name: 'follow', limit: 300, windowSeconds: 60 * 60 };
