@@ -6,21 +6,17 @@ import { requireFound } from '../http/errors';
 import { pageQuerySchema } from '../http/pagination';
 import { validate, validateIdParam } from '../http/validation';
 import { AVATAR_CONTENT_TYPE } from '../media/service';
-import { listAuditEntries } from './audit-log';
 import { loadPageContext, redirectWithNotice } from './page-context';
 import { closeReport, findReportedAvatar, getOpenReport, listOpenReports } from './reports';
-import { listSuspendedUsers, reinstateUser, SANCTIONS } from './sanctions';
+import { SANCTIONS } from './sanctions';
 import type { ModeratorEnv } from './sessions';
-import { renderHistoryPage } from './views/history';
 import { renderReportPage, renderReportsPage } from './views/reports';
-import { renderSuspendedUsersPage } from './views/suspended-users';
 
 /** A form holds only the checkboxes that are ticked. */
 const sanctionsFormSchema = z.partialRecord(z.enum(SANCTIONS), z.literal('on'));
 
-/** The routes for reports, and for the suspensions and the audit log that they lead to. */
 export function createReportHandlingRoutes(dependencies: Dependencies): Hono<ModeratorEnv> {
-  const { db, pool } = dependencies;
+  const { db } = dependencies;
   const routes = new Hono<ModeratorEnv>();
 
   routes.get('/reports', validate('query', pageQuerySchema), async (c) => {
@@ -54,21 +50,6 @@ export function createReportHandlingRoutes(dependencies: Dependencies): Hono<Mod
       return redirectWithNotice(c, '/moderation/reports', 'resolved');
     },
   );
-
-  routes.get('/suspended', validate('query', pageQuerySchema), async (c) => {
-    const page = await listSuspendedUsers(db, c.req.valid('query'));
-    return c.html(renderSuspendedUsersPage(await loadPageContext(c, db), page));
-  });
-
-  routes.post('/suspended/:id/reinstate', validateIdParam, async (c) => {
-    await reinstateUser(pool, c.var.moderator.id, c.req.valid('param').id);
-    return redirectWithNotice(c, '/moderation/suspended', 'reinstated');
-  });
-
-  routes.get('/history', validate('query', pageQuerySchema), async (c) => {
-    const page = await listAuditEntries(db, c.req.valid('query'));
-    return c.html(renderHistoryPage(await loadPageContext(c, db), page));
-  });
 
   return routes;
 }

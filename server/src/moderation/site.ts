@@ -5,10 +5,12 @@ import { secureHeaders } from 'hono/secure-headers';
 import type { Dependencies } from '../dependencies';
 import { createNotFoundError, resolveApiError } from '../http/errors';
 import { createAssetRoutes } from './asset-routes';
+import { createAuditLogRoutes } from './audit-log-routes';
 import { createReportHandlingRoutes } from './report-routes';
 import { createReviewRoutes } from './review-routes';
 import { createSessionRoutes } from './session-routes';
 import { requireModerator } from './sessions';
+import { createSuspensionRoutes } from './suspension-routes';
 import { renderErrorPage } from './views/layout';
 
 /** The pages run no script, and load nothing from another origin. */
@@ -46,6 +48,8 @@ export function createModerationSite(dependencies: Dependencies): Hono {
   site.use(requireModerator(dependencies));
   site.route('/', createReviewRoutes(dependencies));
   site.route('/', createReportHandlingRoutes(dependencies));
+  site.route('/', createSuspensionRoutes(dependencies));
+  site.route('/', createAuditLogRoutes(dependencies));
 
   site.all('*', (c) => {
     if (c.req.path === '/moderation/') {

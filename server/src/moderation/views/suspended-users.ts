@@ -2,7 +2,7 @@ import type { Page } from '@niblick/domain';
 import { html } from 'hono/html';
 
 import type { PageContext } from '../page-context';
-import type { SuspendedUser } from '../sanctions';
+import type { SuspendedUser } from '../suspensions';
 import {
   renderEmptyState,
   renderNextPageLink,
