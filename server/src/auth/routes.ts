@@ -33,10 +33,7 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
   });
 
   routes.post('/auth/signin', validate('json', signInRequestSchema), async (c) => {
-    const request = c.req.valid('json');
-    await authRateLimiter.countCredentialAttempt(c, request.email);
-    const user = await verifyCredentials(db, request);
-    await authRateLimiter.clearCredentialAttempts(c, user.email);
+    const user = await verifyCredentials(c, dependencies, c.req.valid('json'));
     return c.json(await createAuthResponse(await createSession(pool, user)));
   });
 

@@ -8,9 +8,11 @@ import {
   type SignUpRequest,
 } from '@niblick/domain';
 import { eq } from 'drizzle-orm';
+import type { Context } from 'hono';
 
 import type { Database } from '../db/client';
 import { users, type UserRow } from '../db/schema';
+import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { hashPassword, verifyPassword } from './hashing';
 
@@ -57,8 +59,13 @@ export function assertNotSuspended(user: UserRow): void {
   }
 }
 
-/** Throws a 401 ApiError for a wrong email or password, and a 403 for a suspended account. */
-export async function verifyCredentials(db: Database, request: SignInRequest): Promise<UserRow> {
+/** Throws an ApiError: 401 for wrong credentials, 403 for a suspension, 429 above the limit. */
+export async function verifyCredentials(
+  c: Context,
+  { db, authRateLimiter }: Dependencies,
+  request: SignInRequest,
+): Promise<UserRow> {
+  await authRateLimiter.countCredentialAttempt(c, request.email);
   const user = await findUserByEmail(db, request.email);
   if (!user) {
     // Takes as long as a verification, so the response time is the same for an unknown email.
@@ -68,5 +75,6 @@ export async function verifyCredentials(db: Database, request: SignInRequest): P
     throw new ApiError(401, 'invalid_credentials', 'That email or password isn’t right.');
   }
   assertNotSuspended(user);
+  await authRateLimiter.clearCredentialAttempts(c, user.email);
   return user;
 }

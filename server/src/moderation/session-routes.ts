@@ -12,13 +12,10 @@ import { renderSignInPage } from './views/sign-in';
 const signInFormSchema = z.object({ email: z.string(), password: z.string() });
 
 export function createSessionRoutes(dependencies: Dependencies): Hono {
-  const { db, authRateLimiter } = dependencies;
   const routes = new Hono();
 
   async function signInModerator(c: Context, request: SignInRequest): Promise<void> {
-    await authRateLimiter.countCredentialAttempt(c, request.email);
-    const user = await verifyCredentials(db, request);
-    await authRateLimiter.clearCredentialAttempts(c, user.email);
+    const user = await verifyCredentials(c, dependencies, request);
     if (user.role !== 'moderator') {
       throw new ApiError(403, 'forbidden', 'This account isn’t a moderator.');
     }
