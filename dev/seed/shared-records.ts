@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
 import {
+  getSharedContent,
   isPublishableChange,
   setPublicationFields,
   toCalendarDate,
@@ -17,7 +18,6 @@ import { boardPosts, records } from '../../server/src/db/schema';
 import type { Dependencies } from '../../server/src/dependencies';
 import { getPendingRecord, reviewRecord } from '../../server/src/moderation/review';
 import { createReport } from '../../server/src/social/reports';
-import { getSharedContent } from '../../server/src/social/shared-records';
 import { seedRecords } from './accounts';
 import { PUBLICATIONS, type SeedPublication } from './publications';
 import { buildReviewedRound, getTeeTime } from './rounds';

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 
-import type { Page, SharedContent } from '@niblick/domain';
+import { getSharedContent, type Page, type SharedContent } from '@niblick/domain';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { computeSha256 } from '../auth/hashing';
@@ -11,7 +11,6 @@ import { ApiError } from '../http/errors';
 import { createPage, isAfterCursor, type PageQuery } from '../http/pagination';
 import { publishToUsers } from '../realtime/publish';
 import { publicProfileColumns, type PublicProfileRow } from '../social/profiles';
-import { getSharedContent } from '../social/shared-records';
 import { reserveSyncVersion } from '../sync/version';
 import { recordAction } from './audit-log';
 

@@ -1,15 +1,11 @@
 import assert from 'node:assert';
 
 import {
-  getSharedPractice,
-  getSharedRound,
-  isPublishableChange,
+  getSharedContent,
   type FeedQuery,
   type Page,
-  type SharedContent,
   type SharedRecord,
   type SharedRecordType,
-  type SyncChange,
 } from '@niblick/domain';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 
@@ -19,16 +15,6 @@ import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { getPostCountColumn } from './posts';
 import { getSocialProfileColumns, getVisibleProfile, toSocialProfile } from './profiles';
 import { hasFollow, isRecordSharedWith } from './visibility';
-
-/** Returns the part of a stored record that a moderator reviews and other users see. */
-export function getSharedContent(change: SyncChange): SharedContent {
-  if (!isPublishableChange(change)) {
-    throw new TypeError(`change ${change.id} must be an undeleted round or practice session`);
-  }
-  return change.type === 'round'
-    ? { type: 'round', content: getSharedRound(change.record) }
-    : { type: 'practice', content: getSharedPractice(change.record) };
-}
 
 async function findSharedRecords(
   db: Database,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../field-schemas';
-import type { SharedPractice, SharedRound } from '../records/shared-content';
+import type { SharedContent } from '../records/shared-content';
 import type { SocialProfile } from './profiles';
 
 export const SHARED_RECORD_TYPES = ['round', 'practice'] as const;
@@ -17,9 +17,6 @@ export type SharedRecordKey = z.infer<typeof sharedRecordKeySchema>;
 export type SharedRecordType = SharedRecordKey['type'];
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type FeedScope = FeedQuery['scope'];
-
-export type SharedContent =
-  { type: 'round'; content: SharedRound } | { type: 'practice'; content: SharedPractice };
 
 export type SharedRecord = SharedContent & {
   id: string;

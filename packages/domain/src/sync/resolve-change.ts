@@ -1,5 +1,5 @@
 import type { Publication } from '../records/publication';
-import { getSharedPractice, getSharedRound } from '../records/shared-content';
+import { getSharedContent } from '../records/shared-content';
 import { isPlayed } from '../rounds/schedule';
 import {
   isPublishableChange,
@@ -15,17 +15,11 @@ function isSubmittedForReview(change: PublishableChange): boolean {
   return change.record.publish && (change.type === 'practice' || isPlayed(change.record));
 }
 
-function serializeSharedContent(change: PublishableChange): string {
-  return JSON.stringify(
-    change.type === 'round' ? getSharedRound(change.record) : getSharedPractice(change.record),
-  );
-}
-
 function isSameSubmission(stored: PublishableChange, merged: PublishableChange): boolean {
   return (
     isSubmittedForReview(stored) &&
     stored.record.publishUpdatedAt === merged.record.publishUpdatedAt &&
-    serializeSharedContent(stored) === serializeSharedContent(merged)
+    JSON.stringify(getSharedContent(stored)) === JSON.stringify(getSharedContent(merged))
   );
 }
 
