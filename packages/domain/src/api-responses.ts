@@ -15,7 +15,6 @@ export const ERROR_CODES = [
   'email_taken',
   'insufficient_points',
   'payload_too_large',
-  'range_not_satisfiable',
   'rate_limited',
   'internal_error',
   'unavailable',

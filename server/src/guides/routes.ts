@@ -9,7 +9,7 @@ import type { UserEnv } from '../auth/middleware';
 import type { TokenSigner } from '../auth/token-signer';
 import type { Dependencies } from '../dependencies';
 import { createCompressedJson } from '../http/compression';
-import { ApiError, createNotFoundError } from '../http/errors';
+import { ApiError, createNotFoundError, requireFound } from '../http/errors';
 import { GUIDES_DIRECTORY } from '../paths';
 import { findGuide, GUIDES, toGuideVideo } from './catalogue';
 import { findUnlockedIds, unlockGuide } from './service';
@@ -18,11 +18,7 @@ const VIDEO_TOKEN_AUDIENCE = 'guide-video';
 const VIDEO_URL_TTL_SECONDS = 24 * 60 * 60;
 
 function getGuide(id: string): GuideEntry {
-  const guide = findGuide(id);
-  if (!guide) {
-    throw createNotFoundError();
-  }
-  return guide;
+  return requireFound(findGuide(id));
 }
 
 function getFilePath(guide: GuideEntry, extension: 'md' | 'mp4' | 'webp'): string {

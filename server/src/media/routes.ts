@@ -1,13 +1,12 @@
-import { idSchema } from '@niblick/domain';
 import { Hono } from 'hono';
 import { z } from 'zod';
 
 import { getAvatarUrl } from '../account/profile';
 import type { UserEnv } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
-import { createNotFoundError } from '../http/errors';
+import { requireFound } from '../http/errors';
 import { createRateLimiter } from '../http/rate-limiter';
-import { validate } from '../http/validation';
+import { validate, validateIdParam } from '../http/validation';
 import { AVATAR_CONTENT_TYPE, createAvatarImage, findAvatarImage, saveAvatar } from './service';
 
 const UPLOAD_LIMIT = { name: 'media_upload', limit: 60, windowSeconds: 60 * 60 };
@@ -27,11 +26,8 @@ export function createMediaUploadRoutes({ pool }: Dependencies): Hono<UserEnv> {
 
 /** Image views send no token. The random ID is known only to those who were shown the profile. */
 export function createMediaFileRoutes({ db }: Dependencies): Hono {
-  return new Hono().get('/media/:id', validate('param', z.object({ id: idSchema })), async (c) => {
-    const image = await findAvatarImage(db, c.req.valid('param').id);
-    if (!image) {
-      throw createNotFoundError();
-    }
+  return new Hono().get('/media/:id', validateIdParam, async (c) => {
+    const image = requireFound(await findAvatarImage(db, c.req.valid('param').id));
     return c.body(new Uint8Array(image), 200, {
       'Content-Type': AVATAR_CONTENT_TYPE,
       'Cache-Control': 'private, max-age=31536000, immutable',
