@@ -6,7 +6,7 @@ import type { UserEnv } from '../auth/middleware';
 import { runTransaction } from '../db/client';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
-import { validate } from '../http/validation';
+import { validateInput } from '../http/validation';
 import { publishAccountRemoval } from '../social/account-removal';
 import { toProfile } from './profile';
 import { deleteUser, getUser, updateProfile } from './service';
@@ -23,11 +23,11 @@ export function createAccountRoutes({
     return c.json(toProfile(await getUser(db, c.var.userId)));
   });
 
-  routes.patch('/me', validate('json', updateProfileRequestSchema), async (c) => {
+  routes.patch('/me', validateInput('json', updateProfileRequestSchema), async (c) => {
     return c.json(toProfile(await updateProfile(db, c.var.userId, c.req.valid('json'))));
   });
 
-  routes.delete('/me', validate('json', deleteAccountRequestSchema), async (c) => {
+  routes.delete('/me', validateInput('json', deleteAccountRequestSchema), async (c) => {
     const user = await getUser(db, c.var.userId);
     await authRateLimiter.countCredentialAttempt(c, user.email);
     if (!(await verifyPassword(user.passwordHash, c.req.valid('json').password))) {

@@ -11,7 +11,7 @@ import { Hono } from 'hono';
 import { toProfile } from '../account/profile';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
-import { validate } from '../http/validation';
+import { validateInput } from '../http/validation';
 import { signAccessToken } from './middleware';
 import { resetPassword, sendResetCode } from './password-reset';
 import { createUser, verifyCredentials } from './service';
@@ -26,18 +26,18 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
     return { accessToken, refreshToken, profile: toProfile(user) };
   }
 
-  routes.post('/auth/signup', validate('json', signUpRequestSchema), async (c) => {
+  routes.post('/auth/signup', validateInput('json', signUpRequestSchema), async (c) => {
     await authRateLimiter.countRequest(c);
     const user = await createUser(db, c.req.valid('json'));
     return c.json(await createAuthResponse(await createSession(pool, user)), 201);
   });
 
-  routes.post('/auth/signin', validate('json', signInRequestSchema), async (c) => {
+  routes.post('/auth/signin', validateInput('json', signInRequestSchema), async (c) => {
     const user = await verifyCredentials(c, dependencies, c.req.valid('json'));
     return c.json(await createAuthResponse(await createSession(pool, user)));
   });
 
-  routes.post('/auth/refresh', validate('json', refreshRequestSchema), async (c) => {
+  routes.post('/auth/refresh', validateInput('json', refreshRequestSchema), async (c) => {
     const grant = await rotateRefreshToken(pool, c.req.valid('json').refreshToken);
     if (!grant) {
       throw new ApiError(401, 'invalid_refresh_token', 'You’ve been signed out. Sign in again.');
@@ -45,21 +45,25 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
     return c.json(await createAuthResponse(grant));
   });
 
-  routes.post('/auth/signout', validate('json', refreshRequestSchema), async (c) => {
+  routes.post('/auth/signout', validateInput('json', refreshRequestSchema), async (c) => {
     await revokeSession(db, c.req.valid('json').refreshToken);
     return c.body(null, 204);
   });
 
-  routes.post('/auth/password-reset', validate('json', passwordResetRequestSchema), async (c) => {
-    const { email } = c.req.valid('json');
-    await authRateLimiter.countResetMail(c, email);
-    await sendResetCode(dependencies, email);
-    return c.body(null, 204);
-  });
+  routes.post(
+    '/auth/password-reset',
+    validateInput('json', passwordResetRequestSchema),
+    async (c) => {
+      const { email } = c.req.valid('json');
+      await authRateLimiter.countResetMail(c, email);
+      await sendResetCode(dependencies, email);
+      return c.body(null, 204);
+    },
+  );
 
   routes.post(
     '/auth/password-reset/confirm',
-    validate('json', passwordResetConfirmationSchema),
+    validateInput('json', passwordResetConfirmationSchema),
     async (c) => {
       await authRateLimiter.countRequest(c);
       const user = await resetPassword(dependencies, c.req.valid('json'));

@@ -32,7 +32,7 @@ export function createPool(settings: Settings, logger: Logger): Pool {
 }
 
 /** Returns a function that calls `create` once for each distinct `key`. */
-function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
+function memoizeByKey<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
     const value = cache.get(key) ?? create(key);
@@ -41,7 +41,7 @@ function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: 
   };
 }
 
-export const getDatabase = memoize((client: Pool | PoolClient) =>
+export const getDatabase = memoizeByKey((client: Pool | PoolClient) =>
   drizzle({ client, casing: 'snake_case' }),
 );
 
@@ -49,7 +49,7 @@ export const getDatabase = memoize((client: Pool | PoolClient) =>
 export function defineStatement<Statement>(
   prepare: (db: Database) => Statement,
 ): (db: Database) => Statement {
-  return memoize(prepare);
+  return memoizeByKey(prepare);
 }
 
 /**

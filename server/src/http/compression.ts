@@ -7,7 +7,7 @@ import { accepts } from 'hono/accepts';
 /** A smaller body fits in TCP's first flight of packets, so compressing it saves no round trip. */
 const MIN_COMPRESSED_LENGTH = 8 * 1024;
 
-const compress = promisify(gzip);
+const compressText = promisify(gzip);
 
 /** Like `c.json`, but gzips a large body. Hono's `compress` would stream small ones too. */
 export async function createCompressedJson(c: Context, value: object): Promise<Response> {
@@ -21,5 +21,5 @@ export async function createCompressedJson(c: Context, value: object): Promise<R
   if (encoding !== 'gzip' || text.length < MIN_COMPRESSED_LENGTH) {
     return c.body(text, 200, headers);
   }
-  return c.body(await compress(text), 200, { ...headers, 'Content-Encoding': 'gzip' });
+  return c.body(await compressText(text), 200, { ...headers, 'Content-Encoding': 'gzip' });
 }

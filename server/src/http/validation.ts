@@ -14,7 +14,7 @@ export function describeValidationError(error: z.core.$ZodError): string {
 }
 
 /** Parses one part of the request for `c.req.valid(target)`, or responds with 400. */
-export function validate<Target extends keyof ValidationTargets, Schema extends z.ZodType>(
+export function validateInput<Target extends keyof ValidationTargets, Schema extends z.ZodType>(
   target: Target,
   schema: Schema,
 ): MiddlewareHandler<Env, string, { out: Record<Target, z.output<Schema>> }> {
@@ -25,4 +25,4 @@ export function validate<Target extends keyof ValidationTargets, Schema extends 
   });
 }
 
-export const validateIdParam = validate('param', z.object({ id: idSchema }));
+export const validateIdParam = validateInput('param', z.object({ id: idSchema }));

@@ -6,7 +6,7 @@ import type { UserEnv } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
 import { requireFound } from '../http/errors';
 import { createRateLimiter } from '../http/rate-limiter';
-import { validate, validateIdParam } from '../http/validation';
+import { validateInput, validateIdParam } from '../http/validation';
 import { AVATAR_CONTENT_TYPE, createAvatarImage, findAvatarImage, saveAvatar } from './service';
 
 const UPLOAD_LIMIT = { name: 'media_upload', limit: 60, windowSeconds: 60 * 60 };
@@ -16,7 +16,7 @@ const uploadSchema = z.object({ file: z.file('Expected a file in this multipart 
 export function createMediaUploadRoutes({ pool }: Dependencies): Hono<UserEnv> {
   const uploadLimiter = createRateLimiter(pool, UPLOAD_LIMIT);
 
-  return new Hono<UserEnv>().post('/media', validate('form', uploadSchema), async (c) => {
+  return new Hono<UserEnv>().post('/media', validateInput('form', uploadSchema), async (c) => {
     await uploadLimiter.consume(c.var.userId);
     const image = await createAvatarImage(c.req.valid('form').file);
     const avatarId = await saveAvatar(pool, c.var.userId, image);

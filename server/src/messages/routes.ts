@@ -10,7 +10,7 @@ import type { UserEnv } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
 import { pageQuerySchema } from '../http/pagination';
 import { createRateLimiter } from '../http/rate-limiter';
-import { validate, validateIdParam } from '../http/validation';
+import { validateInput, validateIdParam } from '../http/validation';
 import { listMessages } from './message-queries';
 import { markMessagesRead, sendMessage } from './service';
 import { getThread, getUnreadTotals, listThreads, openThread } from './threads';
@@ -24,11 +24,11 @@ export function createMessageRoutes(dependencies: Dependencies): Hono<UserEnv> {
   const rateLimiter = createRateLimiter(pool, MESSAGE_RATE_LIMIT);
   const routes = new Hono<UserEnv>();
 
-  routes.get('/threads', validate('query', threadPageQuerySchema), async (c) => {
+  routes.get('/threads', validateInput('query', threadPageQuerySchema), async (c) => {
     return c.json(await listThreads(db, c.var.userId, c.req.valid('query')));
   });
 
-  routes.post('/threads', validate('json', createThreadRequestSchema), async (c) => {
+  routes.post('/threads', validateInput('json', createThreadRequestSchema), async (c) => {
     return c.json(await openThread(db, c.var.userId, c.req.valid('json').profileId));
   });
 
@@ -43,7 +43,7 @@ export function createMessageRoutes(dependencies: Dependencies): Hono<UserEnv> {
   routes.get(
     '/threads/:id/messages',
     validateIdParam,
-    validate('query', pageQuerySchema),
+    validateInput('query', pageQuerySchema),
     async (c) => {
       const thread = await getThread(db, c.var.userId, c.req.valid('param').id);
       return c.json(await listMessages(db, thread.id, c.req.valid('query')));
@@ -53,7 +53,7 @@ export function createMessageRoutes(dependencies: Dependencies): Hono<UserEnv> {
   routes.post(
     '/threads/:id/messages',
     validateIdParam,
-    validate('json', sendMessageRequestSchema),
+    validateInput('json', sendMessageRequestSchema),
     async (c) => {
       const { userId } = c.var;
       const threadId = c.req.valid('param').id;
@@ -65,7 +65,7 @@ export function createMessageRoutes(dependencies: Dependencies): Hono<UserEnv> {
   routes.post(
     '/threads/:id/read',
     validateIdParam,
-    validate('json', markReadRequestSchema),
+    validateInput('json', markReadRequestSchema),
     async (c) => {
       const { messageId } = c.req.valid('json');
       await markMessagesRead(db, c.var.userId, c.req.valid('param').id, messageId);

@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 
 import type { Dependencies } from '../dependencies';
 import { pageQuerySchema } from '../http/pagination';
-import { validate } from '../http/validation';
+import { validateInput } from '../http/validation';
 import { listAuditEntries } from './audit-log';
 import { loadPageContext } from './page-context';
 import type { ModeratorEnv } from './sessions';
@@ -11,7 +11,7 @@ import { renderHistoryPage } from './views/history';
 export function createAuditLogRoutes({ db }: Dependencies): Hono<ModeratorEnv> {
   const routes = new Hono<ModeratorEnv>();
 
-  routes.get('/history', validate('query', pageQuerySchema), async (c) => {
+  routes.get('/history', validateInput('query', pageQuerySchema), async (c) => {
     const page = await listAuditEntries(db, c.req.valid('query'));
     return c.html(renderHistoryPage(await loadPageContext(c, db), page));
   });

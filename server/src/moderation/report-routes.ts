@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { requireFound } from '../http/errors';
 import { pageQuerySchema } from '../http/pagination';
-import { validate, validateIdParam } from '../http/validation';
+import { validateInput, validateIdParam } from '../http/validation';
 import { AVATAR_CONTENT_TYPE } from '../media/service';
 import { loadPageContext, redirectWithNotice } from './page-context';
 import { closeReport, findReportedAvatar, getOpenReport, listOpenReports } from './reports';
@@ -19,7 +19,7 @@ export function createReportHandlingRoutes(dependencies: Dependencies): Hono<Mod
   const { db } = dependencies;
   const routes = new Hono<ModeratorEnv>();
 
-  routes.get('/reports', validate('query', pageQuerySchema), async (c) => {
+  routes.get('/reports', validateInput('query', pageQuerySchema), async (c) => {
     const page = await listOpenReports(db, c.req.valid('query'));
     return c.html(renderReportsPage(await loadPageContext(c, db), page));
   });
@@ -37,7 +37,7 @@ export function createReportHandlingRoutes(dependencies: Dependencies): Hono<Mod
   routes.post(
     '/reports/:id/resolve',
     validateIdParam,
-    validate('form', sanctionsFormSchema),
+    validateInput('form', sanctionsFormSchema),
     async (c) => {
       const reportId = c.req.valid('param').id;
       const sanctions = SANCTIONS.filter((sanction) => sanction in c.req.valid('form'));

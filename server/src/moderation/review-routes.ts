@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import { pageQuerySchema } from '../http/pagination';
-import { validate, validateIdParam } from '../http/validation';
+import { validateInput, validateIdParam } from '../http/validation';
 import { loadPageContext, redirectWithNotice } from './page-context';
 import { getPendingRecord, listPendingRecords, reviewRecord, type ReviewDecision } from './review';
 import type { ModeratorEnv } from './sessions';
@@ -31,7 +31,7 @@ export function createReviewRoutes(dependencies: Dependencies): Hono<ModeratorEn
     return c.html(renderRecordPage(await loadPageContext(c, db), record, form), 409);
   }
 
-  routes.get('/', validate('query', pageQuerySchema), async (c) => {
+  routes.get('/', validateInput('query', pageQuerySchema), async (c) => {
     const page = await listPendingRecords(db, c.req.valid('query'));
     return c.html(renderQueuePage(await loadPageContext(c, db), page));
   });
@@ -44,7 +44,7 @@ export function createReviewRoutes(dependencies: Dependencies): Hono<ModeratorEn
   routes.post(
     '/records/:id/approve',
     validateIdParam,
-    validate('form', approvalFormSchema),
+    validateInput('form', approvalFormSchema),
     (c) => {
       const { contentHash } = c.req.valid('form');
       return submitDecision(c, {
@@ -58,7 +58,7 @@ export function createReviewRoutes(dependencies: Dependencies): Hono<ModeratorEn
   routes.post(
     '/records/:id/reject',
     validateIdParam,
-    validate('form', rejectionFormSchema),
+    validateInput('form', rejectionFormSchema),
     async (c) => {
       const recordId = c.req.valid('param').id;
       const { contentHash, reason } = c.req.valid('form');

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { verifyCredentials } from '../auth/service';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
-import { validate } from '../http/validation';
+import { validateInput } from '../http/validation';
 import { endSession, requireModerator, startSession } from './sessions';
 import { renderSignInPage } from './views/sign-in';
 
@@ -24,7 +24,7 @@ export function createSessionRoutes(dependencies: Dependencies): Hono {
 
   routes.get('/sign-in', (c) => c.html(renderSignInPage({})));
 
-  routes.post('/sign-in', validate('form', signInFormSchema), async (c) => {
+  routes.post('/sign-in', validateInput('form', signInFormSchema), async (c) => {
     const form = c.req.valid('form');
     const result = signInRequestSchema.safeParse(form);
     if (!result.success) {

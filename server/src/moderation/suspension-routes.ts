@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 
 import type { Dependencies } from '../dependencies';
 import { pageQuerySchema } from '../http/pagination';
-import { validate, validateIdParam } from '../http/validation';
+import { validateInput, validateIdParam } from '../http/validation';
 import { loadPageContext, redirectWithNotice } from './page-context';
 import type { ModeratorEnv } from './sessions';
 import { listSuspendedUsers, reinstateUser } from './suspensions';
@@ -11,7 +11,7 @@ import { renderSuspendedUsersPage } from './views/suspended-users';
 export function createSuspensionRoutes({ db, pool }: Dependencies): Hono<ModeratorEnv> {
   const routes = new Hono<ModeratorEnv>();
 
-  routes.get('/suspended', validate('query', pageQuerySchema), async (c) => {
+  routes.get('/suspended', validateInput('query', pageQuerySchema), async (c) => {
     const page = await listSuspendedUsers(db, c.req.valid('query'));
     return c.html(renderSuspendedUsersPage(await loadPageContext(c, db), page));
   });

@@ -5,7 +5,7 @@ import type { UserEnv } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
 import { pageQuerySchema } from '../http/pagination';
 import { createRateLimiter } from '../http/rate-limiter';
-import { validate, validateIdParam } from '../http/validation';
+import { validateInput, validateIdParam } from '../http/validation';
 import { blockProfile, listBlockedProfiles, unblockProfile } from './blocks';
 import { followProfile, listFollows, unfollowProfile } from './follows';
 import { findProfilesByFriendId, getVisibleProfile } from './profiles';
@@ -21,7 +21,7 @@ export function createProfileRoutes(dependencies: Dependencies): Hono<UserEnv> {
   const followRateLimiter = createRateLimiter(pool, FOLLOW_RATE_LIMIT);
   const routes = new Hono<UserEnv>();
 
-  routes.get('/profiles', validate('query', profileSearchSchema), async (c) => {
+  routes.get('/profiles', validateInput('query', profileSearchSchema), async (c) => {
     await searchRateLimiter.consume(c.var.userId);
     const items = await findProfilesByFriendId(db, c.var.userId, c.req.valid('query').friendId);
     return c.json({ items, nextCursor: null });
@@ -31,7 +31,7 @@ export function createProfileRoutes(dependencies: Dependencies): Hono<UserEnv> {
     return c.json(await getVisibleProfile(db, c.var.userId, c.req.valid('param').id));
   });
 
-  routes.get('/follows', validate('query', followPageQuerySchema), async (c) => {
+  routes.get('/follows', validateInput('query', followPageQuerySchema), async (c) => {
     return c.json(await listFollows(db, c.var.userId, c.req.valid('query')));
   });
 
@@ -46,7 +46,7 @@ export function createProfileRoutes(dependencies: Dependencies): Hono<UserEnv> {
     return c.body(null, 204);
   });
 
-  routes.get('/blocks', validate('query', pageQuerySchema), async (c) => {
+  routes.get('/blocks', validateInput('query', pageQuerySchema), async (c) => {
     return c.json(await listBlockedProfiles(db, c.var.userId, c.req.valid('query')));
   });
 

@@ -11,22 +11,22 @@ import type { Dependencies } from '../dependencies';
 import { requireFound } from '../http/errors';
 import { pageQuerySchema } from '../http/pagination';
 import { createRateLimiter } from '../http/rate-limiter';
-import { validate } from '../http/validation';
+import { validateInput } from '../http/validation';
 import { createPost, deletePost, getBoard, listPosts } from './posts';
 import { findSharedRecord, listSharedRecords } from './shared-records';
 
 const POST_RATE_LIMIT = { name: 'post', limit: 120, windowSeconds: 10 * 60 };
 
 const feedPageQuerySchema = feedQuerySchema.extend(pageQuerySchema.shape);
-const validateRecordKey = validate('param', sharedRecordKeySchema);
-const validatePostKey = validate('param', sharedRecordKeySchema.extend({ postId: idSchema }));
+const validateRecordKey = validateInput('param', sharedRecordKeySchema);
+const validatePostKey = validateInput('param', sharedRecordKeySchema.extend({ postId: idSchema }));
 
 export function createSharedRecordRoutes(dependencies: Dependencies): Hono<UserEnv> {
   const { db, pool } = dependencies;
   const postRateLimiter = createRateLimiter(pool, POST_RATE_LIMIT);
   const routes = new Hono<UserEnv>();
 
-  routes.get('/records', validate('query', feedPageQuerySchema), async (c) => {
+  routes.get('/records', validateInput('query', feedPageQuerySchema), async (c) => {
     return c.json(await listSharedRecords(db, c.var.userId, c.req.valid('query')));
   });
 
@@ -38,7 +38,7 @@ export function createSharedRecordRoutes(dependencies: Dependencies): Hono<UserE
   routes.get(
     '/records/:type/:id/posts',
     validateRecordKey,
-    validate('query', pageQuerySchema),
+    validateInput('query', pageQuerySchema),
     async (c) => {
       const board = await getBoard(db, c.var.userId, c.req.valid('param'));
       return c.json(await listPosts(db, board, c.req.valid('query')));
@@ -48,7 +48,7 @@ export function createSharedRecordRoutes(dependencies: Dependencies): Hono<UserE
   routes.post(
     '/records/:type/:id/posts',
     validateRecordKey,
-    validate('json', createPostRequestSchema),
+    validateInput('json', createPostRequestSchema),
     async (c) => {
       const board = await getBoard(db, c.var.userId, c.req.valid('param'));
       await postRateLimiter.consume(c.var.userId);

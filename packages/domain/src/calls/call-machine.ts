@@ -10,7 +10,7 @@ import {
 
 /** Returns the next state and the effects to run. An input that does not apply changes nothing. */
 export function reduceCall(call: Call | null, input: CallInput, now: number): CallTransition {
-  return findTransition(call, input, now) ?? moveTo(call);
+  return findTransition(call, input, now) ?? createTransition(call);
 }
 
 function findTransition(call: Call | null, input: CallInput, now: number): CallTransition | null {
@@ -25,7 +25,7 @@ function findTransition(call: Call | null, input: CallInput, now: number): CallT
   }
   if (input.type === 'leave') {
     const isDeclining = call.role === 'callee' && !hasJoined(call);
-    return moveTo(null, ...sendEnd(call, isDeclining ? 'declined' : 'hung_up'));
+    return createTransition(null, ...sendEnd(call, isDeclining ? 'declined' : 'hung_up'));
   }
   if (isAcceptedPhase(call.phase)) {
     return reduceAccepted(call, input, now);
@@ -39,12 +39,12 @@ function reduceIdle(input: CallInput, now: number): CallTransition | null {
     case 'start': {
       const { callId, peer, topic, isOnline } = input;
       const call: Call = { id: callId, role: 'caller', peer, topic, phase: 'preparing' };
-      return isOnline ? openMedia(call, false) : moveTo(markEnded(call, 'offline', now));
+      return isOnline ? openMedia(call, false) : createTransition(markEnded(call, 'offline', now));
     }
     case 'call:ring':
-      return moveTo(createIncomingCall(input));
+      return createTransition(createIncomingCall(input));
     case 'leave':
-      return moveTo(null);
+      return createTransition(null);
     default:
       return null;
   }
@@ -55,13 +55,13 @@ function reduceSecondRing(call: Call, ring: ServerEventOf<'call:ring'>): CallTra
     return null;
   }
   if (!hasJoined(call)) {
-    return moveTo(createIncomingCall(ring));
+    return createTransition(createIncomingCall(ring));
   }
   // Both users called at once, so this device withdraws its own call and answers the other.
   if (call.phase === 'outgoing' && ring.caller.id === call.peer.id) {
     const acceptedCall: Call = { ...createIncomingCall(ring), phase: 'accepting' };
     const accept = sendEvent({ type: 'call:accept', callId: ring.callId });
-    return moveTo(acceptedCall, ...sendEnd(call, 'hung_up'), accept);
+    return createTransition(acceptedCall, ...sendEnd(call, 'hung_up'), accept);
   }
   return null;
 }
@@ -76,9 +76,13 @@ function reduceMediaSetup(call: Call, input: CallInput, now: number): CallTransi
   }
   switch (input.type) {
     case 'permission_required':
-      return moveTo({ ...call, phase: 'permission_required' });
+      return createTransition({ ...call, phase: 'permission_required' });
     case 'permission_denied':
-      return moveTo({ ...call, phase: 'permission_denied', deniedDevices: input.deniedDevices });
+      return createTransition({
+        ...call,
+        phase: 'permission_denied',
+        deniedDevices: input.deniedDevices,
+      });
     case 'media_unavailable':
       return failCall(call, 'media_unavailable', now);
     case 'media_opened':
@@ -93,12 +97,12 @@ function reduceOutgoing(call: Call, input: CallInput, now: number): CallTransiti
     return null;
   }
   if (input.type === 'send_failed') {
-    return moveTo(markEnded(call, 'offline', now));
+    return createTransition(markEnded(call, 'offline', now));
   }
   if (input.type === 'error' && input.eventType === 'call:ring') {
     // The message of `not_found`, which a hidden profile returns, explains nothing here.
     const refusalMessage = input.code === 'not_found' ? undefined : input.message;
-    return moveTo({ ...markEnded(call, 'refused', now), refusalMessage });
+    return createTransition({ ...markEnded(call, 'refused', now), refusalMessage });
   }
   return reduceJoined(call, input, now);
 }
@@ -113,15 +117,15 @@ function reduceIncoming(call: Call, input: CallInput, now: number): CallTransiti
     // A call that is still ringing when the socket reopens arrives again through `call:check`.
     case 'socket_closed':
     case 'call:answered':
-      return moveTo(null);
+      return createTransition(null);
     case 'call:end':
-      return moveTo(
+      return createTransition(
         isRinging || input.reason === 'declined' ? null : markEnded(call, 'missed', now),
       );
     case 'error':
       return input.eventType === 'call:accept' ? failCall(call, 'failed', now) : null;
     case 'timeout':
-      return isRinging ? moveTo(null) : failCall(call, 'failed', now);
+      return isRinging ? createTransition(null) : failCall(call, 'failed', now);
     default:
       return null;
   }
@@ -130,9 +134,9 @@ function reduceIncoming(call: Call, input: CallInput, now: number): CallTransiti
 function reduceAccepted(call: Call, input: CallInput, now: number): CallTransition | null {
   switch (input.type) {
     case 'call:signal':
-      return moveTo(call, { type: 'apply_signal', signal: input.signal });
+      return createTransition(call, { type: 'apply_signal', signal: input.signal });
     case 'peer_connected':
-      return moveTo({ ...call, phase: 'active', connectedAt: call.connectedAt ?? now });
+      return createTransition({ ...call, phase: 'active', connectedAt: call.connectedAt ?? now });
     case 'peer_disconnected':
       return resumeCall(call.phase === 'active' ? { ...call, phase: 'reconnecting' } : call);
     case 'negotiation_failed':
@@ -148,16 +152,19 @@ function reduceJoined(call: Call, input: CallInput, now: number): CallTransition
     case 'call:accept': {
       const phase = isAcceptedPhase(call.phase) ? call.phase : 'connecting';
       const { iceConfiguration } = input;
-      return moveTo({ ...call, phase }, { type: 'negotiate', role: call.role, iceConfiguration });
+      return createTransition(
+        { ...call, phase },
+        { type: 'negotiate', role: call.role, iceConfiguration },
+      );
     }
     case 'call:end':
-      return moveTo(markEnded(call, input.reason, now));
+      return createTransition(markEnded(call, input.reason, now));
     case 'connection:ready':
     case 'connection:resync':
       return resumeCall(call);
     case 'error': {
       const isUnknownCall = input.eventType === 'call:resume' && input.code === 'not_found';
-      return isUnknownCall ? moveTo(markEnded(call, 'failed', now)) : null;
+      return isUnknownCall ? createTransition(markEnded(call, 'failed', now)) : null;
     }
     case 'timeout':
       return failCall(call, 'failed', now);
@@ -180,24 +187,27 @@ function markEnded(call: Call, endReason: LocalCallEndReason, now: number): Call
 }
 
 function openMedia(call: Call, shouldPrompt: boolean): CallTransition {
-  return moveTo({ ...call, phase: 'preparing' }, { type: 'open_media', shouldPrompt });
+  return createTransition({ ...call, phase: 'preparing' }, { type: 'open_media', shouldPrompt });
 }
 
 function joinCall(call: Call): CallTransition {
   const { id: callId, peer, topic } = call;
   if (call.role === 'callee') {
-    return moveTo({ ...call, phase: 'accepting' }, sendEvent({ type: 'call:accept', callId }));
+    return createTransition(
+      { ...call, phase: 'accepting' },
+      sendEvent({ type: 'call:accept', callId }),
+    );
   }
   const ring = sendEvent({ type: 'call:ring', callId, calleeId: peer.id, topic });
-  return moveTo({ ...call, phase: 'outgoing' }, ring);
+  return createTransition({ ...call, phase: 'outgoing' }, ring);
 }
 
 function resumeCall(call: Call): CallTransition {
-  return moveTo(call, sendEvent({ type: 'call:resume', callId: call.id }));
+  return createTransition(call, sendEvent({ type: 'call:resume', callId: call.id }));
 }
 
 function failCall(call: Call, reason: LocalCallEndReason, now: number): CallTransition {
-  return moveTo(markEnded(call, reason, now), ...sendEnd(call, 'failed'));
+  return createTransition(markEnded(call, reason, now), ...sendEnd(call, 'failed'));
 }
 
 function sendEnd(call: Call, reason: ClientEventOf<'call:end'>['reason']): CallEffect[] {
@@ -209,6 +219,6 @@ function sendEvent(event: ClientEvent): CallEffect {
   return { type: 'send', event };
 }
 
-function moveTo(call: Call | null, ...effects: CallEffect[]): CallTransition {
+function createTransition(call: Call | null, ...effects: CallEffect[]): CallTransition {
   return { call, effects };
 }
