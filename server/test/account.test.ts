@@ -1,9 +1,14 @@
 import { toRoundChange } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
-import { escapeIdentifier } from 'pg';
 import { describe, expect, it } from 'vitest';
 
-import { createTestUser, startTestServer, TEST_PASSWORD, type TestUser } from './support';
+import {
+  createTestUser,
+  findTablesContaining,
+  startTestServer,
+  TEST_PASSWORD,
+  type TestUser,
+} from './support';
 import { uploadAvatar } from './support/media';
 import { syncChanges } from './support/sync';
 
@@ -11,21 +16,6 @@ const server = await startTestServer();
 
 function deleteAccount(user: TestUser, password = TEST_PASSWORD) {
   return user.request('DELETE', '/me', { password });
-}
-
-/** Returns the names of the tables in which any column of any row contains `text`. */
-async function findTablesContaining(text: string): Promise<string[]> {
-  const tables = await server.pool.query(
-    `select tablename from pg_tables where schemaname = 'public'`,
-  );
-  const tableNames = [];
-  for (const { tablename } of tables.rows) {
-    const query = `select from ${escapeIdentifier(tablename)} as t where strpos(t::text, $1) > 0`;
-    if ((await server.pool.query(query, [text])).rowCount) {
-      tableNames.push(tablename);
-    }
-  }
-  return tableNames;
 }
 
 describe('GET /me', () => {
@@ -80,11 +70,11 @@ describe('DELETE /me', () => {
     await uploadAvatar(user);
     await user.request('POST', '/videos/plan-for-bogey/unlock');
     await server.request('POST', '/auth/password-reset', { email: user.email });
-    expect(await findTablesContaining(user.id)).toHaveLength(7);
+    expect(await findTablesContaining(server, user.id)).toHaveLength(7);
 
     await deleteAccount(user);
 
-    expect(await findTablesContaining(user.id)).toEqual([]);
+    expect(await findTablesContaining(server, user.id)).toEqual([]);
   });
 
   it('invalidates the access token', async () => {

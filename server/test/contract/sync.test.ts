@@ -15,7 +15,7 @@ import {
 } from '@niblick/domain/test/builders';
 import { describe, expect, it } from 'vitest';
 
-import { pullAllPages, syncChanges } from '../support/sync';
+import { buildReviewedRoundChange, pullAllPages, syncChanges } from '../support/sync';
 import { IMPLEMENTATIONS } from './implementations';
 
 const EARLIER = '2026-05-01T09:00:00.000Z';
@@ -23,10 +23,6 @@ const LATER = '2026-07-01T09:00:00.000Z';
 
 function buildClubChanges(count: number) {
   return Array.from({ length: count }, () => toClubChange(buildClub()));
-}
-
-function buildReviewedRoundChange() {
-  return toRoundChange(buildPlayedRound({ stage: 'reviewed' }));
 }
 
 describe.each(IMPLEMENTATIONS)('POST /sync on the $name', ({ createClient }) => {

@@ -1,18 +1,17 @@
-import { toRoundChange } from '@niblick/domain';
-import { buildPlayedRound } from '@niblick/domain/test/builders';
 import { describe, expect, it } from 'vitest';
 
 import { createTestUser, startTestServer } from '../support';
-import { pullAllPages, syncChanges, type ApiClient } from '../support/sync';
+import {
+  buildReviewedRoundChange,
+  pullAllPages,
+  syncChanges,
+  type ApiClient,
+} from '../support/sync';
 import { createInstanceClient, lockTable, startInstanceProcess } from './support';
 
 const UNLOCK_PATH = '/videos/plan-for-bogey/unlock';
 
 const server = await startTestServer();
-
-function buildReviewedRoundChange() {
-  return toRoundChange(buildPlayedRound({ stage: 'reviewed' }));
-}
 
 /** Kills an instance while the request from `send` waits to write to `tableName`. */
 async function killDuringWrite(tableName: string, send: (client: ApiClient) => Promise<unknown>) {

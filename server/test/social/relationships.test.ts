@@ -6,6 +6,7 @@ import {
   createMutualFollowers,
   createTestUser,
   fetchAllPages,
+  findTablesContaining,
   postComment,
   postMessage,
   postReport,
@@ -133,16 +134,6 @@ it.each([
 });
 
 describe('deleting an account', () => {
-  async function findTablesContaining(text: string): Promise<string[]> {
-    const { rows } = await server.pool.query(
-      `select tablename from pg_tables where schemaname = 'public'
-        and query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text like $1
-        order by tablename`,
-      [`%${text}%`],
-    );
-    return rows.map((row) => row.tablename);
-  }
-
   it('leaves its ID in no table', async () => {
     const { alex, robin, threadId } = await createMutualFollowers(server);
     await postMessage(alex, threadId);
@@ -151,7 +142,7 @@ describe('deleting an account', () => {
     await postReport(alex, 'profile', robin.id);
     await postReport(robin, 'profile', alex.id);
     await alex.request('PUT', `/blocks/${(await createTestUser(server)).id}`);
-    expect(await findTablesContaining(alex.id)).toEqual(
+    expect(await findTablesContaining(server, alex.id)).toEqual(
       expect.arrayContaining([
         'blocks',
         'board_posts',
@@ -164,7 +155,7 @@ describe('deleting an account', () => {
 
     await alex.request('DELETE', '/me', { password: TEST_PASSWORD });
 
-    expect(await findTablesContaining(alex.id)).toEqual([]);
+    expect(await findTablesContaining(server, alex.id)).toEqual([]);
   });
 
   it('tells the other member of a read-only thread', async () => {

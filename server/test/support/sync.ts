@@ -1,4 +1,10 @@
-import type { SyncChange, SyncResponse } from '@niblick/domain';
+import {
+  toRoundChange,
+  type RecordChange,
+  type SyncChange,
+  type SyncResponse,
+} from '@niblick/domain';
+import { buildPlayedRound } from '@niblick/domain/test/builders';
 
 /** A signed-in user of the server or of the in-memory API. */
 export interface ApiClient {
@@ -7,6 +13,10 @@ export interface ApiClient {
     path: string,
     body?: unknown,
   ): Promise<{ status: number; body: ReturnType<typeof JSON.parse> }>;
+}
+
+export function buildReviewedRoundChange(): RecordChange {
+  return toRoundChange(buildPlayedRound({ stage: 'reviewed' }));
 }
 
 /** Sends one `POST /sync`, and throws unless it succeeds. */
