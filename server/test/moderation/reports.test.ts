@@ -127,16 +127,24 @@ describe('a sanction', () => {
     expect(await socket.getEvents('board:changed')).toHaveLength(1);
   });
 
-  it('hides the text of a message in the history and in the thread list', async () => {
+  it('hides the text of a message in the history', async () => {
     const { robin, threadId, applySanction } = await createReport('message');
 
     await applySanction('hide_message');
 
-    const hiddenMessage = { text: '', hidden: true };
     expect(await fetchAllPages(robin, `/threads/${threadId}/messages`)).toMatchObject([
-      hiddenMessage,
+      { text: '', hidden: true },
     ]);
-    expect(await fetchAllPages(robin, '/threads')).toMatchObject([{ lastMessage: hiddenMessage }]);
+  });
+
+  it('hides the text of a message in the thread list', async () => {
+    const { robin, applySanction } = await createReport('message');
+
+    await applySanction('hide_message');
+
+    expect(await fetchAllPages(robin, '/threads')).toMatchObject([
+      { lastMessage: { text: '', hidden: true } },
+    ]);
   });
 
   it('tells an open thread that a message is hidden', async () => {
@@ -219,10 +227,17 @@ describe('a suspension', () => {
     }
   });
 
+  it('refuses the user’s access token', async () => {
+    const { alex, threadId, applySanction } = await createReport('profile');
+
+    await applySanction('suspend_user');
+
+    expect((await postMessage(alex, threadId)).status).toBe(401);
+  });
+
   it('is undone by reinstating the user', async () => {
     const { alex, threadId, applySanction } = await createReport('profile');
     await applySanction('suspend_user');
-    expect((await postMessage(alex, threadId)).status).toBe(401);
 
     await moderator.submitForm(`/suspended/${alex.id}/reinstate`);
 

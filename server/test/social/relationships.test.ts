@@ -24,11 +24,20 @@ async function createStrangers() {
 }
 
 describe('search by friend ID', () => {
-  it('ignores case, spaces and hyphens, and returns only the public fields', async () => {
+  it('ignores case, spaces and hyphens', async () => {
+    const viewer = await createTestUser(server);
+    const robin = await createTestUser(server, { friendId: 'R8BN3HLE' });
+
+    const response = await viewer.request('GET', '/profiles?friendId=%20r8bn-3h%20le');
+
+    expect(response.body.items).toMatchObject([{ id: robin.id }]);
+  });
+
+  it('returns only the public fields', async () => {
     const viewer = await createTestUser(server);
     const robin = await createTestUser(server, { displayName: 'Robin', friendId: 'K7RM4XQ2' });
 
-    const response = await viewer.request('GET', '/profiles?friendId=%20k7rm-4x%20q2');
+    const response = await viewer.request('GET', '/profiles?friendId=K7RM4XQ2');
 
     expect(response.body.items).toEqual([
       {

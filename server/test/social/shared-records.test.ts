@@ -102,14 +102,22 @@ describe('the feed', () => {
     expect(items.map((item) => item.content.course).sort()).toEqual(['A', 'B', 'C', 'D', 'E']);
   });
 
-  it('lists the newest approval first, and no pending record', async () => {
+  it('lists the newest approval first', async () => {
     const { owner, viewer } = await createSharedRound();
     await createApprovedRound(server, owner, { course: 'Oak Hollow' });
-    await createPendingRound(owner, { course: 'Saltings' });
 
     const items = await fetchAllPages(viewer, '/records', { ownerId: owner.id });
 
     expect(items.map((item) => item.content.course)).toEqual(['Oak Hollow', 'Heron Marsh']);
+  });
+
+  it('lists no pending record', async () => {
+    const { owner, viewer } = await createSharedRound();
+    await createPendingRound(owner, { course: 'Saltings' });
+
+    const items = await fetchAllPages(viewer, '/records', { ownerId: owner.id });
+
+    expect(items.map((item) => item.content.course)).toEqual(['Heron Marsh']);
   });
 });
 
