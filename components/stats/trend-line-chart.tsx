@@ -13,7 +13,7 @@ const LINE_WIDTH = 2;
 const DOT_RADIUS = 3;
 const AREA_FILL = { fromOpacity: 0.16, toOpacity: 0.02 };
 
-export type TrendValue = { value: number; isNineHoleRound: boolean };
+type TrendValue = { value: number; isNineHoleRound: boolean };
 
 type TrendDatum = TrendValue & { index: number };
 

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { OPACITY, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'onBrand';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'onBrand';
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onPrimary',

@@ -7,7 +7,7 @@ const MAX_INTERVAL_COUNT = 4;
 /** The least distance from the axis minimum to the lowest value, so that every bar has height. */
 const MIN_BAR_VALUE = 8;
 
-export type AxisTick = { value: number; height: number };
+type AxisTick = { value: number; height: number };
 
 export type BarLayout<Item> = {
   bars: (Bar & { item: Item })[];

@@ -1,4 +1,4 @@
-export type ConfirmRequest = {
+type ConfirmRequest = {
   title: string;
   message: string;
   confirmLabel: string;
@@ -7,7 +7,7 @@ export type ConfirmRequest = {
   isDestructive?: boolean;
 };
 
-export type DialogOption<Value> = { label: string; value: Value; isDestructive?: boolean };
+type DialogOption<Value> = { label: string; value: Value; isDestructive?: boolean };
 
 export type ChooseRequest<Value> = {
   title: string;

@@ -1,4 +1,4 @@
-export type CsvFile = { fileName: string; content: string };
+type CsvFile = { fileName: string; content: string };
 
 /** Opens the system share sheet. Each method also resolves if the user dismisses the sheet. */
 export type Sharing = {

@@ -1,7 +1,7 @@
 import type { CaptureDevice, IceCandidate, IceConfiguration } from '@niblick/domain';
 import type { ComponentType } from 'react';
 
-export type CapturePermission = 'granted' | 'denied' | 'prompt';
+type CapturePermission = 'granted' | 'denied' | 'prompt';
 export type FacingMode = 'user' | 'environment';
 
 type SessionDescription = { type: 'offer' | 'answer'; sdp: string };

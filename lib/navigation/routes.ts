@@ -18,7 +18,7 @@ export type TabParamList = {
 };
 
 /** The values that a new practice session starts with. */
-export type PracticePreset = { issueId?: string; minutes?: number; balls?: number; notes?: string };
+type PracticePreset = { issueId?: string; minutes?: number; balls?: number; notes?: string };
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -7,7 +7,7 @@ import { getRetryDelayMs } from '@/lib/backoff';
 import { openSocketConnection, type SocketConnection } from '@/lib/realtime/socket-connection';
 
 /** `connectionId` is null until the server has authenticated the socket, and after it closes. */
-export type RealtimeState = { connectionId: string | null };
+type RealtimeState = { connectionId: string | null };
 
 export type RealtimeClient = {
   state: StoreApi<RealtimeState>;

@@ -5,7 +5,7 @@ import type { IceConfiguration } from '@niblick/domain';
 import type { Settings } from '../settings';
 
 /** coturn checks the expiry only when it creates an allocation, so a call can last longer. */
-export const TURN_CREDENTIAL_TTL_SECONDS = 600;
+const TURN_CREDENTIAL_TTL_SECONDS = 600;
 
 type RelaySettings = Pick<Settings, 'turnUrls' | 'turnSecret' | 'iceTransportPolicy'>;
 

@@ -22,7 +22,7 @@ function decodeCursor(text: string): Cursor {
   return { time, id: text.slice(separatorIndex + 1) };
 }
 
-export const cursorSchema = z
+const cursorSchema = z
   .string()
   .regex(CURSOR_PATTERN, 'Expected the nextCursor of an earlier page')
   .transform(decodeCursor);

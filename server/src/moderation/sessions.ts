@@ -18,7 +18,7 @@ const COOKIE_OPTIONS: CookieOptions = {
   sameSite: 'Strict',
 };
 
-export interface Moderator {
+interface Moderator {
   id: string;
   displayName: string;
   sessionId: string;

@@ -7,7 +7,7 @@ import { animateRoll, type Putt } from './balls';
 
 // Plan views have the center of the face at the origin, facing a target on the positive x axis.
 
-export function createPutterPlan(): Layer {
+function createPutterPlan(): Layer {
   return groupLayers(
     createRectangle([-19, -29, 19, 58], { fill: STEEL }, 6),
     createPath('M-16 0H-3', { stroke: INK, width: 2.5 }),
