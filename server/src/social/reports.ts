@@ -60,7 +60,7 @@ async function findTarget(
 
 /**
  * Stores a report with a copy of what the reporter sees, and returns its ID. Reporting a target
- * again while the report is open updates only the reason and the note.
+ * again while the report is open updates only the reason, and the note if there is a new one.
  */
 export async function createReport(
   db: Database,
@@ -87,7 +87,7 @@ export async function createReport(
     .onConflictDoUpdate({
       target: [reports.targetId, reports.targetType, reports.reporterId],
       targetWhere: sql`${reports.status} = 'open'`,
-      set: { reason: request.reason, note: request.note },
+      set: { reason: request.reason, note: request.note || undefined },
     })
     .returning({ id: reports.id });
   return requireFound(report);

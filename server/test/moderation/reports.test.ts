@@ -81,6 +81,20 @@ describe('an open report', () => {
     expect((await postReport(robin, 'profile', alex.id)).body.id).toBe(reportId);
   });
 
+  it('keeps its note when the same user reports again without one', async () => {
+    const { alex, robin } = await createMutualFollowers(server);
+    await robin.request('POST', '/reports', {
+      targetType: 'profile',
+      targetId: alex.id,
+      reason: 'spam',
+      note: 'Uses my photo',
+    });
+
+    await postReport(robin, 'profile', alex.id);
+
+    expect(await getReportsPage()).toContain('Uses my photo');
+  });
+
   it('leaves the queue when it is dismissed', async () => {
     const { reportId } = await createReport('post');
 
