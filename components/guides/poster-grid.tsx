@@ -7,6 +7,7 @@ import { POSTER_ASPECT_RATIO } from '@/components/guides/poster';
 import { PosterTile } from '@/components/guides/poster-tile';
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
+import { ScrollEdge, useScrollState } from '@/components/ui/scroll-edge';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { SPACING } from '@/constants/theme';
@@ -23,36 +24,41 @@ type PosterGridProps = { guides: GuideVideo[]; onSelect: (guide: GuideVideo) => 
 export function PosterGrid({ guides, onSelect }: PosterGridProps): ReactElement {
   const isOffline = useIsOffline();
   const refreshControl = useRefreshControl(useRefreshGuides());
+  const { isScrolled, onScroll } = useScrollState();
 
   return (
-    <FlashList
-      data={guides}
-      numColumns={COLUMN_COUNT}
-      keyExtractor={(guide) => guide.id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <PosterTile guide={item} onPress={() => onSelect(item)} />
-        </View>
-      )}
-      ListHeaderComponent={
-        isOffline ? (
-          <Notice
-            icon="wifi-off"
-            message="You're offline. You can still read any guide you have opened before."
-            style={styles.notice}
-          />
-        ) : null
-      }
-      ListFooterComponent={
-        <AppText variant="detail" color="secondaryText" align="center" style={styles.footnote}>
-          {`Every round you review earns ${REVIEWED_ROUND_POINTS} points.`}
-        </AppText>
-      }
-      // The default would keep the offline notice above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <ScrollEdge isVisible={isScrolled} />
+      <FlashList
+        data={guides}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(guide) => guide.id}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <PosterTile guide={item} onPress={() => onSelect(item)} />
+          </View>
+        )}
+        ListHeaderComponent={
+          isOffline ? (
+            <Notice
+              icon="wifi-off"
+              message="You're offline. You can still read any guide you have opened before."
+              style={styles.notice}
+            />
+          ) : null
+        }
+        ListFooterComponent={
+          <AppText variant="detail" color="secondaryText" align="center" style={styles.footnote}>
+            {`Every round you review earns ${REVIEWED_ROUND_POINTS} points.`}
+          </AppText>
+        }
+        // The default would keep the offline notice above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        onScroll={onScroll}
+      />
+    </>
   );
 }
 

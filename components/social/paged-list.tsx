@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SocialFallback, StaleDataNotice } from '@/components/social/query-states';
 import { Button } from '@/components/ui/button';
+import { ScrollEdge, useScrollState } from '@/components/ui/scroll-edge';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { SPACING } from '@/constants/theme';
@@ -51,27 +52,34 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(useRefreshSocial());
   const items = query.data?.items;
+  const { isScrolled, onScroll } = useScrollState();
 
   return (
-    <FlashList
-      data={items ?? []}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={
-        <>
-          {header}
-          {items && <StaleDataNotice query={query} />}
-        </>
-      }
-      ListEmptyComponent={items ? emptyState : <SocialFallback query={query} skeleton={skeleton} />}
-      ListFooterComponent={<NextPageButton query={query} label="Show more" />}
-      onEndReached={() => loadNextPage(query)}
-      // The default would keep a new first item above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <ScrollEdge isVisible={isScrolled} />
+      <FlashList
+        data={items ?? []}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={
+          <>
+            {header}
+            {items && <StaleDataNotice query={query} />}
+          </>
+        }
+        ListEmptyComponent={
+          items ? emptyState : <SocialFallback query={query} skeleton={skeleton} />
+        }
+        ListFooterComponent={<NextPageButton query={query} label="Show more" />}
+        onEndReached={() => loadNextPage(query)}
+        // The default would keep a new first item above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onScroll={onScroll}
+      />
+    </>
   );
 }
 

@@ -8,8 +8,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollEdge, useScrollState } from '@/components/ui/scroll-edge';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
-import { SPACING } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 import { BottomInsetContext } from '@/lib/bottom-inset';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -47,10 +48,14 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const { isScrolled, onScroll } = useScrollState();
 
   // The tab bar already covers the bottom safe area.
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = use(BottomInsetContext) + (isAboveTabBar ? 0 : insets.bottom);
+  const overlayHeight = use(BottomInsetContext);
+  const paddingBottom = overlayHeight + (isAboveTabBar ? 0 : insets.bottom);
   const safeAreaStyle = {
     paddingTop: safeTop ? insets.top : 0,
     paddingBottom,
@@ -65,22 +70,35 @@ export function Screen({
         {header}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.fill, padded && styles.gutter, contentStyle]}>{children}</View>
-          {hasFooter && <View style={styles.footer}>{footer}</View>}
+          {hasFooter && <View style={[styles.footer, styles.footerEdge]}>{footer}</View>}
         </KeyboardAvoidingView>
       </View>
     );
   }
 
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+  // With nothing pinned below it, content scrolls to the display's edge and ends above the inset.
+  const scrollInset = hasFooter || overlayHeight > 0 ? 0 : paddingBottom;
+
   return (
-    <View style={[styles.screen, safeAreaStyle]}>
+    <View style={[styles.screen, safeAreaStyle, { paddingBottom: paddingBottom - scrollInset }]}>
       {header}
+      <ScrollEdge isVisible={isScrolled} />
       <KeyboardAwareScrollView
         bottomOffset={(hasFooter ? footerHeight : 0) + FOCUSED_INPUT_MARGIN}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={styles.fill}
-        contentContainerStyle={[styles.scrollContent, padded && styles.gutter, contentStyle]}
+        contentContainerStyle={[
+          styles.scrollContent,
+          { paddingBottom: SPACING.xl + scrollInset },
+          padded && styles.gutter,
+          contentStyle,
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -88,7 +106,7 @@ export function Screen({
         <KeyboardStickyView
           offset={{ opened: paddingBottom }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
+          style={[styles.footer, isOverflowing && styles.footerEdge]}
         >
           {footer}
         </KeyboardStickyView>
@@ -101,11 +119,15 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   gutter: { paddingHorizontal: SPACING.gutter },
-  scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl },
+  scrollContent: { flexGrow: 1 },
   footer: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.md - SIZE.border,
+    paddingBottom: SPACING.md,
+    borderTopWidth: SIZE.border,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  footerEdge: { borderTopColor: colors.divider },
 }));

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ScrollEdge, useScrollState } from '@/components/ui/scroll-edge';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { SPACING } from '@/constants/theme';
@@ -47,27 +48,33 @@ export function SectionedList<Item>({
   onRefresh,
   onEndReached,
 }: SectionedListProps<Item>): ReactElement {
+  const { isScrolled, onScroll } = useScrollState();
+
   return (
-    <FlashList
-      data={flattenSections(sections, getItemKey)}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.kind}
-      renderItem={({ item: entry }) =>
-        entry.kind === 'header' ? (
-          <SectionHeader title={entry.section.title} detail={entry.section.detail} />
-        ) : (
-          renderItem(entry.item)
-        )
-      }
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      refreshControl={useRefreshControl(onRefresh)}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      // Otherwise a row that is added at the top appears above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <ScrollEdge isVisible={isScrolled} />
+      <FlashList
+        data={flattenSections(sections, getItemKey)}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.kind}
+        renderItem={({ item: entry }) =>
+          entry.kind === 'header' ? (
+            <SectionHeader title={entry.section.title} detail={entry.section.detail} />
+          ) : (
+            renderItem(entry.item)
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        refreshControl={useRefreshControl(onRefresh)}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        // Otherwise a row that is added at the top appears above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        onScroll={onScroll}
+      />
+    </>
   );
 }
 
