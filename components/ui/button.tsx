@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
   },
@@ -98,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { borderWidth: SIZE.border, borderColor: colors.outline },
   destructive: { borderWidth: SIZE.border, borderColor: colors.error },
   text: { minHeight: SIZE.touchTarget, paddingHorizontal: 0 },
-  onBrand: { backgroundColor: colors.onBrand },
+  onBrand: { paddingHorizontal: SPACING.gutter, backgroundColor: colors.onBrand },
   disabled: { opacity: OPACITY.disabled },
   label: { flexShrink: 1 },
 }));

@@ -60,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: SIZE.border,
     backgroundColor: colors.divider,
   },
-  tabs: { flexDirection: 'row', gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
+  tabs: { flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
   tab: {
     minHeight: SIZE.touchTarget,
     minWidth: SIZE.touchTarget,
