@@ -26,5 +26,5 @@ export function PointsBalance(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  balance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  balance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NewRoundMenu } from '@/components/rounds/new-round-menu';
 import { SyncIndicator } from '@/components/sync/sync-indicator';
@@ -47,7 +47,11 @@ export function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean
         actions={
           <>
             {!isLogEmpty && <NewRoundMenu />}
-            <AppPressable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
+            <AppPressable
+              aria-label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+              style={styles.avatar}
+            >
               <Avatar name={profile.displayName} uri={avatarUrl} />
             </AppPressable>
           </>
@@ -57,3 +61,5 @@ export function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean
     </>
   );
 }
+
+const styles = StyleSheet.create({ avatar: { marginRight: SPACING.md } });

@@ -27,7 +27,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.gutter,
+    paddingLeft: SPACING.gutter,
+    // An IconButton's own padding makes up the rest of the gutter.
+    paddingRight: SPACING.sm,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
