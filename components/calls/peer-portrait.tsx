@@ -72,7 +72,7 @@ export function PeerPortrait({ peer, isPulsing = false }: PeerPortraitProps): Re
           ))}
         </Svg>
       </Animated.View>
-      <ProfileAvatar profile={peer} size="xl" />
+      <ProfileAvatar profile={peer} size="xl" isOnBrand />
     </View>
   );
 }

@@ -18,17 +18,26 @@ type AvatarProps = {
   /** An absolute image URL. The initial of `name` shows until it loads, and if it fails. */
   uri?: string | null;
   size?: keyof typeof AVATAR_SIZES;
+  /** Keeps the disc light in both themes, for the brand surface. */
+  isOnBrand?: boolean;
 };
 
-export function Avatar({ name, uri, size = 'md' }: AvatarProps): ReactElement {
+export function Avatar({ name, uri, size = 'md', isOnBrand = false }: AvatarProps): ReactElement {
   const styles = useStyles();
   const { diameter, textVariant } = AVATAR_SIZES[size];
   // Array.from splits by code point, so a surrogate pair stays whole.
   const initial = Array.from(name.trim())[0]?.toUpperCase();
 
   return (
-    <View aria-hidden style={[styles.avatar, { width: diameter, height: diameter }]}>
-      <AppText variant={textVariant} color="primary" allowFontScaling={false}>
+    <View
+      aria-hidden
+      style={[styles.avatar, isOnBrand && styles.onBrand, { width: diameter, height: diameter }]}
+    >
+      <AppText
+        variant={textVariant}
+        color={isOnBrand ? 'brand' : 'primary'}
+        allowFontScaling={false}
+      >
         {initial}
       </AppText>
       {typeof uri === 'string' && (
@@ -52,4 +61,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.primaryContainer,
   },
+  onBrand: { backgroundColor: colors.onBrandSecondary },
 }));

@@ -4,9 +4,12 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { useMediaUrl } from '@/lib/api/use-media-url';
 
-type ProfileAvatarProps = { profile: PublicProfile } & Pick<ComponentProps<typeof Avatar>, 'size'>;
+type ProfileAvatarProps = { profile: PublicProfile } & Pick<
+  ComponentProps<typeof Avatar>,
+  'size' | 'isOnBrand'
+>;
 
-export function ProfileAvatar({ profile, size }: ProfileAvatarProps): ReactElement {
+export function ProfileAvatar({ profile, ...avatarProps }: ProfileAvatarProps): ReactElement {
   const uri = useMediaUrl(profile.avatarUrl);
-  return <Avatar name={profile.displayName} uri={uri} size={size} />;
+  return <Avatar name={profile.displayName} uri={uri} {...avatarProps} />;
 }

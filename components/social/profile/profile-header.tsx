@@ -27,7 +27,7 @@ export function ProfileHeader({ profile }: { profile: SocialProfile }): ReactEle
   return (
     <View style={styles.header}>
       <ContourPanel>
-        <ProfileAvatar profile={profile} size="lg" />
+        <ProfileAvatar profile={profile} size="lg" isOnBrand />
       </ContourPanel>
       <View>
         <AppText role="heading" variant={isLongName ? 'headline' : 'title'}>
