@@ -44,7 +44,15 @@ export function DayCell({
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.day,
+          hasBookedRound && styles.booked,
+          hasPlayedRound && styles.played,
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      >
         <AppText
           variant="listTitle"
           color={isSelected ? 'background' : 'text'}
@@ -72,6 +80,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: SIZE.border,
     borderColor: colors.background,
   },
+  booked: { backgroundColor: colors.bookedContainer },
+  played: { backgroundColor: colors.primaryContainer },
   today: { borderColor: colors.text },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   dots: { height: SPACING.lg, flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
