@@ -1,26 +1,26 @@
 import type { Club } from '@niblick/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { ClubHead } from '@/components/clubs/club-artwork';
 import { groupByMonth } from '@/components/log/group-by-month';
-import { RecordTitle } from '@/components/log/record-title';
+import { RecordPanel } from '@/components/log/record-panel';
 import { RoundRow } from '@/components/log/round-row';
 import { useConfirmedDeletion } from '@/components/log/use-confirmed-deletion';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Metric, MetricRow } from '@/components/ui/metric';
-import { Notice } from '@/components/ui/notice';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
-import { SPACING } from '@/constants/theme';
+import { StateIcon, StateLayout } from '@/components/ui/state-layout';
 import { useClub, useClubsWithRoundCounts } from '@/lib/data/clubs';
 import { useClubRounds } from '@/lib/data/rounds';
 import { useSyncNow } from '@/lib/data/sync-status';
 import { useApplyEdit } from '@/lib/data/use-apply-edit';
 import { deleteClub, updateClub } from '@/lib/db/club-edits';
 import { CLUB_TYPE_LABELS, formatLoft } from '@/lib/format/club';
+import { formatRecordDate } from '@/lib/format/dates';
 import { formatCount, joinDetails } from '@/lib/format/text';
 import type { StackScreenProps } from '@/lib/navigation/routes';
 
@@ -57,30 +57,42 @@ export function ClubDetailScreen({
         getItemKey={(round) => round.id}
         renderItem={(round) => <RoundRow round={round} />}
         header={
-          <>
-            <RecordTitle
-              kicker={joinDetails(
-                CLUB_TYPE_LABELS[club.type],
-                club.active ? 'In the bag' : 'Retired',
-              )}
-              title={club.name}
-            />
-            <MetricRow>
-              <Metric value={formatCount(roundCount, 'round')} label="Used off the tee" />
-              <Metric value={club.loft === null ? null : formatLoft(club.loft)} label="Loft" />
-            </MetricRow>
-          </>
+          <ClubSummary club={club} roundCount={roundCount} lastUsedDate={rounds.data[0]?.date} />
         }
         emptyState={
-          <Notice
+          <StateLayout
+            illustration={<StateIcon name="flag-triangle-right" />}
+            title="No tee shots yet"
             message="Pick this club off the tee on your scorecard, and the round will be listed here."
-            style={styles.notice}
           />
         }
         onRefresh={syncNow}
         onEndReached={rounds.loadMore}
       />
     </Screen>
+  );
+}
+
+type ClubSummaryProps = { club: Club; roundCount: number; lastUsedDate?: string };
+
+function ClubSummary({ club, roundCount, lastUsedDate }: ClubSummaryProps): ReactElement {
+  const loftText = club.loft === null ? null : formatLoft(club.loft);
+  const lastUsedText = lastUsedDate ? formatRecordDate(lastUsedDate, 'dayMonth') : null;
+
+  return (
+    <>
+      <RecordPanel
+        kicker={joinDetails(CLUB_TYPE_LABELS[club.type], club.active ? 'In the bag' : 'Retired')}
+        title={club.name}
+        emblem={<ClubHead type={club.type} color="onBrand" faceColor="brand" />}
+      >
+        <Metric value={loftText} label="Loft" color="onBrand" />
+      </RecordPanel>
+      <MetricRow>
+        <Metric value={formatCount(roundCount, 'round')} label="Used off the tee" size="small" />
+        <Metric value={lastUsedText} label="Last used" size="small" />
+      </MetricRow>
+    </>
   );
 }
 
@@ -107,5 +119,3 @@ function ClubActions({ club, canDelete }: { club: Club; canDelete: boolean }): R
     </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginTop: SPACING.xl } });

@@ -4,17 +4,22 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ClubMedallion } from '@/components/clubs/club-artwork';
 import { ClubLimitNotice } from '@/components/clubs/club-limit-notice';
 import { RecordFormScreen } from '@/components/log/record-form-screen';
-import { FormChipField } from '@/components/ui/form-chip-field';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { FormTileField } from '@/components/ui/form-tile-field';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { useClub, useClubs } from '@/lib/data/clubs';
 import { addClub, updateClub } from '@/lib/db/club-edits';
 import { CLUB_TYPE_LABELS } from '@/lib/format/club';
 import type { StackScreenProps } from '@/lib/navigation/routes';
 
-const TYPE_OPTIONS = CLUB_TYPES.map((type) => ({ value: type, label: CLUB_TYPE_LABELS[type] }));
+const TYPE_OPTIONS = CLUB_TYPES.map((type) => ({
+  value: type,
+  label: CLUB_TYPE_LABELS[type],
+  illustration: <ClubMedallion type={type} />,
+}));
 
 export function ClubFormScreen({ route }: StackScreenProps<'ClubForm'>): ReactElement {
   const { clubId = null } = route.params;
@@ -54,7 +59,7 @@ function ClubForm({ club }: { club: Club | null }): ReactElement {
         placeholder="7 iron"
         returnKeyType="done"
       />
-      <FormChipField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <FormTileField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
       <FormTextField
         control={form.control}
         name="loft"

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IssueRow } from '@/components/issues/issue-row';
-import { RecordTitle } from '@/components/log/record-title';
+import { RecordPanel } from '@/components/log/record-panel';
 import { useConfirmedDeletion } from '@/components/log/use-confirmed-deletion';
+import { BallBasket } from '@/components/practice/ball-basket';
 import { PracticeSocialSections } from '@/components/social/publish/own-record-sections';
 import { AppText } from '@/components/ui/app-text';
 import { DeleteRow } from '@/components/ui/delete-row';
@@ -57,10 +58,15 @@ export function PracticeDetailScreen({
   );
   return (
     <Screen header={<StackHeader title="Practice" action={editButton} />} onRefresh={syncNow}>
-      <RecordTitle kicker="Practice session" title={formatRecordDate(session.date, 'longDate')} />
+      <RecordPanel
+        kicker="Practice session"
+        title={formatRecordDate(session.date, 'longDate')}
+        emblem={<BallBasket />}
+      >
+        <Metric value={session.minutes} label="Minutes" color="onBrand" />
+      </RecordPanel>
       <MetricRow>
-        <Metric value={session.minutes} label="Minutes" />
-        <Metric value={formatInteger(session.balls)} label="Balls hit" />
+        <Metric value={formatInteger(session.balls)} label="Balls hit" size="small" />
         <Metric
           value={
             parseHundredths(session.cost) === 0
@@ -68,12 +74,13 @@ export function PracticeDetailScreen({
               : formatCost(session.cost, session.currency)
           }
           label="Cost"
+          size="small"
         />
       </MetricRow>
       {session.notes !== '' && (
         <>
           <SectionHeader title="Notes" />
-          <AppText selectable style={styles.notes}>
+          <AppText selectable variant="prose" style={styles.notes}>
             {session.notes}
           </AppText>
         </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ClubMedallion } from '@/components/clubs/club-artwork';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -13,6 +14,7 @@ export function ClubRow({ club }: { club: ClubWithRoundCount }): ReactElement {
 
   return (
     <ListRow
+      leading={<ClubMedallion type={club.type} />}
       title={club.name}
       titleColor={club.active ? 'text' : 'secondaryText'}
       subtitle={describeClub(club)}

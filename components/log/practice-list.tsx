@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { groupByMonth } from '@/components/log/group-by-month';
 import { ListFallback } from '@/components/log/list-fallback';
 import { LogEmptyState } from '@/components/log/log-empty-state';
+import { BallBasket } from '@/components/practice/ball-basket';
 import { PracticeRow } from '@/components/practice/practice-row';
 import { Button } from '@/components/ui/button';
 import { SectionedList } from '@/components/ui/sectioned-list';
@@ -33,6 +34,7 @@ export function PracticeList(): ReactElement {
       )}
       emptyState={
         <LogEmptyState
+          emblem={<BallBasket />}
           title="No practice yet"
           message="Log the minutes and the balls, and link them to what you’re working on."
         >

@@ -8,10 +8,12 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordPanel } from '@/components/log/record-panel';
+import { BallBasket } from '@/components/practice/ball-basket';
 import { ScoreHeadline } from '@/components/rounds/score-headline';
 import { ScorecardTable } from '@/components/rounds/scorecard-table';
 import { AppText } from '@/components/ui/app-text';
-import { Metric, MetricRow } from '@/components/ui/metric';
+import { Metric } from '@/components/ui/metric';
 import { SPACING } from '@/constants/theme';
 import { formatRecordDate } from '@/lib/format/dates';
 import { formatCount, formatInteger, joinDetails } from '@/lib/format/text';
@@ -50,16 +52,21 @@ function SharedRoundView({ round }: { round: SharedRound }): ReactElement {
 function SharedPracticeView({ practice }: { practice: SharedPractice }): ReactElement {
   return (
     <View>
-      <AppText variant="label" color="tertiaryText">
-        {joinDetails('Practice', formatRecordDate(practice.date, 'shortDate'))}
-      </AppText>
-      <MetricRow>
-        <Metric value={practice.minutes} label="Minutes" />
-        <Metric value={formatInteger(practice.balls)} label="Balls" />
-      </MetricRow>
-      {practice.notes !== '' && <AppText style={styles.notes}>{practice.notes}</AppText>}
+      <RecordPanel
+        kicker="Practice session"
+        title={formatRecordDate(practice.date, 'longDate')}
+        emblem={<BallBasket />}
+      >
+        <Metric value={practice.minutes} label="Minutes" color="onBrand" />
+        <Metric value={formatInteger(practice.balls)} label="Balls" color="onBrand" />
+      </RecordPanel>
+      {practice.notes !== '' && (
+        <AppText variant="prose" style={styles.notes}>
+          {practice.notes}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notes: { marginTop: SPACING.lg } });
+const styles = StyleSheet.create({ notes: { marginTop: SPACING.md } });

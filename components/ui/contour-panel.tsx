@@ -12,6 +12,8 @@ export const FLAG_CLEARANCE = 64;
 type ContourPanelProps = {
   /** `card` is rounded, with the green in its corner; `hero` is square, and the green fills it. */
   variant?: 'card' | 'hero';
+  /** SVG content that replaces the flag of a card. */
+  emblem?: ReactElement;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
@@ -19,6 +21,7 @@ type ContourPanelProps = {
 /** The brand surface. Text on it uses the `onBrand` and `onBrandSecondary` colours. */
 export function ContourPanel({
   variant = 'card',
+  emblem,
   style,
   children,
 }: ContourPanelProps): ReactElement {
@@ -27,25 +30,27 @@ export function ContourPanel({
   return (
     <View style={[styles.panel, styles[variant], style]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.artwork]}>
-        {variant === 'card' ? <CardArtwork /> : <HeroArtwork />}
+        {variant === 'card' ? <CardArtwork emblem={emblem} /> : <HeroArtwork />}
       </View>
       {children}
     </View>
   );
 }
 
-const CardArtwork = memo(function CardArtwork(): ReactElement {
+const CardArtwork = memo(function CardArtwork({ emblem }: { emblem?: ReactElement }): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <Svg width={230} height={150} viewBox="-174 -98 230 150">
+    <Svg width={230} height={150} viewBox="-182 -98 230 150">
       <ContourRings ringCount={9} spacing={17} color={colors.onBrandSecondary} />
-      <Flagstick
-        height={70}
-        poleColor={colors.onBrand}
-        flagColor={colors.flag}
-        cupColor={colors.brandShadow}
-      />
+      {emblem ?? (
+        <Flagstick
+          height={70}
+          poleColor={colors.onBrand}
+          flagColor={colors.flag}
+          cupColor={colors.brandShadow}
+        />
+      )}
     </Svg>
   );
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING, type ColorName } from '@/constants/theme';
@@ -19,6 +19,8 @@ export function Metric({
   color = 'text',
   size = 'regular',
 }: MetricProps): ReactElement {
+  const mutedColor = color === 'onBrand' ? 'onBrandSecondary' : 'tertiaryText';
+
   return (
     <View
       accessible
@@ -28,20 +30,22 @@ export function Metric({
     >
       <AppText
         variant={size === 'small' ? 'metricSmall' : 'metric'}
-        color={value === null ? 'tertiaryText' : color}
+        color={value === null ? mutedColor : color}
       >
         {value ?? '–'}
       </AppText>
-      <AppText variant="label" color="tertiaryText">
+      <AppText variant="label" color={mutedColor}>
         {label}
       </AppText>
     </View>
   );
 }
 
+type MetricRowProps = { style?: StyleProp<ViewStyle>; children: ReactNode };
+
 /** Spreads Metrics across the page, and wraps them when they do not fit. */
-export function MetricRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+export function MetricRow({ style, children }: MetricRowProps): ReactElement {
+  return <View style={[styles.row, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
