@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Issue,
   ISSUE_CATEGORIES,
+  type IssueCategory,
   issueFormSchema,
   type IssueFields,
   updateFields,
@@ -10,19 +11,37 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ClubMedallion } from '@/components/clubs/club-artwork';
 import { RecordFormScreen } from '@/components/log/record-form-screen';
-import { FormChipField } from '@/components/ui/form-chip-field';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { FormTileField } from '@/components/ui/form-tile-field';
+import { Icon } from '@/components/ui/icon';
+import { Medallion } from '@/components/ui/medallion';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { useIssue } from '@/lib/data/issues';
 import { addIssue, updateIssue } from '@/lib/db/issue-edits';
 import type { RecordEdit } from '@/lib/db/record-store';
 import { ISSUE_CATEGORY_LABELS } from '@/lib/format/issue';
+import { ISSUE_MEASURE_LABELS } from '@/lib/format/issue-progress';
 import type { StackScreenProps } from '@/lib/navigation/routes';
+
+const CATEGORY_ILLUSTRATIONS: Record<IssueCategory, ReactElement> = {
+  putting: <ClubMedallion type="putter" />,
+  tee: <ClubMedallion type="driver" />,
+  approach: <ClubMedallion type="iron" />,
+  short_game: <ClubMedallion type="wedge" />,
+  other: (
+    <Medallion>
+      <Icon name="flag-triangle-right" color="primary" />
+    </Medallion>
+  ),
+};
 
 const CATEGORY_OPTIONS = ISSUE_CATEGORIES.map((category) => ({
   value: category,
   label: ISSUE_CATEGORY_LABELS[category],
+  description: ISSUE_MEASURE_LABELS[category],
+  illustration: CATEGORY_ILLUSTRATIONS[category],
 }));
 
 export function IssueFormScreen({ route }: StackScreenProps<'IssueForm'>): ReactElement {
@@ -63,7 +82,7 @@ function IssueForm({ issue }: { issue: Issue | null }): ReactElement {
         placeholder="Thin chips from tight lies"
         returnKeyType="done"
       />
-      <FormChipField
+      <FormTileField
         control={form.control}
         name="category"
         label="Part of the game"
