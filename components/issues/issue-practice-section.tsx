@@ -1,12 +1,10 @@
 import { calculatePracticeTotals, type PracticeSession } from '@niblick/domain';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PracticeRow } from '@/components/practice/practice-row';
-import { AppText } from '@/components/ui/app-text';
+import { Footnote } from '@/components/stats/footnote';
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SPACING } from '@/constants/theme';
 import { formatMinutes } from '@/lib/format/practice';
 import { formatCount, joinDetails } from '@/lib/format/text';
 
@@ -19,9 +17,7 @@ export function IssuePracticeSection({ sessions }: { sessions: PracticeSession[]
     return (
       <>
         <SectionHeader title="Practice" />
-        <AppText color="secondaryText" style={styles.emptyText}>
-          No practice logged for this yet.
-        </AppText>
+        <Footnote>No practice logged for this yet.</Footnote>
       </>
     );
   }
@@ -45,5 +41,3 @@ export function IssuePracticeSection({ sessions }: { sessions: PracticeSession[]
     </>
   );
 }
-
-const styles = StyleSheet.create({ emptyText: { marginTop: SPACING.md } });

@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Footnote } from '@/components/stats/footnote';
 import { MiniBarChart, type MiniBar } from '@/components/stats/mini-bar-chart';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -16,7 +15,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonList } from '@/components/ui/skeleton';
-import { SPACING, type ColorName } from '@/constants/theme';
+import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
 import { useIssueProgress } from '@/lib/data/issue-progress';
 import {
   describeIssueProgress,
@@ -24,8 +23,10 @@ import {
   ISSUE_MEASURE_LABELS,
 } from '@/lib/format/issue-progress';
 import { formatCount } from '@/lib/format/text';
+import { useTheme } from '@/lib/theme';
 
-const BAR_SPACING = 18;
+const MAX_BAR_HEIGHT = 84;
+const MAX_BAR_WIDTH = 56;
 
 type ProgressProps = { category: IssueCategory; progress: IssueProgress };
 
@@ -47,22 +48,28 @@ function ProgressContent({ issue }: { issue: Issue }): ReactElement {
   }
   const { category } = issue;
   const baseline = progress.before.average;
+  const summary = describeIssueProgress(category, progress);
 
+  if (baseline === null) {
+    return <Notice icon="chart-column" message={summary} style={styles.notice} />;
+  }
   return (
     <>
-      {baseline !== null && (
-        <View style={styles.comparison}>
-          <ProgressFigures category={category} progress={progress} baseline={baseline} />
-          <ProgressChart category={category} progress={progress} />
-        </View>
-      )}
-      <Footnote>{describeIssueProgress(category, progress)}</Footnote>
+      <ProgressFigures category={category} progress={progress} baseline={baseline} />
+      <ProgressChart category={category} progress={progress} />
+      <View aria-hidden style={styles.legend}>
+        <LegendItem label="Before practice" color="primaryMuted" />
+        {progress.since.measurements.length > 0 && <LegendItem label="Since" color="primary" />}
+      </View>
+      <AppText variant="prose" style={styles.summary}>
+        {summary}
+      </AppText>
       {progress.shouldSuggestOvercome && (
         <Notice
           tone="highlight"
           icon="trophy"
           message={`Your last ${OVERCOME_ROUND_COUNT} rounds all beat your earlier average. Time to mark it overcome?`}
-          style={styles.suggestion}
+          style={styles.notice}
         />
       )}
     </>
@@ -95,11 +102,11 @@ function ProgressFigures({
         }
         style={styles.figures}
       >
-        <AppText variant="metric">{beforeText}</AppText>
+        <AppText variant="display">{beforeText}</AppText>
         {sinceText !== null && (
           <>
-            <Icon name="arrow-right" size="md" color="secondaryText" />
-            <AppText variant="metric" color={direction === 'better' ? 'primary' : 'text'}>
+            <Icon name="arrow-right" color="secondaryText" />
+            <AppText variant="display" color={direction === 'better' ? 'primary' : 'text'}>
               {sinceText}
             </AppText>
           </>
@@ -114,12 +121,20 @@ function ProgressFigures({
   );
 }
 
-function buildBars({ measurements }: ProgressPeriod, color: ColorName): MiniBar[] {
-  return measurements.map(({ round, value }) => ({ key: round.id, value, color }));
+function buildBars(category: IssueCategory, period: ProgressPeriod, color: ColorName): MiniBar[] {
+  return period.measurements.map(({ round, value }) => ({
+    key: round.id,
+    value,
+    color,
+    valueLabel: formatIssueMeasure(category, value),
+  }));
 }
 
 function ProgressChart({ category, progress: { before, since } }: ProgressProps): ReactElement {
-  const bars = [...buildBars(before, 'primaryMuted'), ...buildBars(since, 'primary')];
+  const bars = [
+    ...buildBars(category, before, 'primaryMuted'),
+    ...buildBars(category, since, 'primary'),
+  ];
   const listValues = ({ measurements }: ProgressPeriod): string =>
     measurements.map(({ value }) => formatIssueMeasure(category, value)).join(', ') || 'none';
 
@@ -127,21 +142,32 @@ function ProgressChart({ category, progress: { before, since } }: ProgressProps)
     <MiniBarChart
       bars={bars}
       aria-label={`Rounds before practice: ${listValues(before)}. Rounds since: ${listValues(since)}.`}
-      style={[styles.chart, { maxWidth: bars.length * BAR_SPACING }]}
+      maxBarHeight={MAX_BAR_HEIGHT}
+      style={[styles.chart, { maxWidth: bars.length * MAX_BAR_WIDTH }]}
     />
   );
 }
 
+function LegendItem({ label, color }: { label: string; color: ColorName }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.legendItem}>
+      <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+      <AppText variant="detail" color="secondaryText">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  comparison: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: SPACING.lg,
-    marginTop: SPACING.md,
-  },
-  figureColumn: { maxWidth: '65%' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  chart: { flex: 1 },
-  suggestion: { marginTop: SPACING.md },
+  figureColumn: { marginTop: SPACING.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  chart: { marginTop: SPACING.lg },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: SPACING.sm },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  swatch: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full },
+  summary: { marginTop: SPACING.md },
+  notice: { marginTop: SPACING.md },
 });

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SPACING, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 
-const MAX_BAR_HEIGHT = 56;
+const DEFAULT_MAX_BAR_HEIGHT = 56;
 /** Keeps the lowest value visible. */
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 4;
@@ -18,11 +18,17 @@ export type MiniBar = {
   axisLabel?: string;
 };
 
-type MiniBarChartProps = { bars: MiniBar[]; 'aria-label': string; style?: StyleProp<ViewStyle> };
+type MiniBarChartProps = {
+  bars: MiniBar[];
+  maxBarHeight?: number;
+  'aria-label': string;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A row of bars that rise from zero, or from the lowest value when that is negative. */
 export function MiniBarChart({
   bars,
+  maxBarHeight = DEFAULT_MAX_BAR_HEIGHT,
   'aria-label': accessibleName,
   style,
 }: MiniBarChartProps): ReactElement {
@@ -30,7 +36,7 @@ export function MiniBarChart({
   const values = bars.map((bar) => bar.value);
   const minValue = Math.min(0, ...values);
   const valueRange = Math.max(...values) - minValue;
-  const heightPerUnit = valueRange === 0 ? 0 : MAX_BAR_HEIGHT / valueRange;
+  const heightPerUnit = valueRange === 0 ? 0 : maxBarHeight / valueRange;
 
   return (
     <View accessible role="img" aria-label={accessibleName} style={[styles.chart, style]}>
@@ -55,6 +61,7 @@ function BarLabel({ text, color }: { text: string; color: ColorName }): ReactEle
       color={color}
       align="center"
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      style={styles.label}
     >
       {text}
     </AppText>
@@ -64,5 +71,7 @@ function BarLabel({ text, color }: { text: string; color: ColorName }): ReactEle
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
   column: { flex: 1, gap: SPACING.xs },
+  // A label may be wider than its bar.
+  label: { marginHorizontal: -SPACING.sm },
   bar: { borderTopLeftRadius: BAR_RADIUS, borderTopRightRadius: BAR_RADIUS },
 });
