@@ -96,6 +96,14 @@ test('a bag over the limit', async ({ openApp }) => {
   await captureScreen(page, 'club-detail-unused');
 });
 
+test('an issue in practice', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await page.getByRole('button', { name: /^Three-putts/ }).click();
+
+  await expect(page.getByRole('img', { name: /^Rounds before practice/ })).toBeVisible();
+  await captureScreen(page, 'issue-detail');
+});
+
 test('issue detail and form', async ({ openApp }) => {
   const page = await openApp(await signInSeededUser());
   await openLog(page, 'Issues');

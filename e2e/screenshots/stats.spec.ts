@@ -3,7 +3,14 @@ import { buildHoles, buildPracticeSession, repeatValue } from '@niblick/domain/t
 import { buildDailyRounds } from '@niblick/domain/test/history-builders';
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, scrollToTop, test } from '../support';
+import {
+  captureScreen,
+  captureState,
+  expect,
+  scrollToTop,
+  signInSeededUser,
+  test,
+} from '../support';
 import { getBarChart, openStats } from '../support/stats';
 import { startTouchDrag } from '../support/touch';
 
@@ -100,4 +107,11 @@ test('handicap method', async ({ openApp }) => {
 
   await captureScreen(page, 'stats-handicap');
   await captureSection(page, 'Rated rounds', 'stats-handicap-rounds');
+});
+
+test('a full season', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await page.getByRole('tab', { name: 'Stats' }).click();
+
+  await captureState(page, 'Average by par', 'stats');
 });

@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureScreen,
+  createTestUser,
+  expect,
+  getVisibleText,
+  pressButton,
+  signInSeededUser,
+  test,
+} from '../support';
+import { openLog } from '../support/log';
+import { applyFontScale } from './font-scale';
+
+const TABS = [
+  { tabName: 'Home', expectedText: 'Rain gear' },
+  { tabName: 'Log', expectedText: 'Coming up' },
+  { tabName: 'Stats', expectedText: 'Average by par' },
+  { tabName: 'Guides', expectedText: 'The ladder drill' },
+  { tabName: 'Fairway', expectedText: 'Robin Hale' },
+];
+
+async function captureLargeText(page: Page, expectedText: string, name: string) {
+  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  await applyFontScale(page, 2);
+  await captureScreen(page, `large-text-${name}`);
+}
+
+for (const { tabName, expectedText } of TABS) {
+  test(tabName, async ({ openApp }) => {
+    const page = await openApp(await signInSeededUser());
+    await expect(page.getByRole('checkbox', { name: 'Tees' })).toBeVisible();
+    await page.getByRole('tab', { name: tabName }).click();
+
+    await captureLargeText(page, expectedText, tabName.toLowerCase());
+  });
+}
+
+test('sign-in', async ({ openApp }) => {
+  await captureLargeText(await openApp(null), 'Forgot it?', 'sign-in');
+});
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await pressButton(page, 'Settings');
+
+  await captureLargeText(page, 'Round reminders', 'settings');
+});
+
+test('issue', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await pressButton(page, /^Three-putts/);
+
+  await captureLargeText(page, 'Before practice', 'issue');
+});
+
+test('round', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await openLog(page, 'Rounds');
+  await pressButton(page, /Your best/);
+
+  await captureLargeText(page, 'See recap', 'round');
+});
+
+test('round form', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await pressButton(page, 'Book your first round');
+
+  await captureLargeText(page, 'Tee time', 'round-form');
+});
+
+test('scorecard', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await pressButton(page, 'Play now');
+  await page.getByRole('textbox', { name: 'Course' }).fill('Heron Marsh');
+  await pressButton(page, 'Start round');
+
+  await captureLargeText(page, 'Suggested', 'scorecard');
+});
