@@ -70,9 +70,15 @@ export function TabNavigator(): ReactElement {
           ...getTabOptions('Fairway', 'users'),
           tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
           tabBarBadgeStyle: {
-            end: -SPACING.md,
-            color: colors.onPrimary,
+            top: -SPACING.xs,
+            end: -SPACING.sm,
+            color: colors.brandShadow,
+            backgroundColor: colors.flag,
             fontSize: TYPOGRAPHY.caption.fontSize,
+            fontWeight: TYPOGRAPHY.caption.fontWeight,
+            outlineWidth: 2 * SIZE.border,
+            outlineStyle: 'solid',
+            outlineColor: colors.card,
           },
           tabBarAccessibilityLabel: unreadCount > 0 ? `Fairway, ${unreadCount} unread` : undefined,
         }}
