@@ -11,6 +11,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
+import { SPACING } from '@/constants/theme';
 import { useRoundsBetween } from '@/lib/data/rounds';
 import { useSyncNow } from '@/lib/data/sync-status';
 import { formatCalendarDate } from '@/lib/format/dates';
@@ -69,6 +70,6 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  monthRow: { flexDirection: 'row', alignItems: 'center' },
+  monthRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   monthTitle: { flex: 1 },
 });

@@ -19,7 +19,13 @@ export function BallBasket(): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <G stroke={colors.brand} strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">
+    <G
+      transform="translate(0 10)"
+      stroke={colors.brand}
+      strokeWidth={1.5}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
       <Circle cy={-57} r={BALL_RADIUS} fill={colors.onBrand} />
       {BALL_CENTERS.map(({ x, y }) => (
         <Circle key={x} cx={x} cy={y} r={BALL_RADIUS} fill={colors.onBrand} />

@@ -91,7 +91,12 @@ function Tile({ label, description, illustration, isSelected, onPress }: TilePro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.sm,
+  },
   tile: {
     alignItems: 'center',
     padding: SPACING.md,
@@ -100,7 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  narrow: { flexGrow: 1, minWidth: '31%', gap: SPACING.xs },
+  narrow: { minWidth: '31.5%', gap: SPACING.xs, paddingHorizontal: 0 },
   wide: { width: '100%', flexDirection: 'row', gap: SPACING.md },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   text: { flexShrink: 1 },
