@@ -41,10 +41,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     <Screen padded={false} safeTop={false}>
       {isFocused && <StatusBar style="light" />}
       <ContourPanel variant="hero" style={styles.hero}>
-        <AppText role="heading" variant={wordmarkVariant} color="onBrand">
+        <AppText role="heading" variant={wordmarkVariant} color="onBrand" allowFontScaling={false}>
           Niblick
         </AppText>
-        <AppText variant="listTitle" color="onBrandSecondary">
+        <AppText variant="listTitle" color="onBrandSecondary" allowFontScaling={false}>
           Play it. Learn from it. Beat it.
         </AppText>
       </ContourPanel>

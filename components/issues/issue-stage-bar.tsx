@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { ISSUE_STAGE_LABELS } from '@/lib/format/issue';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -24,6 +24,7 @@ export function IssueStageBar({ currentStage }: { currentStage: IssueStage }): R
           <AppText
             variant={stage === currentStage ? 'detailStrong' : 'detail'}
             color={stage === currentStage ? 'primary' : 'secondaryText'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
           >
             {ISSUE_STAGE_LABELS[stage]}
           </AppText>

@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { OPACITY, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE, OPACITY, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'onBrand';
@@ -26,6 +26,7 @@ export type ButtonProps = {
   trailingIcon?: IconName;
   loading?: boolean;
   disabled?: boolean;
+  maxFontScale?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -38,6 +39,7 @@ export function Button({
   trailingIcon,
   loading = false,
   disabled = false,
+  maxFontScale = MAX_FONT_SCALE.default,
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps): ReactElement {
@@ -74,7 +76,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {!isBusy && icon && <Icon name={icon} size="md" color={contentColor} />}
-      <AppText variant="listTitle" color={contentColor} align="center" style={styles.label}>
+      <AppText
+        variant="listTitle"
+        color={contentColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size="md" color={contentColor} />}

@@ -53,6 +53,11 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  labelRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  label: { flex: 1, paddingBottom: SPACING.xxs },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  label: { flexGrow: 1, flexShrink: 1, paddingBottom: SPACING.xxs },
 });

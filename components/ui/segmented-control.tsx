@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 type SegmentedControlProps<Value> = {
@@ -38,6 +38,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="listTitle"
               align="center"
               color={isSelected ? 'onPrimary' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
             >
               {option.label}
             </AppText>

@@ -47,7 +47,14 @@ export function StackHeader({ title, leading = 'back', action }: StackHeaderProp
 }
 
 export function HeaderTextButton(props: Omit<ButtonProps, 'variant' | 'style'>): ReactElement {
-  return <Button variant="text" style={styles.textButton} {...props} />;
+  return (
+    <Button
+      variant="text"
+      maxFontScale={MAX_FONT_SCALE.compact}
+      style={styles.textButton}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

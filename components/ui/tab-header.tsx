@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 
 type TabHeaderProps = { kicker: string; title: string; actions?: ReactNode };
 
@@ -11,7 +11,12 @@ export function TabHeader({ kicker, title, actions }: TabHeaderProps): ReactElem
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="label" color="tertiaryText" numberOfLines={1}>
+        <AppText
+          variant="label"
+          color="tertiaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >
           {kicker}
         </AppText>
         <AppText role="heading" variant="title" numberOfLines={1}>

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
-import { SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 type TabStripProps<Value> = {
@@ -39,6 +39,7 @@ export function TabStrip<Value extends string>({
                   variant="listTitle"
                   align="center"
                   color={isSelected ? 'text' : 'tertiaryText'}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
                 >
                   {option.label}
                 </AppText>
