@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
@@ -10,6 +11,8 @@ import { ApiError } from '@/lib/api/api-error';
 import { isLocalQuery, LOCAL_QUERY_KEY } from '@/lib/data/local-query-cache';
 
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+/** Android cannot read a stored value over 2 MB, and a character takes up to 3 bytes. */
+const MAX_CACHE_CHARACTER_COUNT = 600_000;
 const MAX_RETRY_COUNT = 2;
 
 type QueryCache = { queryClient: QueryClient; eraseQueryCache(): Promise<void> };
@@ -21,6 +24,22 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 
 function shouldPersistQuery(query: Query): boolean {
   return !isLocalQuery(query) && Date.now() - query.state.dataUpdatedAt < MAX_CACHE_AGE_MS;
+}
+
+/** Leaves out the largest queries until the cache fits, which keeps drafts and unsent messages. */
+function serializeCache(client: PersistedClient): string {
+  const sizedQueries = client.clientState.queries
+    .map((query) => ({ query, characterCount: JSON.stringify(query).length }))
+    .sort((first, second) => first.characterCount - second.characterCount);
+  const queries = [];
+  let totalCharacterCount = 0;
+  for (const { query, characterCount } of sizedQueries) {
+    totalCharacterCount += characterCount;
+    if (totalCharacterCount <= MAX_CACHE_CHARACTER_COUNT) {
+      queries.push(query);
+    }
+  }
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
 /** Creates the account's query client, with the server data that was cached on the device. */
@@ -37,6 +56,7 @@ export async function openQueryCache(profileId: string): Promise<QueryCache> {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: `query-cache:${profileId}`,
+    serialize: serializeCache,
   });
   // The library discards an unreadable cache before it rethrows, and the data is fetched again.
   await persistQueryClientRestore({ queryClient, persister, maxAge: MAX_CACHE_AGE_MS }).catch(
