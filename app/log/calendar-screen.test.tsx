@@ -1,9 +1,9 @@
+import { getDeviceTimeZone } from '@niblick/domain';
 import type { Round } from '@niblick/domain';
 import { buildPlayedRound, buildRound } from '@niblick/domain/test/builders';
 import { screen } from '@testing-library/react-native';
 import { addMonths, set } from 'date-fns';
 
-import { getDeviceTimeZone } from '@/lib/format/dates';
 import { pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 

@@ -1,4 +1,4 @@
-import { getCalendarDateInZone } from '@niblick/domain';
+import { getCalendarDateInZone, getDeviceTimeZone, resolveTimeZone } from '@niblick/domain';
 import { parseISO } from 'date-fns';
 
 const DATE_STYLES = {
@@ -31,10 +31,6 @@ export type DateStyle = keyof typeof DATE_STYLES;
 // Constructing a formatter takes far longer than using one, and lists format many dates.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 /** Returns the instant at which the device's clock shows the date and time of `timestamp` in `timeZone`. */
 export function transposeToDeviceZone(timestamp: string, timeZone: string): Date {
   const instant = new Date(timestamp);
@@ -42,7 +38,7 @@ export function transposeToDeviceZone(timestamp: string, timeZone: string): Date
     return instant;
   }
   const time = instant.toLocaleTimeString('en-US', {
-    timeZone,
+    timeZone: resolveTimeZone(timeZone),
     hourCycle: 'h23',
     hour: '2-digit',
     minute: '2-digit',
@@ -57,7 +53,10 @@ export function formatInstant(instant: Date | string, style: DateStyle, timeZone
   const cacheKey = `${style} ${timeZone ?? date.getTimezoneOffset()}`;
   let formatter = formatters.get(cacheKey);
   if (formatter === undefined) {
-    formatter = new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone });
+    formatter = new Intl.DateTimeFormat(undefined, {
+      ...DATE_STYLES[style],
+      timeZone: timeZone && resolveTimeZone(timeZone),
+    });
     formatters.set(cacheKey, formatter);
   }
   return formatter.format(date);

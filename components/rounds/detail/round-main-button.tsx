@@ -1,4 +1,5 @@
 import {
+  getDeviceTimeZone,
   getCountdownDays,
   hasScoredHole,
   isPlayed,
@@ -10,7 +11,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import type { EditRound } from '@/lib/data/editable-round';
 import { useDeviceServices } from '@/lib/device/device-services';
-import { getDeviceTimeZone } from '@/lib/format/dates';
 import { formatTeeDateTime } from '@/lib/format/round';
 import { useStackNavigation } from '@/lib/navigation/routes';
 import { useNow } from '@/lib/use-now';

@@ -1,4 +1,5 @@
 import {
+  getDeviceTimeZone,
   type Booking,
   type BookingFormInput,
   FULL_ROUND_HOLE_COUNT,
@@ -12,8 +13,6 @@ import {
 } from '@niblick/domain';
 import { addDays, setHours, startOfDay } from 'date-fns';
 import type { UseFormReturn } from 'react-hook-form';
-
-import { getDeviceTimeZone } from '@/lib/format/dates';
 
 const DEFAULT_TEE_HOUR = 9;
 

@@ -1,3 +1,4 @@
+import { getDeviceTimeZone } from '@niblick/domain';
 import { endOfToday, startOfToday } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BookingForm, RoundFormMode } from '@/components/rounds/form/booking-form';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { SPACING } from '@/constants/theme';
-import { getDeviceTimeZone, transposeToDeviceZone } from '@/lib/format/dates';
+import { transposeToDeviceZone } from '@/lib/format/dates';
 
 export function TeeTimeFields({
   form,

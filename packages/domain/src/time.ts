@@ -50,6 +50,18 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/**
+ * Returns `timeZone`, or the device's zone if this device does not know that name. Phones differ in
+ * the names they know, and a round from one must still sync to another.
+ */
+export function resolveTimeZone(timeZone: string): string {
+  return isTimeZone(timeZone) ? timeZone : getDeviceTimeZone();
+}
+
 const UNKNOWN_TIME_ZONE_MESSAGE = 'Unknown time zone';
 
 /** ASCII only, because another character can lower-case to the cache key of a valid name. */
@@ -60,7 +72,8 @@ export const timeZoneSchema = z
 
 /** Returns the `YYYY-MM-DD` date of `timestamp` in `timeZone`. */
 export function getCalendarDateInZone(timestamp: string, timeZone: string): string {
-  const [month, day, year] = getDateFormatter(timeZone).format(new Date(timestamp)).split('/');
+  const formatter = getDateFormatter(resolveTimeZone(timeZone));
+  const [month, day, year] = formatter.format(new Date(timestamp)).split('/');
   return `${year}-${month}-${day}`;
 }
 

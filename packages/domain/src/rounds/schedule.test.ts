@@ -44,6 +44,14 @@ describe('getRoundDate', () => {
   ])('puts %s in %s on %s', (teeTime, timeZone, expected) => {
     expect(getRoundDate({ teeTime, timeZone })).toBe(expected);
   });
+
+  it('uses the zone of the device for a name that the device does not know', () => {
+    vi.stubEnv('TZ', 'America/Chicago');
+
+    expect(getRoundDate({ teeTime: '2027-06-14T00:30:00.000Z', timeZone: 'Europe/Unknown' })).toBe(
+      '2027-06-13',
+    );
+  });
 });
 
 const NOW = new Date('2027-01-10T12:00');
