@@ -1,5 +1,5 @@
 import type { AuthResponse, Profile, SyncRequest, SyncResponse } from '@niblick/domain';
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/lib/api/api-client';
@@ -11,24 +11,23 @@ import {
 } from '@/lib/auth/token-manager';
 import { updateLocalQueries } from '@/lib/data/local-query-cache';
 import { setCachedPoints } from '@/lib/data/profile-cache';
-import { invalidateServerQueries, openQueryCache } from '@/lib/data/query-cache';
+import { invalidateServerQueries, openQueryCache, type QueryCache } from '@/lib/data/query-cache';
 import { openLocalDatabase } from '@/lib/db/local-database';
 import { createRecordStore, type RecordStore } from '@/lib/db/record-store';
 import type { DatabaseFiles } from '@/lib/device/database-files';
 import { createSyncLoop, type SyncLoop } from '@/lib/sync/sync-loop';
 
+const REACHABILITY_CHECK_DELAY_MS = 2_000;
+
 /** Everything that belongs to one signed-in account. None of it outlives the sign-in. */
-export type Session = {
+export type Session = QueryCache & {
   /** The profile as of the stored credentials. `useProfile` returns the current one. */
   initialProfile: Profile;
   api: ApiClient;
   tokens: TokenManager;
   records: RecordStore;
   sync: SyncLoop;
-  queryClient: QueryClient;
   reachability: StoreApi<{ isServerReachable: boolean }>;
-  /** Erases the cached server data from memory and from the device. */
-  eraseQueryCache(): Promise<void>;
   /** Stops syncing and closes the database file. */
   close(): Promise<void>;
 };
@@ -74,12 +73,14 @@ export async function openSession({
       return;
     }
     reachability.setState({ isServerReachable });
-    if (isServerReachable) {
-      invalidateServerQueries(queryClient);
+    if (!isServerReachable) {
+      // The sync loop and its retries detect the server's return. The delay keeps a route that
+      // fails while sync works from being refetched in a tight loop.
+      sync.scheduleSync(REACHABILITY_CHECK_DELAY_MS);
+      return;
     }
-    // While the server is unreachable, the retries of the sync loop detect its return. A running
-    // attempt may already have its response, so a failure always queues another.
-    if (!isServerReachable || !sync.status.getState().isSyncing) {
+    invalidateServerQueries(queryClient);
+    if (!sync.status.getState().isSyncing) {
       void sync.syncNow();
     }
   }

@@ -1,8 +1,10 @@
 import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { DRAFT_QUERY_KEY } from '@/lib/data/query-cache';
+
 function getDraftKey(subjectId: string): QueryKey {
-  return ['draft', subjectId];
+  return [DRAFT_QUERY_KEY, subjectId];
 }
 
 export function deleteDraft(queryClient: QueryClient, subjectId: string): void {

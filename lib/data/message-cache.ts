@@ -2,6 +2,7 @@ import type { Message, SendMessageRequest, ServerEventOf, Thread } from '@niblic
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { updateCachedItems, updateCachedPages } from '@/lib/data/paged-query';
+import { UNSENT_MESSAGES_QUERY_KEY } from '@/lib/data/query-cache';
 import { refetchSocialQueries, SOCIAL_KEYS } from '@/lib/data/social-cache';
 
 export function getMessagesKey(threadId: string): QueryKey {
@@ -10,7 +11,7 @@ export function getMessagesKey(threadId: string): QueryKey {
 
 /** Unsent messages are kept in the query cache, which survives a restart and not a sign-out. */
 export function getUnsentMessagesKey(threadId: string): QueryKey {
-  return ['unsent-messages', threadId];
+  return [UNSENT_MESSAGES_QUERY_KEY, threadId];
 }
 
 /** A message that is being retried keeps its index. */

@@ -3,7 +3,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { type Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
+  type Persister,
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
@@ -15,7 +17,21 @@ const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_CACHE_CHARACTER_COUNT = 600_000;
 const MAX_RETRY_COUNT = 2;
 
-type QueryCache = { queryClient: QueryClient; eraseQueryCache(): Promise<void> };
+/** The first elements of the keys of text that exists only on this device. */
+export const DRAFT_QUERY_KEY = 'draft';
+export const UNSENT_MESSAGES_QUERY_KEY = 'unsent-messages';
+
+type EraseOptions = { keepsUnsentText: boolean };
+
+export type QueryCache = {
+  queryClient: QueryClient;
+  /** Erases the cached data from memory and from the device, and stops storing it. */
+  eraseQueryCache(options: EraseOptions): Promise<void>;
+};
+
+function isUnsentText({ queryKey }: Query): boolean {
+  return queryKey[0] === DRAFT_QUERY_KEY || queryKey[0] === UNSENT_MESSAGES_QUERY_KEY;
+}
 
 /** A NetworkError is not retried here: every server query is refetched when the server is back. */
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
@@ -42,6 +58,14 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
+function createPersister(profileId: string): Persister {
+  return createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: `query-cache:${profileId}`,
+    serialize: serializeCache,
+  });
+}
+
 /** Creates the account's query client, with the server data that was cached on the device. */
 export async function openQueryCache(profileId: string): Promise<QueryCache> {
   const queryClient = new QueryClient({
@@ -53,26 +77,24 @@ export async function openQueryCache(profileId: string): Promise<QueryCache> {
   });
   queryClient.setQueryDefaults([LOCAL_QUERY_KEY], { networkMode: 'always', staleTime: Infinity });
 
-  const persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: `query-cache:${profileId}`,
-    serialize: serializeCache,
-  });
+  const persister = createPersister(profileId);
+  const saveOptions = {
+    queryClient,
+    persister,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
   // The library discards an unreadable cache before it rethrows, and the data is fetched again.
   await persistQueryClientRestore({ queryClient, persister, maxAge: MAX_CACHE_AGE_MS }).catch(
     () => undefined,
   );
-  const stopPersisting = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-  });
+  const stopPersisting = persistQueryClientSubscribe(saveOptions);
 
-  async function eraseQueryCache(): Promise<void> {
-    // Clearing comes first, so that a throttled write that is still due stores an empty cache.
-    queryClient.clear();
+  async function eraseQueryCache({ keepsUnsentText }: EraseOptions): Promise<void> {
     stopPersisting();
-    await persister.removeClient();
+    queryClient.removeQueries({ predicate: (query) => !(keepsUnsentText && isUnsentText(query)) });
+    // `persister` may have a throttled write due, which this replaces. A new persister writes at once.
+    void persistQueryClientSave(saveOptions);
+    await persistQueryClientSave({ ...saveOptions, persister: createPersister(profileId) });
   }
 
   return { queryClient, eraseQueryCache };

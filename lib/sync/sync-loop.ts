@@ -25,6 +25,8 @@ export type SyncLoop = {
   status: StoreApi<SyncStatus>;
   /** Resolves when an attempt that covers every earlier edit has ended. Never rejects. */
   syncNow(): Promise<void>;
+  /** Does nothing if an attempt is already scheduled. */
+  scheduleSync(delayMs: number): void;
   stop(): void;
 };
 
@@ -99,6 +101,7 @@ export async function createSyncLoop(
   return {
     status,
     syncNow,
+    scheduleSync,
     stop: () => {
       isStopped = true;
       cancelScheduledSync();
