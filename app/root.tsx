@@ -19,8 +19,10 @@ import { observeDeviceState } from '@/lib/data/connectivity';
 import { type DeviceServices, DeviceServicesContext } from '@/lib/device/device-services';
 import { useAppFonts } from '@/lib/fonts';
 import { useReminderScheduler } from '@/lib/reminders/use-reminder-scheduler';
+import { ThemeContext, useSystemTheme } from '@/lib/theme';
 
 export function Root({ services }: { services: DeviceServices }): ReactElement {
+  const theme = useSystemTheme();
   const [sessionManager] = useState(() =>
     createSessionManager(createPublicApiClient(services.apiUrl), services),
   );
@@ -35,17 +37,19 @@ export function Root({ services }: { services: DeviceServices }): ReactElement {
   return (
     <DeviceServicesContext value={services}>
       <SessionManagerContext value={sessionManager}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <StatusBar style="auto" />
-              <ErrorBoundary>
-                <SessionRouter />
-              </ErrorBoundary>
-              <ToastHost />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <ThemeContext value={theme}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <StatusBar style="auto" />
+                <ErrorBoundary>
+                  <SessionRouter />
+                </ErrorBoundary>
+                <ToastHost />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ThemeContext>
       </SessionManagerContext>
     </DeviceServicesContext>
   );

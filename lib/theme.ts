@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
@@ -8,8 +9,15 @@ const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 
 /** Returns the theme that matches the system's colour scheme. */
-export function useTheme(): Theme {
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+/** The root provides the system theme, so that each text and icon needs no subscription of its own. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 /**

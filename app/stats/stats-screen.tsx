@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { HandicapEstimate, Round } from '@niblick/domain';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BAR_CHART_3D_HEIGHT } from '@/components/stats/bar-chart-3d/bar-chart-3d';
@@ -17,7 +18,7 @@ import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonList } from '@/components/ui/skeleton';
 import { TabHeader } from '@/components/ui/tab-header';
 import { SPACING } from '@/constants/theme';
-import { useScoringOverview } from '@/lib/data/rounds';
+import { type ScoringOverview, useScoringOverview } from '@/lib/data/rounds';
 import { useHandicapEstimate, useParAverages } from '@/lib/data/stats';
 import { useIsFirstSyncRunning, useSyncNow } from '@/lib/data/sync-status';
 import { formatLastRounds } from '@/lib/format/stats';
@@ -69,7 +70,7 @@ function StatsContent(): ReactElement {
     );
   }
 
-  const { trendPoints, podiumRounds, playedRoundCount } = overview.data;
+  const { trendPoints, playedRoundCount } = overview.data;
   const parAveragesSection = (
     <ParAveragesSection parAverages={parAverages.data} roundCount={playedRoundCount} />
   );
@@ -87,17 +88,36 @@ function StatsContent(): ReactElement {
     <>
       <RecentRoundsSection points={trendPoints} />
       {parAveragesSection}
+      <LowerSections overview={overview.data} handicap={handicap.data} />
+    </>
+  );
+}
+
+type LowerSectionsProps = { overview: ScoringOverview; handicap: HandicapEstimate<Round> };
+
+/** The sections that start below the visible area. They mount in a background render. */
+const LowerSections = memo(function LowerSections({
+  overview: { trendPoints, podiumRounds },
+  handicap,
+}: LowerSectionsProps): ReactElement | null {
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) {
+    return null;
+  }
+
+  return (
+    <>
       <PuttsSection points={trendPoints} />
       <PodiumSection rounds={podiumRounds} />
       <WeeklyPracticeSection />
-      <HandicapLink estimate={handicap.data} />
+      <HandicapLink estimate={handicap} />
       <DerivedStatsSections
         rounds={trendPoints.map((point) => point.round)}
         detail={formatLastRounds(trendPoints.length)}
       />
     </>
   );
-}
+});
 
 function StatsSkeleton(): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { IssueRow } from '@/components/issues/issue-row';
 import { ListRow } from '@/components/ui/list-row';
@@ -8,7 +8,7 @@ import { useStackNavigation } from '@/lib/navigation/routes';
 
 const MAX_VISIBLE_ISSUE_COUNT = 5;
 
-export function ActiveIssuesSection({
+export const ActiveIssuesSection = memo(function ActiveIssuesSection({
   summaries,
 }: {
   summaries: IssueSummary[];
@@ -35,4 +35,4 @@ export function ActiveIssuesSection({
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NewRoundMenu } from '@/components/rounds/new-round-menu';
@@ -33,7 +33,7 @@ function useTitle(greeting: string, displayName: string): string {
   return titleWidth <= width - RESERVED_HEADER_WIDTH ? title : greeting;
 }
 
-export function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean }): ReactElement {
+export const HomeHeader = memo(function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean }): ReactElement {
   const navigation = useStackNavigation();
   const profile = useProfile();
   const avatarUrl = useMediaUrl(profile.avatarUrl);
@@ -60,6 +60,6 @@ export function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean
       <SyncIndicator />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ avatar: { marginRight: SPACING.md } });

@@ -1,5 +1,5 @@
 import { getRoundSchedule } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { InPlayPanel } from '@/components/home/in-play-panel';
@@ -11,7 +11,10 @@ import type { RoundSummary } from '@/lib/db/round-summary';
 
 type ScheduleSectionProps = { unfinishedRounds: RoundSummary[]; now: Date };
 
-export function ScheduleSection({ unfinishedRounds, now }: ScheduleSectionProps): ReactElement {
+export const ScheduleSection = memo(function ScheduleSection({
+  unfinishedRounds,
+  now,
+}: ScheduleSectionProps): ReactElement {
   const { inPlayRounds, overdueRounds, nextRound } = getRoundSchedule(unfinishedRounds, now);
   // One prompt at a time keeps Home short. The Log lists every overdue round.
   const latestOverdueRound = overdueRounds.at(-1);
@@ -26,6 +29,6 @@ export function ScheduleSection({ unfinishedRounds, now }: ScheduleSectionProps)
       {nextRound === null && inPlayRounds.length === 0 && <NoBookingPanel />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ section: { gap: SPACING.md } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScoreSparkline } from '@/components/stats/score-sparkline';
@@ -19,7 +19,11 @@ function getFootnote({ stats, trendPoints }: ScoringOverview): string | null {
     : null;
 }
 
-export function ScoringSection({ overview }: { overview: ScoringOverview }): ReactElement {
+export const ScoringSection = memo(function ScoringSection({
+  overview,
+}: {
+  overview: ScoringOverview;
+}): ReactElement {
   const { stats, trendPoints } = overview;
   const nineHoleMark = stats.includesNineHoleRound ? '*' : '';
   const footnote = getFootnote(overview);
@@ -53,6 +57,6 @@ export function ScoringSection({ overview }: { overview: ScoringOverview }): Rea
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ footnote: { marginTop: SPACING.sm } });

@@ -1,5 +1,5 @@
 import { PARS, type ParAverages } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
@@ -19,7 +19,7 @@ const AXIS_EXTENT_FACTOR = 1.2;
 type ParAveragesSectionProps = { parAverages: ParAverages; roundCount: number };
 
 /** The average strokes on each par, and a chart of how far each is from par. */
-export function ParAveragesSection({
+export const ParAveragesSection = memo(function ParAveragesSection({
   parAverages,
   roundCount,
 }: ParAveragesSectionProps): ReactElement {
@@ -74,7 +74,7 @@ export function ParAveragesSection({
       </ChartContainer>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },

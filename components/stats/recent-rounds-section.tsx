@@ -1,5 +1,5 @@
 import { getPodiumRounds, type Round, type TrendPoint } from '@niblick/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RoundRow } from '@/components/log/round-row';
@@ -25,7 +25,7 @@ function buildBarItems(points: TrendPoint<Round>[]): BarItem[] {
 }
 
 /** The 3D bars of `points`, above the selected round. The latest round is selected at first. */
-export function RecentRoundsSection({
+export const RecentRoundsSection = memo(function RecentRoundsSection({
   points,
 }: {
   points: TrendPoint<Round>[];
@@ -66,7 +66,7 @@ export function RecentRoundsSection({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { marginTop: 0 },

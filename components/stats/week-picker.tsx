@@ -6,39 +6,40 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { Sheet } from '@/components/ui/sheet';
+import { SkeletonList } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import type { PracticeWeek } from '@/lib/db/stats-queries';
+import { usePracticeWeeks } from '@/lib/data/stats';
+import type { PracticeDateRange } from '@/lib/db/stats-queries';
 import { formatWeek } from '@/lib/format/stats';
 import { formatCount } from '@/lib/format/text';
 
 const PAGE_SIZE = 26;
 
-type WeekPickerProps = {
-  week: Week;
-  currentWeek: Week;
-  practiceWeeks: PracticeWeek[];
-  onChange: (week: Week) => void;
-};
+function getWeekName(week: Week, currentWeek: Week): string {
+  return week.startDate === currentWeek.startDate ? 'This week' : formatWeek(week);
+}
+
+type WeekListProps = { week: Week; currentWeek: Week; onChange: (week: Week) => void };
+
+type WeekPickerProps = WeekListProps & { practiceDateRange: PracticeDateRange };
 
 /** Steps through the weeks from the first session to now, or jumps to a week that has practice. */
 export function WeekPicker({
   week,
   currentWeek,
-  practiceWeeks,
+  practiceDateRange: { firstDate, lastDate },
   onChange,
 }: WeekPickerProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const sessionCounts = new Map(practiceWeeks.map((item) => [item.startDate, item.sessionCount]));
-  const startDates = [...new Set([currentWeek.startDate, ...sessionCounts.keys()])]
-    .sort()
-    .reverse();
-  const getWeekName = ({ startDate, endDate }: Week): string =>
-    startDate === currentWeek.startDate ? 'This week' : formatWeek({ startDate, endDate });
+  const boundaryDates = [firstDate, lastDate, currentWeek.startDate].filter(
+    (date) => date !== null,
+  );
+  const weekName = getWeekName(week, currentWeek);
 
-  function handleChoose(startDate: string): void {
-    onChange(getWeek(startDate));
+  function handleChoose(chosenWeek: Week): void {
+    onChange(chosenWeek);
     setIsSheetVisible(false);
   }
 
@@ -47,13 +48,13 @@ export function WeekPicker({
       <IconButton
         icon="chevron-left"
         label="Previous week"
-        disabled={!startDates.some((startDate) => startDate < week.startDate)}
+        disabled={!boundaryDates.some((date) => date < week.startDate)}
         onPress={() => onChange(getWeek(week.startDate, -1))}
       />
       <Button
         variant="text"
-        label={getWeekName(week)}
-        aria-label={`${getWeekName(week)}, choose a week`}
+        label={weekName}
+        aria-label={`${weekName}, choose a week`}
         trailingIcon="chevron-down"
         onPress={() => setIsSheetVisible(true)}
         style={styles.weekButton}
@@ -61,7 +62,7 @@ export function WeekPicker({
       <IconButton
         icon="chevron-right"
         label="Next week"
-        disabled={!startDates.some((startDate) => startDate > week.startDate)}
+        disabled={!boundaryDates.some((date) => date > week.endDate)}
         onPress={() => onChange(getWeek(week.startDate, 1))}
       />
       <Sheet
@@ -69,26 +70,47 @@ export function WeekPicker({
         title="Choose a week"
         onClose={() => setIsSheetVisible(false)}
       >
-        <View>
-          {startDates.slice(0, rowCount).map((startDate) => (
-            <ListRow
-              key={startDate}
-              title={getWeekName(getWeek(startDate))}
-              subtitle={formatCount(sessionCounts.get(startDate) ?? 0, 'session')}
-              trailing={startDate === week.startDate ? <Icon name="check" color="primary" /> : null}
-              onPress={() => handleChoose(startDate)}
-            />
-          ))}
-        </View>
-        {startDates.length > rowCount && (
-          <Button
-            variant="text"
-            label="Show earlier weeks"
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
-        )}
+        <WeekList week={week} currentWeek={currentWeek} onChange={handleChoose} />
       </Sheet>
     </View>
+  );
+}
+
+/** Its query groups every session, so it runs only while the sheet is open. */
+function WeekList({ week, currentWeek, onChange }: WeekListProps): ReactElement {
+  const practiceWeeks = usePracticeWeeks();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  if (!practiceWeeks.data) {
+    return <QueryFallback queries={[practiceWeeks]} skeleton={<SkeletonList rowCount={3} />} />;
+  }
+  const sessionCounts = new Map(
+    practiceWeeks.data.map((item) => [item.startDate, item.sessionCount]),
+  );
+  const startDates = [...new Set([currentWeek.startDate, ...sessionCounts.keys()])]
+    .sort()
+    .reverse();
+
+  return (
+    <>
+      <View>
+        {startDates.slice(0, rowCount).map((startDate) => (
+          <ListRow
+            key={startDate}
+            title={getWeekName(getWeek(startDate), currentWeek)}
+            subtitle={formatCount(sessionCounts.get(startDate) ?? 0, 'session')}
+            trailing={startDate === week.startDate ? <Icon name="check" color="primary" /> : null}
+            onPress={() => onChange(getWeek(startDate))}
+          />
+        ))}
+      </View>
+      {startDates.length > rowCount && (
+        <Button
+          variant="text"
+          label="Show earlier weeks"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
   );
 }
 

@@ -17,7 +17,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { usePracticeWeeks, useWeeklyPracticeTotals } from '@/lib/data/stats';
+import { usePracticeDateRange, useWeeklyPracticeTotals } from '@/lib/data/stats';
 import { formatCalendarDate } from '@/lib/format/dates';
 import { formatCost, formatMinutes } from '@/lib/format/practice';
 import { formatCount, formatInteger } from '@/lib/format/text';
@@ -32,7 +32,7 @@ export function WeeklyPracticeSection(): ReactElement {
   const currentWeek = getWeek(toCalendarDate(useNow()));
   const [selectedWeek, setSelectedWeek] = useState<Week | null>(null);
   const week = selectedWeek ?? currentWeek;
-  const practiceWeeks = usePracticeWeeks();
+  const practiceDateRange = usePracticeDateRange();
   const totals = useWeeklyPracticeTotals(week);
 
   return (
@@ -43,12 +43,12 @@ export function WeeklyPracticeSection(): ReactElement {
           totals.data?.sessionCount ? formatCount(totals.data.sessionCount, 'session') : undefined
         }
       />
-      {practiceWeeks.data && totals.data ? (
+      {practiceDateRange.data && totals.data ? (
         <>
           <WeekPicker
             week={week}
             currentWeek={currentWeek}
-            practiceWeeks={practiceWeeks.data}
+            practiceDateRange={practiceDateRange.data}
             onChange={setSelectedWeek}
           />
           <PracticeMetrics totals={totals.data} />
@@ -59,7 +59,10 @@ export function WeeklyPracticeSection(): ReactElement {
           )}
         </>
       ) : (
-        <QueryFallback queries={[practiceWeeks, totals]} skeleton={<SkeletonList rowCount={3} />} />
+        <QueryFallback
+          queries={[practiceDateRange, totals]}
+          skeleton={<SkeletonList rowCount={3} />}
+        />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createDialogs, type ChooseRequest } from '@/lib/device/dialogs';
-import { createThemedStyles } from '@/lib/theme';
+import { createThemedStyles, ThemeContext, useSystemTheme } from '@/lib/theme';
 
 type Dialog = { title: string; message?: string; buttons: ButtonProps[] };
 
@@ -37,7 +37,15 @@ function showDialog<Value extends string>({
 export const browserDialogs = createDialogs(showDialog);
 
 /** Renders the dialog that `browserDialogs` has open. */
-export function BrowserDialogHost(): ReactElement | null {
+export function BrowserDialogHost(): ReactElement {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <OpenDialog />
+    </ThemeContext>
+  );
+}
+
+function OpenDialog(): ReactElement | null {
   const styles = useStyles();
   const dialog = useDialogStore((state) => state.dialog);
   if (dialog === null) return null;

@@ -13,9 +13,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLiveQuery } from '@/lib/data/local-queries';
 import { listPracticeSessionsBetween } from '@/lib/db/practice-queries';
 import {
+  getPracticeDateRange,
   listHandicapRounds,
   listPracticeWeeks,
   listUnratedRounds,
+  type PracticeDateRange,
   type PracticeWeek,
   sumParTotals,
 } from '@/lib/db/stats-queries';
@@ -43,6 +45,14 @@ export function useUnratedRounds(): UseQueryResult<Round[]> {
     key: ['unrated-rounds'],
     sources: ['round'],
     read: (db) => listUnratedRounds(db, UNRATED_ROUND_COUNT),
+  });
+}
+
+export function usePracticeDateRange(): UseQueryResult<PracticeDateRange> {
+  return useLiveQuery({
+    key: ['practice-date-range'],
+    sources: ['practice'],
+    read: getPracticeDateRange,
   });
 }
 

@@ -4,7 +4,7 @@ import {
   type ParTotals,
   type Round,
 } from '@niblick/domain';
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/lib/db/local-database';
@@ -12,6 +12,9 @@ import { listLastPlayedRounds } from '@/lib/db/round-queries';
 import { practiceSessions, roundSummaries } from '@/lib/db/schema';
 
 export type PracticeWeek = { startDate: string; sessionCount: number };
+
+/** Both dates are null when there is no session. */
+export type PracticeDateRange = { firstDate: string | null; lastDate: string | null };
 
 const IS_FULL_ROUND = and(
   eq(roundSummaries.isComplete, true),
@@ -57,6 +60,13 @@ export function listHandicapRounds(db: Database): Promise<Round[]> {
 /** Returns the last `limit` rounds that lack only a rating or slope to count towards the handicap. */
 export function listUnratedRounds(db: Database, limit: number): Promise<Round[]> {
   return listLastPlayedRounds(db, limit, and(IS_FULL_ROUND, eq(roundSummaries.isRated, false)));
+}
+
+export async function getPracticeDateRange(db: Database): Promise<PracticeDateRange> {
+  const [range = { firstDate: null, lastDate: null }] = await db
+    .select({ firstDate: min(practiceSessions.date), lastDate: max(practiceSessions.date) })
+    .from(practiceSessions);
+  return range;
 }
 
 /** Returns each Monday-to-Sunday week that has a session, latest first. */
