@@ -8,7 +8,7 @@ export const SMALL_DISPLAY = { width: 320, height: 568, insets: { top: 20, botto
 /** An override lasts as long as the session that set it, so each page keeps one. */
 const sessionByPage = new WeakMap<Page, CDPSession>();
 
-async function getSession(page: Page): Promise<CDPSession> {
+export async function getDevToolsSession(page: Page): Promise<CDPSession> {
   const session = sessionByPage.get(page) ?? (await page.context().newCDPSession(page));
   sessionByPage.set(page, session);
   return session;
@@ -19,13 +19,13 @@ export async function setDisplay(
   page: Page,
   { insets, ...size }: typeof REGULAR_DISPLAY,
 ): Promise<void> {
-  const session = await getSession(page);
+  const session = await getDevToolsSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(size);
 }
 
 async function setNavigatorOffline(page: Page): Promise<void> {
-  const session = await getSession(page);
+  const session = await getDevToolsSession(page);
   await session.send('Network.overrideNetworkState', {
     offline: true,
     latency: 0,

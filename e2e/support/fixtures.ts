@@ -15,6 +15,8 @@ import { API_URL, PREVIEW_URL } from './urls';
 /** Chromium logs these itself for a refused or failed request, which the app handles. */
 const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
+type CreateContext = (options: BrowserContextOptions) => Promise<BrowserContext>;
+
 type OpenAppOptions = BrowserContextOptions & {
   /** Runs before the app loads, for example to install a clock or a route. */
   beforeLoad?: (page: Page) => Promise<unknown>;
@@ -40,14 +42,18 @@ async function buildStorageState(
   return { cookies: [], origins: [{ origin: new URL(PREVIEW_URL).origin, localStorage }] };
 }
 
-export const test = base.extend<{ openApp: OpenApp }>({
-  openApp: async ({ browser }, runTest) => {
+export const test = base.extend<{ createContext: CreateContext; openApp: OpenApp }>({
+  createContext: async ({ browser }, runTest) => {
+    await runTest((options) => browser.newContext(options));
+  },
+
+  openApp: async ({ createContext }, runTest) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
     await runTest(async (user, { beforeLoad, expectedErrorPattern, ...contextOptions } = {}) => {
       const storageState = await buildStorageState(user);
-      const context = await browser.newContext({ storageState, ...contextOptions });
+      const context = await createContext({ storageState, ...contextOptions });
       contexts.push(context);
 
       const page = await context.newPage();

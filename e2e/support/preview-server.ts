@@ -13,11 +13,12 @@ const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../dev/preview');
 type PreviewServer = { url: string; stop(): Promise<void> };
 
 /** Exports dev/preview to a temporary directory and serves it on a free port. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer({ isMinified = false } = {}): Promise<PreviewServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'niblick-preview-'));
+  const minifyArguments = isMinified ? [] : ['--no-minify'];
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', ...minifyArguments, '--output-dir', outputDirectory],
     { cwd: PREVIEW_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
   const app = new Hono().use(serveStatic({ root: outputDirectory }));
