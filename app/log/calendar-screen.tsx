@@ -1,5 +1,5 @@
 import { getCalendarMonth, parseCalendarDate, toCalendarDate } from '@niblick/domain';
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

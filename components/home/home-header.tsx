@@ -33,7 +33,13 @@ function useTitle(greeting: string, displayName: string): string {
   return titleWidth <= width - RESERVED_HEADER_WIDTH ? title : greeting;
 }
 
-export const HomeHeader = memo(function HomeHeader({ now, isLogEmpty }: { now: Date; isLogEmpty: boolean }): ReactElement {
+export const HomeHeader = memo(function HomeHeader({
+  now,
+  isLogEmpty,
+}: {
+  now: Date;
+  isLogEmpty: boolean;
+}): ReactElement {
   const navigation = useStackNavigation();
   const profile = useProfile();
   const avatarUrl = useMediaUrl(profile.avatarUrl);

@@ -1,5 +1,5 @@
 import { toCalendarDate } from '@niblick/domain';
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
 import { getCalendarDateInZone, getDeviceTimeZone, resolveTimeZone } from '@niblick/domain';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 const DATE_STYLES = {
   /** 8:40 */

@@ -5,7 +5,8 @@ import {
   type Relationship,
   type SharedRecordType,
 } from '@niblick/domain';
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { daysInWeek, secondsInMinute } from 'date-fns/constants';
 
 import { formatInstant } from '@/lib/format/dates';

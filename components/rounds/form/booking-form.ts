@@ -11,7 +11,9 @@ import {
   type RatingFormInput,
   type Round,
 } from '@niblick/domain';
-import { addDays, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { UseFormReturn } from 'react-hook-form';
 
 const DEFAULT_TEE_HOUR = 9;

@@ -1,5 +1,6 @@
 import { getDeviceTimeZone } from '@niblick/domain';
-import { endOfToday, startOfToday } from 'date-fns';
+import { endOfToday } from 'date-fns/endOfToday';
+import { startOfToday } from 'date-fns/startOfToday';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

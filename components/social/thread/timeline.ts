@@ -1,5 +1,6 @@
 import type { Message } from '@niblick/domain';
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { UnsentMessage } from '@/lib/data/unsent-messages';
 

@@ -1,4 +1,6 @@
-import { addDays, addWeeks, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { parseCalendarDate, toCalendarDate } from '../time';
 import { formatHundredths, parseHundredths } from './cost';
 import type { PracticeRecord } from './practice-schema';

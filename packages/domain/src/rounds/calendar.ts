@@ -1,11 +1,9 @@
-import {
-  eachDayOfInterval,
-  endOfISOWeek,
-  endOfMonth,
-  isSameMonth,
-  startOfISOWeek,
-  startOfMonth,
-} from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { parseCalendarDate, toCalendarDate } from '../time';
 
 export type CalendarDay = { date: string; isInMonth: boolean };

@@ -1,4 +1,6 @@
-import { max, startOfDay, subHours } from 'date-fns';
+import { max } from 'date-fns/max';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subHours } from 'date-fns/subHours';
 import { getPreparingStart, isPlayed, type ScheduledRound } from './schedule';
 
 const ROUND_DAY_LEAD_HOURS = 2;

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, subHours } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subHours } from 'date-fns/subHours';
 import { getCalendarDateInZone } from '../time';
 import type { RoundRecord, RoundStage } from './round-schema';
 

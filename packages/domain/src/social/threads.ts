@@ -1,4 +1,4 @@
-import { startOfISOWeek } from 'date-fns';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { z } from 'zod';
 import { idSchema } from '../field-schemas';
 import { timestampSchema } from '../time';
