@@ -11,15 +11,15 @@ import { describeGuide, GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
 import { createThemedStyles } from '@/lib/theme';
 
 const CATEGORY_OPACITY = 0.84;
-/** In a narrower window, a title of two lines at the regular size would overlap the artwork. */
+/** With less width per unit of font scale, a two-line title would overlap the artwork. */
 const MIN_REGULAR_WINDOW_WIDTH = 380;
 
 type PosterTileProps = { guide: GuideVideo; onPress: () => void };
 
 export function PosterTile({ guide, onPress }: PosterTileProps): ReactElement {
   const styles = useStyles();
-  const titleVariant =
-    useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH ? 'chip' : 'listTitle';
+  const { width, fontScale } = useWindowDimensions();
+  const titleVariant = width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? 'chip' : 'listTitle';
   const textProps: AppTextProps = {
     color: guide.posterTone === 'dark' ? 'onMedia' : 'media',
     maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
