@@ -41,7 +41,7 @@ export const ScoringSection = memo(function ScoringSection({
               ? null
               : `${formatOneDecimal(stats.averageScore)}${nineHoleMark}`
           }
-          label={stats.roundCount === 0 ? 'Average' : `${stats.roundCount}-round avg`}
+          label={stats.roundCount <= 1 ? 'Average' : `${stats.roundCount}-round avg`}
         />
         <Metric
           value={stats.averagePutts === null ? null : formatOneDecimal(stats.averagePutts)}
