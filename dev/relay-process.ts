@@ -64,7 +64,7 @@ export async function startRelayProcess(address: string): Promise<RelayProcess> 
   );
   process.once('exit', () => child.kill());
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     child.kill();
     await rm(stateDirectory, { recursive: true, force: true });
   }
@@ -79,12 +79,12 @@ export async function startRelayProcess(address: string): Promise<RelayProcess> 
       await sleep(POLL_INTERVAL_MS);
     }
   } catch (error) {
-    await stop();
+    await stopProcess();
     throw error;
   }
   return {
     environment: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret },
     pid: child.pid,
-    stop,
+    stop: stopProcess,
   };
 }

@@ -17,13 +17,13 @@ export function startDevServerProcess({
   });
   const exitEvent = once(child, 'exit');
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     child.kill();
     await exitEvent;
   }
 
   return new Promise((resolve, reject) => {
-    child.once('message', (port) => resolve({ port: Number(port), stop }));
+    child.once('message', (port) => resolve({ port: Number(port), stop: stopProcess }));
     child.once('exit', (code) => reject(new Error(`dev/server.ts exited with code ${code}`)));
   });
 }

@@ -1,4 +1,4 @@
-import { formatFriendId, type PublicProfile } from '@niblick/domain';
+import { formatFriendId, type ProfileSummary } from '@niblick/domain';
 import type { ReactElement } from 'react';
 
 import { PagedList } from '@/components/social/paged-list';
@@ -31,7 +31,7 @@ export function BlockedProfilesScreen(): ReactElement {
   );
 }
 
-function BlockedProfileRow({ profile }: { profile: PublicProfile }): ReactElement {
+function BlockedProfileRow({ profile }: { profile: ProfileSummary }): ReactElement {
   const { dialogs } = useDeviceServices();
   const unblockProfile = useUnblockProfile();
 

@@ -1,4 +1,4 @@
-import type { PublicProfile } from '@niblick/domain';
+import type { ProfileSummary } from '@niblick/domain';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -23,7 +23,7 @@ const RING_FADE_HEIGHT = 100;
 const PULSE_SCALE = 1.08;
 const PULSE_DURATION_MS = 1100;
 
-type PeerPortraitProps = { peer: PublicProfile; isPulsing?: boolean };
+type PeerPortraitProps = { peer: ProfileSummary; isPulsing?: boolean };
 
 /** An avatar at the centre of a green's contour lines, which extend beyond its layout. */
 export function PeerPortrait({ peer, isPulsing = false }: PeerPortraitProps): ReactElement {

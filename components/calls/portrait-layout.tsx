@@ -1,4 +1,4 @@
-import type { PublicProfile } from '@niblick/domain';
+import type { ProfileSummary } from '@niblick/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
 
 type PortraitLayoutProps = {
-  peer: PublicProfile;
+  peer: ProfileSummary;
   kicker: string;
   title: string;
   isRinging?: boolean;

@@ -63,7 +63,7 @@ function NineTable({
         {hasPutts && <Cell>Putts</Cell>}
       </View>
       {holes.map((hole) => (
-        <HoleColumn
+        <ScorecardColumn
           key={hole.number}
           hole={hole}
           displayNumber={getDisplayHoleNumber(hole.number, firstHoleNumber)}
@@ -94,14 +94,14 @@ function NineTable({
   );
 }
 
-type HoleColumnProps = {
+type ScorecardColumnProps = {
   hole: HoleResult;
   displayNumber: number;
   hasPutts: boolean;
   onPress?: (holeNumber: number) => void;
 };
 
-function HoleColumn({ hole, displayNumber, hasPutts, onPress }: HoleColumnProps): ReactElement {
+function ScorecardColumn({ hole, displayNumber, hasPutts, onPress }: ScorecardColumnProps): ReactElement {
   const styles = useStyles();
   const label = describeHole(hole, displayNumber);
   const cells = (

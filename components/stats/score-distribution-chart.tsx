@@ -1,4 +1,4 @@
-import { SCORE_TYPES, type ScoreDistribution, type ScoreType } from '@niblick/domain';
+import { SCORE_TYPES, type ScoreCounts, type ScoreType } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ const SCORE_TYPE_STYLES: Record<ScoreType, { label: string; color: ColorName }> 
 export function ScoreDistributionChart({
   distribution,
 }: {
-  distribution: ScoreDistribution;
+  distribution: ScoreCounts;
 }): ReactElement {
   const bars = SCORE_TYPES.map((scoreType) => {
     const { label, color } = SCORE_TYPE_STYLES[scoreType];

@@ -25,10 +25,10 @@ export async function startPreviewServer({ isMinified = false } = {}): Promise<P
 
   return new Promise((resolve) => {
     const server = serve({ fetch: app.fetch, hostname: 'localhost', port: 0 }, ({ port }) => {
-      resolve({ url: `http://localhost:${port}`, stop });
+      resolve({ url: `http://localhost:${port}`, stop: stopServer });
     });
 
-    async function stop(): Promise<void> {
+    async function stopServer(): Promise<void> {
       server.close();
       await rm(outputDirectory, { recursive: true });
     }

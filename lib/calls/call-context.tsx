@@ -1,4 +1,4 @@
-import { type CallTopic, isCallInProgress, type PublicProfile } from '@niblick/domain';
+import { type CallTopic, isCallInProgress, type ProfileSummary } from '@niblick/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import {
@@ -47,7 +47,7 @@ export function showCallScreen(): void {
 }
 
 /** Returns the function that calls `peer`, or returns to the call that is in progress. */
-export function useStartCall(): (peer: PublicProfile, topic?: CallTopic | null) => void {
+export function useStartCall(): (peer: ProfileSummary, topic?: CallTopic | null) => void {
   const { state, dispatch } = useCallController();
 
   return function startCall(peer, topic = null) {

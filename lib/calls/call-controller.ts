@@ -47,7 +47,7 @@ export function createCallController(
   /** Sent again on the next socket, so that hanging up without a signal still ends the call. */
   let unconfirmedEnd: ClientEventOf<'call:end'> | null = null;
 
-  function dispatch(input: CallInput): void {
+  function dispatchInput(input: CallInput): void {
     const previousCall = state.getState().call;
     const { call, effects } = reduceCall(previousCall, input, Date.now());
     if (call !== previousCall) {
@@ -64,7 +64,7 @@ export function createCallController(
     clearTimeout(phaseTimer);
     const timeoutMs = getPhaseTimeoutMs(phase);
     if (timeoutMs !== null) {
-      phaseTimer = setTimeout(() => dispatch({ type: 'timeout' }), timeoutMs);
+      phaseTimer = setTimeout(() => dispatchInput({ type: 'timeout' }), timeoutMs);
     }
     if (!isCapturePhase(phase)) {
       state.getState().media?.release();
@@ -92,7 +92,7 @@ export function createCallController(
   }
 
   function openMedia(shouldPrompt: boolean): void {
-    const media = new CallMedia(webRtc, { onInput: dispatch, onSignal: sendSignal });
+    const media = new CallMedia(webRtc, { onInput: dispatchInput, onSignal: sendSignal });
     state.setState({ media });
     void media.open(shouldPrompt);
   }
@@ -102,7 +102,7 @@ export function createCallController(
       unconfirmedEnd = event;
     }
     if (!realtime.send(event)) {
-      dispatch({ type: 'send_failed' });
+      dispatchInput({ type: 'send_failed' });
     }
   }
 
@@ -121,20 +121,20 @@ export function createCallController(
     } else if (event.type === 'call:end' && event.callId === unconfirmedEnd?.callId) {
       unconfirmedEnd = null;
     }
-    dispatch(event);
+    dispatchInput(event);
   }
 
   function startController(): () => void {
     const unsubscribeFromEvents = realtime.subscribe(handleServerEvent);
     const unsubscribeFromState = realtime.state.subscribe(({ connectionId }) => {
-      if (connectionId === null) dispatch({ type: 'socket_closed' });
+      if (connectionId === null) dispatchInput({ type: 'socket_closed' });
     });
     return function stopController() {
-      dispatch({ type: 'leave' });
+      dispatchInput({ type: 'leave' });
       unsubscribeFromEvents();
       unsubscribeFromState();
     };
   }
 
-  return { state, dispatch, start: startController };
+  return { state, dispatch: dispatchInput, start: startController };
 }

@@ -20,15 +20,15 @@ type AuthActions = {
 export function useAuthActions(): AuthActions {
   const { publicApi, startSession } = useSessionManager();
 
-  async function authenticate(path: string, request: object): Promise<void> {
+  async function requestSession(path: string, request: object): Promise<void> {
     await startSession(await publicApi.post<AuthResponse>(path, request));
   }
 
   return {
-    signIn: (request) => authenticate('/auth/signin', request),
-    signUp: (request) => authenticate('/auth/signup', request),
+    signIn: (request) => requestSession('/auth/signin', request),
+    signUp: (request) => requestSession('/auth/signup', request),
     requestResetCode: (request) => publicApi.post('/auth/password-reset', request),
-    resetPassword: (request) => authenticate('/auth/password-reset/confirm', request),
+    resetPassword: (request) => requestSession('/auth/password-reset/confirm', request),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { FollowDirection, Page, PublicProfile, SocialProfile } from '@niblick/domain';
+import type { FollowDirection, Page, ProfileSummary, SocialProfile } from '@niblick/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Session } from '@/lib/auth/session';
@@ -53,7 +53,7 @@ export function useFollows(direction: FollowDirection): PagedQuery<Page<SocialPr
   );
 }
 
-export function useBlockedProfiles(): PagedQuery<Page<PublicProfile>> {
+export function useBlockedProfiles(): PagedQuery<Page<ProfileSummary>> {
   const { api } = useSession();
   return usePagedQuery(SOCIAL_KEYS.blocks, (cursor) => api.get('/blocks', { cursor }));
 }
@@ -87,7 +87,7 @@ export function useUnblockProfile(): (profileId: string) => Promise<boolean> {
   return (profileId) =>
     runWrite(async () => {
       await api.delete(`/blocks/${profileId}`);
-      removeCachedItems<PublicProfile>(
+      removeCachedItems<ProfileSummary>(
         queryClient,
         SOCIAL_KEYS.blocks,
         ({ id }) => id === profileId,

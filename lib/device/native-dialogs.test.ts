@@ -5,7 +5,7 @@ import { nativeDialogs } from '@/lib/device/native-dialogs';
 const alert = jest.spyOn(Alert, 'alert');
 const CONFIRM_REQUEST = { title: 'Delete?', message: 'It is final.', confirmLabel: 'Delete' };
 
-function answerNextAlert(buttonText: string) {
+function pressNextAlertButton(buttonText: string) {
   alert.mockImplementationOnce((_title, _message, buttons) =>
     buttons?.find(({ text }) => text === buttonText)?.onPress?.(),
   );
@@ -15,7 +15,7 @@ it.each([
   ['Delete', true],
   ['Cancel', false],
 ])('resolves a confirmation answered with %s to %p', async (buttonText, expected) => {
-  answerNextAlert(buttonText);
+  pressNextAlertButton(buttonText);
 
   expect(await nativeDialogs.confirm(CONFIRM_REQUEST)).toBe(expected);
 });
@@ -27,7 +27,7 @@ it('resolves a confirmation to false when it is dismissed', async () => {
 });
 
 it('styles a destructive confirmation', async () => {
-  answerNextAlert('Cancel');
+  pressNextAlertButton('Cancel');
 
   await nativeDialogs.confirm({ ...CONFIRM_REQUEST, isDestructive: true });
 
@@ -35,7 +35,7 @@ it('styles a destructive confirmation', async () => {
 });
 
 it('resolves a choice to the value of the pressed option', async () => {
-  answerNextAlert('Delete both');
+  pressNextAlertButton('Delete both');
 
   const value = await nativeDialogs.choose({
     title: 'Delete?',

@@ -30,10 +30,10 @@ export function useRequestSubmit<Values extends FieldValues, Output>(
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     // The keyboard's return key submits too, and stays enabled during the request.
     if (!isSubmitting) await form.handleSubmit(sendValues)();
   }
 
-  return { submit, isSubmitting, formError: errors.root?.message };
+  return { submit: submitForm, isSubmitting, formError: errors.root?.message };
 }

@@ -45,12 +45,12 @@ export async function startServer(
   httpServer.on('upgrade', socketServer.handleUpgrade);
   logger.info({ port }, 'server started');
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await Promise.all([closeHttpServer(httpServer), socketServer.close()]);
     await callSignalling.stop();
     await pool.end();
     logger.info('server stopped');
   }
 
-  return { port, dependencies, close };
+  return { port, dependencies, close: closeServer };
 }

@@ -11,7 +11,7 @@ import { SIZE, SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
 import { useDeviceServices } from '@/lib/device/device-services';
 
-const PAR_OPTIONS = PARS.map((par) => ({ value: par, label: `Par ${par}` }));
+const PAR_SEGMENTS = PARS.map((par) => ({ value: par, label: `Par ${par}` }));
 
 type HoleActionsProps = { holeNumber: number; par: Par; canClear: boolean; editRound: EditRound };
 
@@ -68,7 +68,7 @@ export const HoleActions = memo(function HoleActions({
       >
         <SegmentedControl
           label="Par"
-          options={PAR_OPTIONS}
+          options={PAR_SEGMENTS}
           value={par}
           onChange={handleParChange}
         />

@@ -1,10 +1,10 @@
-import type { PublicProfile } from '@niblick/domain';
+import type { ProfileSummary } from '@niblick/domain';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
 import { useMediaUrl } from '@/lib/api/use-media-url';
 
-type ProfileAvatarProps = { profile: PublicProfile } & Pick<
+type ProfileAvatarProps = { profile: ProfileSummary } & Pick<
   ComponentProps<typeof Avatar>,
   'size' | 'isOnBrand'
 >;

@@ -38,14 +38,14 @@ type ContentMenuProps = { menu: ContentMenuState; onBlocked?: () => void };
 /** The actions on a profile, post or message, with Report and Block unless it is the user's own. */
 export function ContentMenu({ menu, onBlocked }: ContentMenuProps): ReactElement | null {
   const ownProfileId = useOwnProfileId();
-  const confirmBlock = useConfirmBlock();
+  const confirmProfileBlock = useConfirmBlock();
   const [isReportOpen, setIsReportOpen] = useState(false);
 
   if (menu.content === null) return null;
   const { title, target, actions = [] } = menu.content;
 
   async function handleBlock(): Promise<void> {
-    if (await confirmBlock(target.author)) onBlocked?.();
+    if (await confirmProfileBlock(target.author)) onBlocked?.();
   }
 
   const safetyActions: SheetAction[] = [

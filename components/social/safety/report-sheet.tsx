@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type CreateReportRequest,
   createReportRequestSchema,
-  type PublicProfile,
+  type ProfileSummary,
   type ReportTargetType,
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ import { showToast } from '@/lib/toast';
 export type ReportTarget = {
   type: ReportTargetType;
   id: string;
-  author: PublicProfile;
+  author: ProfileSummary;
   text?: string;
 };
 

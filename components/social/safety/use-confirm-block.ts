@@ -1,11 +1,11 @@
-import type { PublicProfile } from '@niblick/domain';
+import type { ProfileSummary } from '@niblick/domain';
 
 import { useBlockProfile } from '@/lib/data/social-profiles';
 import { useDeviceServices } from '@/lib/device/device-services';
 import { showToast } from '@/lib/toast';
 
 /** Asks first, and resolves with true once the profile is blocked. */
-export function useConfirmBlock(): (profile: PublicProfile) => Promise<boolean> {
+export function useConfirmBlock(): (profile: ProfileSummary) => Promise<boolean> {
   const { dialogs } = useDeviceServices();
   const blockProfile = useBlockProfile();
 

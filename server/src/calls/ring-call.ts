@@ -13,7 +13,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import type { Connection } from '../realtime/connection-registry';
 import { publishToConnection, publishToUsers } from '../realtime/publish';
-import { assertCanContact, toPublicProfile } from '../social/profiles';
+import { assertCanContact, toProfileSummary } from '../social/profiles';
 import { findSharedRecord } from '../social/shared-records';
 import {
   findOpenCall,
@@ -43,7 +43,7 @@ async function createRingEvent(
   db: Database,
   call: CallSession,
 ): Promise<ServerEventOf<'call:ring'>> {
-  const caller = toPublicProfile(await getUser(db, call.callerId));
+  const caller = toProfileSummary(await getUser(db, call.callerId));
   return { type: 'call:ring', callId: call.id, caller, topic: await findTopic(db, call) };
 }
 

@@ -5,12 +5,12 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/client';
 import { moderationActions, users, type ModerationActionRow } from '../db/schema';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
-import { publicProfileColumns, type PublicProfileRow } from '../social/profiles';
+import { profileSummaryColumns, type ProfileSummaryRow } from '../social/profiles';
 
 export interface AuditEntry extends ModerationActionRow {
   /** Null once the moderator's account is deleted. */
   moderatorEmail: string | null;
-  targetUser: PublicProfileRow;
+  targetUser: ProfileSummaryRow;
 }
 
 const moderators = alias(users, 'moderators');
@@ -30,7 +30,7 @@ export async function listAuditEntries(
     .select({
       ...getTableColumns(moderationActions),
       moderatorEmail: moderators.email,
-      targetUser: publicProfileColumns,
+      targetUser: profileSummaryColumns,
     })
     .from(moderationActions)
     .innerJoin(users, eq(users.id, moderationActions.targetUserId))

@@ -10,13 +10,13 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { createPage, isAfterCursor, type PageQuery } from '../http/pagination';
 import { publishToUsers } from '../realtime/publish';
-import { publicProfileColumns, type PublicProfileRow } from '../social/profiles';
+import { profileSummaryColumns, type ProfileSummaryRow } from '../social/profiles';
 import { reserveSyncVersion } from '../sync/version';
 import { recordAction } from './audit-log';
 
 export type PendingRecord = SharedContent & {
   id: string;
-  owner: PublicProfileRow;
+  owner: ProfileSummaryRow;
   submittedAt: Date;
   contentHash: string;
 };
@@ -41,7 +41,7 @@ async function findPendingRecords(
     .select({
       change: records.change,
       submittedAt: records.submittedAt,
-      owner: publicProfileColumns,
+      owner: profileSummaryColumns,
     })
     .from(records)
     .innerJoin(users, eq(users.id, records.ownerId))

@@ -9,10 +9,10 @@ import { users } from '../db/schema';
 import { ApiError } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { publishAccountRemoval } from '../social/account-removal';
-import { publicProfileColumns, type PublicProfileRow } from '../social/profiles';
+import { profileSummaryColumns, type ProfileSummaryRow } from '../social/profiles';
 import { recordAction } from './audit-log';
 
-export interface SuspendedUser extends PublicProfileRow {
+export interface SuspendedUser extends ProfileSummaryRow {
   suspendedAt: Date;
 }
 
@@ -47,7 +47,7 @@ export async function listSuspendedUsers(
   { cursor, limit }: PageQuery,
 ): Promise<Page<SuspendedUser>> {
   const rows = await db
-    .select({ ...publicProfileColumns, suspendedAt: users.suspendedAt })
+    .select({ ...profileSummaryColumns, suspendedAt: users.suspendedAt })
     .from(users)
     .where(and(isNotNull(users.suspendedAt), isBeforeCursor(users.suspendedAt, users.id, cursor)))
     .orderBy(desc(users.suspendedAt), desc(users.id))

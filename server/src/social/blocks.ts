@@ -1,11 +1,11 @@
-import type { Page, PublicProfile } from '@niblick/domain';
+import type { Page, ProfileSummary } from '@niblick/domain';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import { runTransaction, type Database } from '../db/client';
 import { blocks, users } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
-import { getVisibleProfile, publicProfileColumns, toPublicProfile } from './profiles';
+import { getVisibleProfile, profileSummaryColumns, toProfileSummary } from './profiles';
 import { deleteFollow, lockUserPair, publishRelationshipChange } from './relationships';
 
 function matchBlock(blockerId: string, blockedId: string): SQL | undefined {
@@ -47,9 +47,9 @@ export async function listBlockedProfiles(
   db: Database,
   viewerId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<PublicProfile>> {
+): Promise<Page<ProfileSummary>> {
   const rows = await db
-    .select({ ...publicProfileColumns, blockedAt: blocks.createdAt })
+    .select({ ...profileSummaryColumns, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(
@@ -61,5 +61,5 @@ export async function listBlockedProfiles(
     .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
     .limit(limit + 1);
   const page = createPage(rows, limit, ({ blockedAt, id }) => ({ time: blockedAt, id }));
-  return { ...page, items: page.items.map(toPublicProfile) };
+  return { ...page, items: page.items.map(toProfileSummary) };
 }

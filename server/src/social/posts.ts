@@ -9,7 +9,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError, requireFound } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { publishToUsers } from '../realtime/publish';
-import { publicProfileColumns, toPublicProfile } from './profiles';
+import { profileSummaryColumns, toProfileSummary } from './profiles';
 import { isBoardVisibleTo, isPostVisibleTo } from './visibility';
 
 /** A record's message board, as `viewerId` may see it. */
@@ -52,7 +52,7 @@ async function findPosts(
   limit: number,
 ): Promise<BoardPost[]> {
   const rows = await db
-    .select({ post: boardPosts, author: publicProfileColumns })
+    .select({ post: boardPosts, author: profileSummaryColumns })
     .from(boardPosts)
     .innerJoin(users, eq(users.id, boardPosts.authorId))
     .where(and(eq(boardPosts.recordId, record.id), condition, isPostVisibleTo(viewerId, ownerId)))
@@ -60,7 +60,7 @@ async function findPosts(
     .limit(limit);
   return rows.map(({ post, author }) => ({
     id: post.id,
-    author: toPublicProfile(author),
+    author: toProfileSummary(author),
     text: post.text,
     createdAt: post.createdAt.toISOString(),
     canRemove: viewerId === author.id || viewerId === ownerId,

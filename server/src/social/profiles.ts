@@ -1,6 +1,6 @@
 import {
   isMutualFollow,
-  type PublicProfile,
+  type ProfileSummary,
   type Relationship,
   type SocialProfile,
 } from '@niblick/domain';
@@ -13,19 +13,19 @@ import { users, type UserRow } from '../db/schema';
 import { ApiError, requireFound } from '../http/errors';
 import { hasFollow, isUserVisibleTo, type UserId } from './visibility';
 
-export const publicProfileColumns = {
+export const profileSummaryColumns = {
   id: users.id,
   displayName: users.displayName,
   friendId: users.friendId,
   avatarId: users.avatarId,
 };
 
-export type PublicProfileRow = Pick<UserRow, keyof typeof publicProfileColumns>;
-type SocialProfileColumns = typeof publicProfileColumns & Record<keyof Relationship, SQL<boolean>>;
+export type ProfileSummaryRow = Pick<UserRow, keyof typeof profileSummaryColumns>;
+type SocialProfileColumns = typeof profileSummaryColumns & Record<keyof Relationship, SQL<boolean>>;
 
 export function getSocialProfileColumns(viewerId: UserId): SocialProfileColumns {
   return {
-    ...publicProfileColumns,
+    ...profileSummaryColumns,
     isFollowing: hasFollow(viewerId, users.id),
     isFollower: hasFollow(users.id, viewerId),
   };
@@ -43,13 +43,13 @@ export async function getDisplayName(db: Database, userId: string): Promise<stri
   return requireUserRow(await selectDisplayName(db).execute({ userId })).displayName;
 }
 
-export function toPublicProfile(row: PublicProfileRow): PublicProfile {
+export function toProfileSummary(row: ProfileSummaryRow): ProfileSummary {
   const { id, displayName, friendId, avatarId } = row;
   return { id, displayName, friendId, avatarUrl: getAvatarUrl(avatarId) };
 }
 
-export function toSocialProfile(row: PublicProfileRow & Relationship): SocialProfile {
-  return { ...toPublicProfile(row), isFollowing: row.isFollowing, isFollower: row.isFollower };
+export function toSocialProfile(row: ProfileSummaryRow & Relationship): SocialProfile {
+  return { ...toProfileSummary(row), isFollowing: row.isFollowing, isFollower: row.isFollower };
 }
 
 async function findVisibleProfiles(

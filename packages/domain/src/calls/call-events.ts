@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../field-schemas';
-import type { PublicProfile } from '../social/profiles';
+import type { ProfileSummary } from '../social/profiles';
 import { sharedRecordKeySchema, type SharedRecord } from '../social/shared-records';
 
 /** An unanswered call becomes missed after this long. */
@@ -15,7 +15,7 @@ const MAX_CANDIDATE_LENGTH = 1024;
 
 const callEndReasonSchema = z.enum(CALL_END_REASONS);
 
-const callerSchema: z.ZodType<PublicProfile> = z.object({
+const callerSchema: z.ZodType<ProfileSummary> = z.object({
   id: idSchema,
   displayName: z.string(),
   friendId: z.string(),

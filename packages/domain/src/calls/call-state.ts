@@ -1,5 +1,5 @@
 import type { ClientEvent, ServerEvent } from '../realtime/events';
-import type { PublicProfile } from '../social/profiles';
+import type { ProfileSummary } from '../social/profiles';
 import {
   CALL_CONNECT_TIMEOUT_MS,
   RING_TIMEOUT_MS,
@@ -36,7 +36,7 @@ export type LocalCallEndReason = CallEndReason | 'offline' | 'media_unavailable'
 export type Call = {
   id: string;
   role: CallRole;
-  peer: PublicProfile;
+  peer: ProfileSummary;
   topic: CallTopic | null;
   phase: CallPhase;
   deniedDevices?: CaptureDevice[];
@@ -51,7 +51,7 @@ type UserInput =
   | {
       type: 'start';
       callId: string;
-      peer: PublicProfile;
+      peer: ProfileSummary;
       topic: CallTopic | null;
       isOnline: boolean;
     }

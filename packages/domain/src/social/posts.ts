@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Page } from '../api-responses';
 import { createTextSchema, idSchema } from '../field-schemas';
-import type { PublicProfile } from './profiles';
+import type { ProfileSummary } from './profiles';
 
 export const MAX_POST_LENGTH = 1000;
 
@@ -15,7 +15,7 @@ export type CreatePostRequest = z.infer<typeof createPostRequestSchema>;
 
 export type BoardPost = {
   id: string;
-  author: PublicProfile;
+  author: ProfileSummary;
   text: string;
   createdAt: string;
   /** True for the post's author and for the record's owner. */

@@ -3,7 +3,7 @@ import type { Profile } from '../account/account-schemas';
 import { friendIdSchema } from '../account/friend-id';
 
 /** All that other users see of an account. */
-export type PublicProfile = Pick<Profile, 'id' | 'displayName' | 'friendId' | 'avatarUrl'>;
+export type ProfileSummary = Pick<Profile, 'id' | 'displayName' | 'friendId' | 'avatarUrl'>;
 
 export type Relationship = {
   /** The viewer follows the profile. */
@@ -12,7 +12,7 @@ export type Relationship = {
   isFollower: boolean;
 };
 
-export type SocialProfile = PublicProfile & Relationship;
+export type SocialProfile = ProfileSummary & Relationship;
 
 export const profileSearchSchema = z.object({ friendId: friendIdSchema });
 

@@ -15,7 +15,7 @@ export const SCORE_TYPES = [
 ] as const;
 
 export type ScoreType = (typeof SCORE_TYPES)[number];
-export type ScoreDistribution = Record<ScoreType, number>;
+export type ScoreCounts = Record<ScoreType, number>;
 
 /** Every figure covers only the holes that have both strokes and putts. */
 export type DerivedStats = {
@@ -74,7 +74,7 @@ function getScoreType(scoreToPar: number): ScoreType {
 }
 
 /** Counts the scored holes of each score type. */
-export function calculateScoreDistribution(holes: HoleResult[]): ScoreDistribution {
+export function calculateScoreDistribution(holes: HoleResult[]): ScoreCounts {
   const distribution = { eagle: 0, birdie: 0, par: 0, bogey: 0, double_bogey: 0, triple_bogey: 0 };
   for (const { par, strokes } of holes) {
     if (strokes !== null) {

@@ -1,7 +1,7 @@
 import type { Page } from '@niblick/domain';
 import { html } from 'hono/html';
 
-import { toPublicProfile } from '../../social/profiles';
+import { toProfileSummary } from '../../social/profiles';
 import type { PageContext } from '../page-context';
 import type { PendingRecord } from '../review';
 import {
@@ -47,7 +47,7 @@ function renderRecord(record: PendingRecord, form: ReviewForm): Html {
     <article class="queue-item" aria-label="${record.owner.displayName}’s ${record.type}">
       <div class="stack">
         <div class="byline">
-          ${renderProfile(toPublicProfile(record.owner))}
+          ${renderProfile(toProfileSummary(record.owner))}
           <a class="detail" href="${path}">Sent ${renderRelativeTime(record.submittedAt)}</a>
         </div>
         ${renderSharedContent(record)}
