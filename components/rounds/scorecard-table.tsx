@@ -101,7 +101,12 @@ type ScorecardColumnProps = {
   onPress?: (holeNumber: number) => void;
 };
 
-function ScorecardColumn({ hole, displayNumber, hasPutts, onPress }: ScorecardColumnProps): ReactElement {
+function ScorecardColumn({
+  hole,
+  displayNumber,
+  hasPutts,
+  onPress,
+}: ScorecardColumnProps): ReactElement {
   const styles = useStyles();
   const label = describeHole(hole, displayNumber);
   const cells = (

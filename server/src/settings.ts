@@ -21,6 +21,7 @@ const settingsSchema = z
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     AUTH_LIMIT_PER_ADDRESS: positiveInteger.default(1000),
     AUTH_LIMIT_PER_ACCOUNT: positiveInteger.default(10),
+    SYNC_LIMIT_PER_ACCOUNT: positiveInteger.default(20_000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET, { path: ['TURN_SECRET'] })
@@ -44,6 +45,7 @@ const settingsSchema = z
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     authLimitPerAddress: environment.AUTH_LIMIT_PER_ADDRESS,
     authLimitPerAccount: environment.AUTH_LIMIT_PER_ACCOUNT,
+    syncLimitPerAccount: environment.SYNC_LIMIT_PER_ACCOUNT,
     logLevel: environment.LOG_LEVEL,
   }));
 

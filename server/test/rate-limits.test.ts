@@ -10,6 +10,7 @@ import {
   TEST_PASSWORD,
   type TestServer,
 } from './support';
+import { buildReviewedRoundChange, syncChanges } from './support/sync';
 
 const CLIENT_ADDRESS = '192.0.2.1';
 const OTHER_ADDRESS = '192.0.2.2';
@@ -20,6 +21,7 @@ const strictSettings = {
   ...defaultServer.settings,
   authLimitPerAccount: 1,
   authLimitPerAddress: 3,
+  syncLimitPerAccount: 2,
 };
 const directServer = await startTestServer(strictSettings);
 const proxiedServer = await startTestServer({ ...strictSettings, trustedProxyCount: 1 });
@@ -145,5 +147,30 @@ describe('X-Forwarded-For', () => {
     const response = await signIn(proxiedServer, email, `${OTHER_ADDRESS}, ${CLIENT_ADDRESS}`);
 
     expect(response.status).toBe(429);
+  });
+});
+
+describe('after an account has pushed its limit of changes', () => {
+  async function exhaustSyncLimit() {
+    const user = await createTestUser(directServer);
+    await syncChanges(user, [buildReviewedRoundChange(), buildReviewedRoundChange()]);
+    return user;
+  }
+
+  it('refuses its next sync', async () => {
+    const user = await exhaustSyncLimit();
+
+    const response = await user.request('POST', '/sync', { cursor: 0, changes: [] });
+
+    expect(response.status).toBe(429);
+  });
+
+  it('still syncs another account', async () => {
+    await exhaustSyncLimit();
+    const otherUser = await createTestUser(directServer);
+
+    const response = await otherUser.request('POST', '/sync', { cursor: 0, changes: [] });
+
+    expect(response.status).toBe(200);
   });
 });

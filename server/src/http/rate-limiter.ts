@@ -1,15 +1,20 @@
 import { formatDistanceStrict } from 'date-fns';
 import { getTableName } from 'drizzle-orm';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 
 import { computeSha256 } from '../auth/hashing';
 import { rateLimits } from '../db/schema';
 import { ApiError } from './errors';
 
 export interface RateLimiter {
-  /** Counts one attempt for `key`. Throws a 429 ApiError above the limit. */
-  consume(key: string): Promise<void>;
+  /** Adds `count`, 1 by default, for `key`. Throws a 429 ApiError above the limit. */
+  consume(key: string, count?: number): Promise<void>;
   reset(key: string): Promise<void>;
 }
 
@@ -37,11 +42,25 @@ export function createRateLimiter(pool: Pool, options: RateLimiterOptions): Rate
     points: options.limit,
     duration: options.windowSeconds,
   });
+  return toRateLimiter(limiter);
+}
 
+/** Counts per instance, for a route that cannot afford an extra query. */
+export function createMemoryRateLimiter(options: RateLimiterOptions): RateLimiter {
+  return toRateLimiter(
+    new RateLimiterMemory({
+      keyPrefix: options.name,
+      points: options.limit,
+      duration: options.windowSeconds,
+    }),
+  );
+}
+
+function toRateLimiter(limiter: RateLimiterAbstract): RateLimiter {
   return {
-    async consume(key) {
+    async consume(key, count = 1) {
       try {
-        await limiter.consume(computeSha256(key));
+        await limiter.consume(computeSha256(key), count);
       } catch (error) {
         throw error instanceof RateLimiterRes ? createRateLimitError(error.msBeforeNext) : error;
       }
