@@ -1,14 +1,8 @@
-import { formatFriendId, type Page } from '@niblick/domain';
+import { formatFriendId, type Page, type ProfileSummary } from '@niblick/domain';
 import { formatDistanceToNow } from 'date-fns';
 import { html } from 'hono/html';
 
 export type Html = ReturnType<typeof html>;
-
-interface ProfileSummary {
-  displayName: string;
-  friendId: string;
-  avatarUrl: string | null;
-}
 
 interface TextField {
   id: string;
@@ -37,7 +31,11 @@ export function renderRelativeTime(date: Date): Html {
   >`;
 }
 
-export function renderProfile({ displayName, friendId, avatarUrl }: ProfileSummary): Html {
+export function renderProfile({
+  displayName,
+  friendId,
+  avatarUrl,
+}: Omit<ProfileSummary, 'id'>): Html {
   const [initial] = displayName;
   const avatar = avatarUrl
     ? html`<img class="avatar" src="${avatarUrl}" alt="Profile photo" />`
