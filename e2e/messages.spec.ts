@@ -47,7 +47,10 @@ test('a message written offline survives a restart and is sent on retry', async 
   await openThread(page, robin);
   await setOffline(page, true);
   await submitMessage(page, 'Broke 90!');
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Broke 90!'));
+  // The stored draft has the same text, but only the unsent message has it in a `text` field.
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.includes('"text":"Broke 90!"')),
+  );
   await reloadOffline(page);
   await openThread(page, robin);
 
