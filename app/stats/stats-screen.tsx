@@ -11,6 +11,7 @@ import { PuttsSection } from '@/components/stats/putts-section';
 import { RecentRoundsSection } from '@/components/stats/recent-rounds-section';
 import { WeeklyPracticeSection } from '@/components/stats/weekly-practice-section';
 import { Button } from '@/components/ui/button';
+import { BarChartEmblem } from '@/components/ui/emblems';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -57,6 +58,7 @@ function StatsContent(): ReactElement {
     return (
       <>
         <EmptyState
+          emblem={<BarChartEmblem />}
           title="No scores yet"
           message="Finish one round, and your charts and averages start here."
         >

@@ -7,6 +7,7 @@ import { ClubRow } from '@/components/clubs/club-row';
 import { ListFallback } from '@/components/log/list-fallback';
 import { LogEmptyState } from '@/components/log/log-empty-state';
 import { Button } from '@/components/ui/button';
+import { GolfBagEmblem } from '@/components/ui/emblems';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { SPACING } from '@/constants/theme';
 import { useAddStandardClubs, useClubsWithRoundCounts } from '@/lib/data/clubs';
@@ -52,6 +53,7 @@ function NoActiveClubs(): ReactElement {
 
   return (
     <LogEmptyState
+      emblem={<GolfBagEmblem />}
       title="Your bag is empty"
       message="Add your clubs to see which ones cost you strokes off the tee."
     >

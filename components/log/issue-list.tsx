@@ -5,6 +5,7 @@ import { IssueRow } from '@/components/issues/issue-row';
 import { ListFallback } from '@/components/log/list-fallback';
 import { LogEmptyState } from '@/components/log/log-empty-state';
 import { Button } from '@/components/ui/button';
+import { MagnifierEmblem } from '@/components/ui/emblems';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { useIssues } from '@/lib/data/issues';
 import { useSyncNow } from '@/lib/data/sync-status';
@@ -28,6 +29,7 @@ export function IssueList(): ReactElement {
       renderItem={(summary) => <IssueRow summary={summary} />}
       emptyState={
         <LogEmptyState
+          emblem={<MagnifierEmblem />}
           title="No issues yet"
           message="After a round, the recap turns what cost you the most strokes into something to practise."
         >

@@ -6,6 +6,7 @@ import { ListFallback } from '@/components/log/list-fallback';
 import { LogEmptyState } from '@/components/log/log-empty-state';
 import { RoundRow } from '@/components/log/round-row';
 import { NewRoundButtons } from '@/components/rounds/new-round-buttons';
+import { ScorecardEmblem } from '@/components/ui/emblems';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { usePlayedRounds, useScoringOverview, useUnfinishedRounds } from '@/lib/data/rounds';
 import { useSyncNow } from '@/lib/data/sync-status';
@@ -37,7 +38,11 @@ export function RoundList(): ReactElement {
       getItemKey={(round) => round.id}
       renderItem={(round) => <RoundRow round={round} isBest={round.id === bestRoundId} />}
       emptyState={
-        <LogEmptyState title="No rounds yet" message="Every round you book or play is kept here.">
+        <LogEmptyState
+          emblem={<ScorecardEmblem />}
+          title="No rounds yet"
+          message="Every round you book or play is kept here."
+        >
           <NewRoundButtons />
         </LogEmptyState>
       }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { StateIcon, StateLayout } from '@/components/ui/state-layout';
+import { BunkerEmblem } from '@/components/ui/emblems';
+import { EmptyState } from '@/components/ui/empty-state';
 
 type ErrorStateProps = { title?: string; message?: string; onRetry: () => unknown };
 
@@ -11,8 +12,8 @@ export function ErrorState({
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (
-    <StateLayout illustration={<StateIcon name="circle-alert" />} title={title} message={message}>
+    <EmptyState emblem={<BunkerEmblem />} title={title} message={message}>
       <Button label="Try again" variant="secondary" onPress={onRetry} />
-    </StateLayout>
+    </EmptyState>
   );
 }

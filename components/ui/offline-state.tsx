@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { StateIcon, StateLayout } from '@/components/ui/state-layout';
+import { UmbrellaEmblem } from '@/components/ui/emblems';
+import { EmptyState } from '@/components/ui/empty-state';
 
 export function OfflineState(): ReactElement {
   return (
-    <StateLayout
-      illustration={<StateIcon name="wifi-off" />}
+    <EmptyState
+      emblem={<UmbrellaEmblem />}
       title="You're offline"
       message="This will load as soon as you have a signal. Your own log works as usual."
     />

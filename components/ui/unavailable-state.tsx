@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { StateIcon, StateLayout } from '@/components/ui/state-layout';
+import { EmptyTeeEmblem } from '@/components/ui/emblems';
+import { EmptyState } from '@/components/ui/empty-state';
 
 type UnavailableStateProps = {
   /** The user's word for what is missing, such as "round". */
@@ -13,11 +14,8 @@ export function UnavailableState({ subject }: UnavailableStateProps): ReactEleme
   const navigation = useNavigation();
 
   return (
-    <StateLayout
-      illustration={<StateIcon name="eye-off" />}
-      title={`This ${subject} is no longer available`}
-    >
+    <EmptyState emblem={<EmptyTeeEmblem />} title={`This ${subject} is no longer available`}>
       <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
-    </StateLayout>
+    </EmptyState>
   );
 }
