@@ -10,11 +10,9 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION } from '@/constants/theme';
+import { getPageDelta, PAGE_CHANGE_DISTANCE } from '@/lib/swipe';
 
 const ACTIVATION_DISTANCE = 20;
-const PAGE_CHANGE_DISTANCE = 56;
-/** A flick counts as the distance that it would cover in this time. */
-const FLICK_PROJECTION_SECONDS = 0.1;
 /** The fraction of the drag that the page follows when there is no hole on that side. */
 const EDGE_DRAG_FACTOR = 0.2;
 
@@ -47,17 +45,16 @@ export function HoleSwipeArea({
           translateX.set(isAtEdge ? translationX * EDGE_DRAG_FACTOR : translationX);
         })
         .onEnd(({ translationX, velocityX }, isCompleted) => {
-          const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
-          const direction = distance < 0 ? 1 : -1;
-          const targetHoleNumber = holeNumber + direction;
+          const pageDelta = getPageDelta(translationX, velocityX);
+          const targetHoleNumber = holeNumber + pageDelta;
           const hasTargetHole = targetHoleNumber >= 1 && targetHoleNumber <= holeCount;
           const returnToCenter = withTiming(0, { duration: MOTION.enterDurationMs });
 
-          if (!isCompleted || !hasTargetHole || Math.abs(distance) < PAGE_CHANGE_DISTANCE) {
+          if (!isCompleted || !hasTargetHole || pageDelta === 0) {
             translateX.set(returnToCenter);
             return;
           }
-          const jumpToFarSide = withTiming(direction * PAGE_CHANGE_DISTANCE, { duration: 0 });
+          const jumpToFarSide = withTiming(pageDelta * PAGE_CHANGE_DISTANCE, { duration: 0 });
           translateX.set(withSequence(jumpToFarSide, returnToCenter));
           scheduleOnRN(onSelect, targetHoleNumber);
         }),
