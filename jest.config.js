@@ -1,3 +1,6 @@
+// Test rounds are booked in UTC. Worker processes inherit this variable.
+process.env.TZ = 'UTC';
+
 /** Prefixes of the packages that are published as ES modules, JSX or Flow. */
 const UNTRANSPILED_PACKAGES = [
   'react-native',

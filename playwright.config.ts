@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
 
+// Test rounds are booked in UTC. The workers, the browser and the server inherit this variable.
+process.env.TZ = 'UTC';
+
 export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),

@@ -1,4 +1,9 @@
-import { getCalendarMonth, parseCalendarDate, toCalendarDate } from '@niblick/domain';
+import {
+  getCalendarMonth,
+  getDeviceDate,
+  parseCalendarDate,
+  toCalendarDate,
+} from '@niblick/domain';
 import { addMonths } from 'date-fns/addMonths';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +26,7 @@ import { useNow } from '@/lib/use-now';
 export function CalendarScreen(): ReactElement {
   const now = useNow();
   const syncNow = useSyncNow();
-  const today = toCalendarDate(now);
+  const today = getDeviceDate(now);
   const [selectedDate, setSelectedDate] = useState(today);
   const month = getCalendarMonth(selectedDate);
   const rounds = useRoundsBetween(month.firstDate, month.lastDate);

@@ -10,7 +10,7 @@ import {
 } from '@niblick/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { BookingFields } from '@/components/rounds/form/booking-fields';
 import {
@@ -28,6 +28,7 @@ import { useBookingDefaults, useRound } from '@/lib/data/rounds';
 import { useApplyEdit } from '@/lib/data/use-apply-edit';
 import { addRound, updateRound } from '@/lib/db/round-edits';
 import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
+import { useNow } from '@/lib/use-now';
 
 const MODE_LABELS: Record<RoundFormMode, { title: string; submitLabel: string }> = {
   book: { title: 'Book a round', submitLabel: 'Book round' },
@@ -40,6 +41,7 @@ export function RoundFormScreen({
   route: { params },
   navigation,
 }: StackScreenProps<'RoundForm'>): ReactElement {
+  const now = useNow();
   const defaultsQuery = useBookingDefaults();
   const roundQuery = useRound(params.mode === 'edit' ? params.roundId : null);
   const { data: defaults } = defaultsQuery;
@@ -47,7 +49,7 @@ export function RoundFormScreen({
   const { title } = MODE_LABELS[params.mode];
 
   if (defaults && params.mode !== 'edit') {
-    const initialValues = createBookingInput(params.mode, params.date, defaults.packing);
+    const initialValues = createBookingInput(params, defaults.packing, now);
     return (
       <RoundForm
         mode={params.mode}
@@ -100,7 +102,8 @@ function RoundForm({ mode, round, initialValues, courseNames }: RoundFormProps):
   // One ID per form, so that a repeated submission cannot add a second round.
   const [roundId] = useState(() => round?.id ?? randomUUID());
   const form = useForm({ resolver: zodResolver(bookingFormSchema), defaultValues: initialValues });
-  const allowRemove = useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = useFormState({ control: form.control });
+  const allowRemove = useDiscardGuard(isDirty);
   const { title, submitLabel } = MODE_LABELS[mode];
 
   async function saveRound(values: Booking): Promise<void> {

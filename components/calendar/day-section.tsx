@@ -1,4 +1,4 @@
-import { getCountdownDays, parseCalendarDate } from '@niblick/domain';
+import { countDaysUntil } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ type DaySectionProps = { date: string; rounds: RoundSummary[]; now: Date };
 /** The rounds of one day. A day to come can be booked, a past day logged, and today both. */
 export function DaySection({ date, rounds, now }: DaySectionProps): ReactElement {
   const navigation = useStackNavigation();
-  const dayOffset = getCountdownDays(parseCalendarDate(date), now);
+  const dayOffset = countDaysUntil(date, now);
   const roundText = rounds.length === 0 ? 'a round' : 'another round';
 
   return (

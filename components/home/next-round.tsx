@@ -15,7 +15,7 @@ import { useStackNavigation } from '@/lib/navigation/routes';
 export function NextRound({ round, now }: { round: RoundSummary; now: Date }): ReactElement {
   const navigation = useStackNavigation();
   const { round: editableRound, editRound } = useEditableRound(round.id);
-  const dayCount = getCountdownDays(new Date(round.teeTime), now);
+  const dayCount = getCountdownDays(round, now);
 
   return (
     <View>

@@ -1,5 +1,4 @@
-import { getCalendarDateInZone, getDeviceTimeZone, resolveTimeZone } from '@niblick/domain';
-import { parseISO } from 'date-fns/parseISO';
+import { resolveTimeZone } from '@niblick/domain';
 
 const DATE_STYLES = {
   /** 8:40 */
@@ -30,21 +29,6 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 // Constructing a formatter takes far longer than using one, and lists format many dates.
 const formatters = new Map<string, Intl.DateTimeFormat>();
-
-/** Returns the instant at which the device's clock shows the date and time of `timestamp` in `timeZone`. */
-export function transposeToDeviceZone(timestamp: string, timeZone: string): Date {
-  const instant = new Date(timestamp);
-  if (timeZone === getDeviceTimeZone()) {
-    return instant;
-  }
-  const time = instant.toLocaleTimeString('en-US', {
-    timeZone: resolveTimeZone(timeZone),
-    hourCycle: 'h23',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  return parseISO(`${getCalendarDateInZone(timestamp, timeZone)}T${time}`);
-}
 
 /** Formats an instant in the device's locale, in `timeZone` or else the device's zone. */
 export function formatInstant(instant: Date | string, style: DateStyle, timeZone?: string): string {

@@ -1,9 +1,7 @@
-import { type DisplayStage, getRoundDate, type RoundRecord } from '@niblick/domain';
+import { type DisplayStage, getRoundDate, type TeeTime } from '@niblick/domain';
 
 import { formatInstant, formatRecordDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/text';
-
-type TeeTimeInZone = Pick<RoundRecord, 'teeTime' | 'timeZone'>;
 
 export const ROUND_STAGE_LABELS: Record<DisplayStage, string> = {
   booked: 'Booked',
@@ -20,12 +18,12 @@ export function formatCountdown(dayCount: number): string {
 }
 
 /** Returns the time at the course, such as "8:40". */
-export function formatTeeTime(round: TeeTimeInZone): string {
+export function formatTeeTime(round: TeeTime): string {
   return formatInstant(round.teeTime, 'time', round.timeZone);
 }
 
 /** Returns the date and time at the course, such as "Fri 22 Jan, 8:40". */
-export function formatTeeDateTime(round: TeeTimeInZone): string {
+export function formatTeeDateTime(round: TeeTime): string {
   return `${formatRecordDate(getRoundDate(round), 'shortDate')}, ${formatTeeTime(round)}`;
 }
 

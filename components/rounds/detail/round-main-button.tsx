@@ -1,5 +1,5 @@
 import {
-  getDeviceTimeZone,
+  createTeeTime,
   getCountdownDays,
   hasScoredHole,
   isPlayed,
@@ -21,7 +21,7 @@ type RoundMainButtonProps = { round: Round; editRound: EditRound };
 export function RoundMainButton({ round, editRound }: RoundMainButtonProps): ReactElement {
   const navigation = useStackNavigation();
   const { dialogs } = useDeviceServices();
-  const dayCount = getCountdownDays(new Date(round.teeTime), useNow());
+  const dayCount = getCountdownDays(round, useNow());
 
   function openScorecard(): void {
     navigation.navigate('Scorecard', { roundId: round.id });
@@ -35,8 +35,7 @@ export function RoundMainButton({ round, editRound }: RoundMainButtonProps): Rea
       confirmLabel: 'Start now',
     });
     if (!isConfirmed) return;
-    const fields = { teeTime: new Date().toISOString(), timeZone: getDeviceTimeZone() };
-    if (await editRound((latestRound, now) => updateFields(latestRound, fields, now))) {
+    if (await editRound((latestRound, now) => updateFields(latestRound, createTeeTime(now), now))) {
       openScorecard();
     }
   }

@@ -28,7 +28,7 @@ import { useNow } from '@/lib/use-now';
 function getHeadline(round: Round, now: Date): string {
   const { scoreToPar, scoredHoleCount } = calculateRoundTotals(round.holes);
   if (scoredHoleCount > 0) return formatScoreToPar(scoreToPar);
-  const dayCount = getCountdownDays(new Date(round.teeTime), now);
+  const dayCount = getCountdownDays(round, now);
   return dayCount < 0
     ? formatCalendarDate(getRoundDate(round), 'dayMonth')
     : formatCountdown(dayCount);

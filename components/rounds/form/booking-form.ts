@@ -1,47 +1,44 @@
 import {
-  getDeviceTimeZone,
   type Booking,
   type BookingFormInput,
+  createTeeTime,
   FULL_ROUND_HOLE_COUNT,
   getCoursePars,
+  getDeviceDate,
+  getDeviceInstant,
   type PackItem,
   padPars,
-  parseCalendarDate,
   type RatingFields,
   type RatingFormInput,
   type Round,
 } from '@niblick/domain';
 import { addDays } from 'date-fns/addDays';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { UseFormReturn } from 'react-hook-form';
 
-const DEFAULT_TEE_HOUR = 9;
+const DEFAULT_CLOCK_TIME = '09:00';
 
-export type NewRoundMode = 'book' | 'play' | 'past';
+type NewRoundMode = 'book' | 'play' | 'past';
 export type RoundFormMode = NewRoundMode | 'edit';
 /** Its `pars` always has 18 entries, so that switching to nine holes and back loses none. */
 export type BookingForm = UseFormReturn<BookingFormInput, unknown, Booking>;
 
-function getDefaultTeeTime(mode: NewRoundMode, calendarDate: string | undefined): Date {
-  const now = new Date();
+/** `date` is a `YYYY-MM-DD` date. It defaults to tomorrow for a booking and yesterday for a past round. */
+type NewRoundOptions = { mode: NewRoundMode; date?: string };
+
+function getDefaultTeeTime({ mode, date }: NewRoundOptions, now: Date): Date {
   if (mode === 'play') return now;
-  const day =
-    calendarDate === undefined
-      ? addDays(startOfDay(now), mode === 'book' ? 1 : -1)
-      : parseCalendarDate(calendarDate);
-  return setHours(day, DEFAULT_TEE_HOUR);
+  const defaultDate = getDeviceDate(addDays(now, mode === 'book' ? 1 : -1));
+  return getDeviceInstant(date ?? defaultDate, DEFAULT_CLOCK_TIME);
 }
 
 export function createBookingInput(
-  mode: NewRoundMode,
-  calendarDate: string | undefined,
+  options: NewRoundOptions,
   packing: PackItem[],
+  now: Date,
 ): BookingFormInput {
   return {
     course: '',
-    teeTime: getDefaultTeeTime(mode, calendarDate).toISOString(),
-    timeZone: getDeviceTimeZone(),
+    ...createTeeTime(getDefaultTeeTime(options, now)),
     holeCount: FULL_ROUND_HOLE_COUNT,
     firstHoleNumber: 1,
     pars: padPars([]),

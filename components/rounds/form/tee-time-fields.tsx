@@ -1,6 +1,9 @@
-import { getDeviceTimeZone } from '@niblick/domain';
-import { endOfToday } from 'date-fns/endOfToday';
-import { startOfToday } from 'date-fns/startOfToday';
+import {
+  getDeviceDate,
+  getDeviceInstant,
+  getDeviceTeeTime,
+  getDeviceTimeZone,
+} from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,18 +11,14 @@ import { StyleSheet, View } from 'react-native';
 import type { BookingForm, RoundFormMode } from '@/components/rounds/form/booking-form';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { SPACING } from '@/constants/theme';
-import { transposeToDeviceZone } from '@/lib/format/dates';
+import { useNow } from '@/lib/use-now';
 
-export function TeeTimeFields({
-  form,
-  mode,
-}: {
-  form: BookingForm;
-  mode: RoundFormMode;
-}): ReactElement {
+type TeeTimeFieldsProps = { form: BookingForm; mode: RoundFormMode };
+
+export function TeeTimeFields({ form, mode }: TeeTimeFieldsProps): ReactElement {
+  const today = getDeviceDate(useNow());
   const [teeTime, timeZone] = useWatch({ control: form.control, name: ['teeTime', 'timeZone'] });
-  // The picker works in the device's zone, which can differ from the zone of the booking.
-  const pickerValue = transposeToDeviceZone(teeTime, timeZone);
+  const pickerValue = getDeviceTeeTime({ teeTime, timeZone });
   const { errors } = useFormState({ control: form.control, name: 'teeTime' });
 
   function handleChange(value: Date): void {
@@ -33,8 +32,8 @@ export function TeeTimeFields({
         label="Date"
         mode="date"
         value={pickerValue}
-        minimumDate={mode === 'book' ? startOfToday() : undefined}
-        maximumDate={mode === 'past' ? endOfToday() : undefined}
+        minimumDate={mode === 'book' ? getDeviceInstant(today, '00:00') : undefined}
+        maximumDate={mode === 'past' ? getDeviceInstant(today, '23:59') : undefined}
         error={errors.teeTime?.message}
         onChange={handleChange}
         style={styles.field}

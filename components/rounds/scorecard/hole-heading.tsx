@@ -21,7 +21,7 @@ import { useNow } from '@/lib/use-now';
 
 function getStatusLabel(round: Round, now: Date): string {
   if (isPlayed(round)) return 'Correcting';
-  return getCountdownDays(new Date(round.teeTime), now) === 0 ? 'In play' : 'Scoring';
+  return getCountdownDays(round, now) === 0 ? 'In play' : 'Scoring';
 }
 
 type HoleHeadingProps = { holeNumber: number; isCompact: boolean; editRound: EditRound };

@@ -35,6 +35,7 @@ export * from './rounds/schedule';
 export * from './rounds/score-entry';
 export * from './rounds/scoring';
 export * from './rounds/suggestion';
+export * from './rounds/tee-time';
 export * from './rounds/totals';
 export * from './social/messages';
 export * from './social/posts';

@@ -46,6 +46,12 @@ describe('buildRoundsCsv', () => {
     expect(row?.Course).toBe('Évian, "Le Château"');
   });
 
+  it('writes a round whose time zone the device does not know', () => {
+    const rounds = [buildRound({ timeZone: 'Europe/Unknown' })];
+
+    expect(parseRows(buildRoundsCsv(rounds, []))).toHaveLength(18);
+  });
+
   it('starts with a byte order mark', () => {
     expect(buildRoundsCsv([], []).codePointAt(0)).toBe(0xfeff);
   });

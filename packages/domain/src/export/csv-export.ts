@@ -3,7 +3,8 @@ import type { Club } from '../clubs/club-schema';
 import type { Issue } from '../issues/issue-schema';
 import type { PracticeSession } from '../practice/practice-schema';
 import type { Round } from '../rounds/round-schema';
-import { compareTeeTimes, getRoundDate } from '../rounds/schedule';
+import { compareTeeTimes } from '../rounds/schedule';
+import { getRoundClockTime, getRoundDate } from '../rounds/tee-time';
 import { getDisplayHoleNumber } from '../rounds/totals';
 import { toCalendarDate } from '../time';
 
@@ -28,22 +29,12 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string | nul
   return new Map(items.map((item) => [item.id, item]));
 }
 
-/** Returns the `HH:mm` tee time in the round's time zone. */
-function getTimeAtCourse({ teeTime, timeZone }: Round): string {
-  return new Date(teeTime).toLocaleTimeString('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
-}
-
 /** Returns one row per hole, oldest round first. Dates and times are those at the course. */
 export function buildRoundsCsv(rounds: Round[], clubs: Club[]): string {
   const clubsById = indexById(clubs);
   const rows = [...rounds].sort(compareTeeTimes).flatMap((round) => {
     const date = getRoundDate(round);
-    const time = getTimeAtCourse(round);
+    const time = getRoundClockTime(round);
     return round.holes.map((hole) => ({ round, date, time, hole }));
   });
   return buildCsv(rows, {

@@ -5,7 +5,8 @@ import {
   type PracticeTotals,
 } from '../practice/weekly-totals';
 import type { Round } from '../rounds/round-schema';
-import { compareTeeTimes, getRoundDate } from '../rounds/schedule';
+import { compareTeeTimes } from '../rounds/schedule';
+import { getRoundDate } from '../rounds/tee-time';
 import { calculateMean } from '../stats/scoring-stats';
 import { calculateIssueMeasure, getIssueDirection, type IssueDirection } from './issue-measure';
 import type { Issue } from './issue-schema';

@@ -1,6 +1,6 @@
 import type { PracticeRecord } from '../practice/practice-schema';
 import type { HoleResult, RoundRecord } from '../rounds/round-schema';
-import { getRoundDate } from '../rounds/schedule';
+import { getRoundDate } from '../rounds/tee-time';
 import { isPublishableChange } from '../sync/merge-changes';
 import type { SyncChange } from '../sync/sync-schema';
 

@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { planReminders } from './reminders';
 import type { ScheduledRound } from './schedule';
+import { createTeeTime } from './tee-time';
 
 const NOW = new Date(2027, 5, 1, 9);
 
@@ -8,8 +9,10 @@ function buildScheduledRound(
   teeTime: Date,
   overrides: Partial<ScheduledRound> = {},
 ): ScheduledRound {
-  return { stage: 'booked', teeTime: teeTime.toISOString(), scoredHoleCount: 0, ...overrides };
+  return { stage: 'booked', ...createTeeTime(teeTime), scoredHoleCount: 0, ...overrides };
 }
+
+afterEach(() => vi.unstubAllEnvs());
 
 it('plans one reminder 48 hours before the tee time and one 2 hours before', () => {
   const reminders = planReminders([buildScheduledRound(new Date(2027, 5, 13, 8, 40))], NOW);
@@ -18,6 +21,15 @@ it('plans one reminder 48 hours before the tee time and one 2 hours before', () 
     { kind: 'packing', date: new Date(2027, 5, 11, 8, 40) },
     { kind: 'round_day', date: new Date(2027, 5, 13, 6, 40) },
   ]);
+});
+
+it('reminds at 07:00 in Florida of a 09:00 that was booked in London', () => {
+  vi.stubEnv('TZ', 'America/New_York');
+  const round = buildScheduledRound(new Date('2027-06-13T09:00+01:00'), {
+    timeZone: 'Europe/London',
+  });
+
+  expect(planReminders([round], NOW)[1]?.date).toEqual(new Date('2027-06-13T07:00-04:00'));
 });
 
 it('leaves out a reminder whose time has passed', () => {

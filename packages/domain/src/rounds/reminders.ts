@@ -1,7 +1,7 @@
 import { max } from 'date-fns/max';
-import { startOfDay } from 'date-fns/startOfDay';
 import { subHours } from 'date-fns/subHours';
 import { getPreparingStart, isPlayed, type ScheduledRound } from './schedule';
+import { getDeviceInstant, getDeviceTeeTime, getRoundDate } from './tee-time';
 
 const ROUND_DAY_LEAD_HOURS = 2;
 /** iOS keeps this many pending notifications. */
@@ -18,8 +18,9 @@ export function planReminders<Item extends ScheduledRound>(
   for (const round of rounds) {
     if (isPlayed(round) || round.scoredHoleCount > 0) continue;
 
-    const teeTime = new Date(round.teeTime);
-    const roundDayDate = max([subHours(teeTime, ROUND_DAY_LEAD_HOURS), startOfDay(teeTime)]);
+    const teeTime = getDeviceTeeTime(round);
+    const dayStart = getDeviceInstant(getRoundDate(round), '00:00');
+    const roundDayDate = max([subHours(teeTime, ROUND_DAY_LEAD_HOURS), dayStart]);
     reminders.push(
       { kind: 'packing', date: getPreparingStart(teeTime), round },
       { kind: 'round_day', date: roundDayDate, round },

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { getCountdownDays, getDisplayStage, getRoundDate, getRoundSchedule } from './schedule';
+import { getCountdownDays, getDisplayStage, getRoundSchedule } from './schedule';
+import { createTeeTime } from './tee-time';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -32,25 +33,7 @@ describe('getCountdownDays', () => {
   ])('counts local days %s', (_title, timeZone, now, teeTime, expected) => {
     vi.stubEnv('TZ', timeZone);
 
-    expect(getCountdownDays(new Date(teeTime), new Date(now))).toBe(expected);
-  });
-});
-
-describe('getRoundDate', () => {
-  it.each([
-    ['2027-06-14T00:30:00.000Z', 'America/Chicago', '2027-06-13'],
-    ['2026-12-31T19:00:00.000Z', 'Pacific/Auckland', '2027-01-01'],
-    ['2027-03-28T23:30:00.000Z', 'Europe/London', '2027-03-29'],
-  ])('puts %s in %s on %s', (teeTime, timeZone, expected) => {
-    expect(getRoundDate({ teeTime, timeZone })).toBe(expected);
-  });
-
-  it('uses the zone of the device for a name that the device does not know', () => {
-    vi.stubEnv('TZ', 'America/Chicago');
-
-    expect(getRoundDate({ teeTime: '2027-06-14T00:30:00.000Z', timeZone: 'Europe/Unknown' })).toBe(
-      '2027-06-13',
-    );
+    expect(getCountdownDays(createTeeTime(new Date(teeTime)), new Date(now))).toBe(expected);
   });
 });
 
@@ -59,7 +42,7 @@ const NOW = new Date('2027-01-10T12:00');
 function buildScheduledRound(localTeeTime: string, overrides = {}) {
   return {
     stage: 'booked' as const,
-    teeTime: new Date(localTeeTime).toISOString(),
+    ...createTeeTime(new Date(localTeeTime)),
     scoredHoleCount: 0,
     ...overrides,
   };
@@ -94,5 +77,34 @@ describe('getRoundSchedule', () => {
     const rounds = [buildScheduledRound('2027-01-10T08:00', { stage: 'played' })];
 
     expect(getRoundSchedule(rounds, NOW).nextRound).toBeNull();
+  });
+});
+
+describe('a round that was booked in London for 14:00 on 13 June', () => {
+  const round = buildScheduledRound('2027-06-13T14:00+01:00', { timeZone: 'Europe/London' });
+
+  it.each(['Pacific/Auckland', 'Europe/Madrid', 'Pacific/Honolulu'])(
+    'is today on the 13th in %s',
+    (deviceTimeZone) => {
+      vi.stubEnv('TZ', deviceTimeZone);
+
+      expect(getCountdownDays(round, new Date('2027-06-13T07:00'))).toBe(0);
+    },
+  );
+
+  it.each([
+    ['2027-06-11T13:59', 'booked'],
+    ['2027-06-11T14:00', 'preparing'],
+  ])('at %s in Florida is %s', (now, expected) => {
+    vi.stubEnv('TZ', 'America/New_York');
+
+    expect(getDisplayStage(round, new Date(now))).toBe(expected);
+  });
+
+  it('comes after a 10:00 that was booked in Florida for the same day', () => {
+    vi.stubEnv('TZ', 'America/New_York');
+    const morningRound = buildScheduledRound('2027-06-13T10:00');
+
+    expect(getRoundSchedule([round, morningRound], NOW).nextRound).toBe(morningRound);
   });
 });

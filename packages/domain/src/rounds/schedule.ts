@@ -1,14 +1,16 @@
+import { compareAsc } from 'date-fns/compareAsc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { subHours } from 'date-fns/subHours';
-import { getCalendarDateInZone } from '../time';
+import { parseCalendarDate } from '../time';
 import type { RoundRecord, RoundStage } from './round-schema';
+import { getDeviceDate, getDeviceTeeTime, getRoundDate, type TeeTime } from './tee-time';
 
 const PREPARING_LEAD_HOURS = 48;
 
 /** The stage as shown. `in_play` and `overdue` are never stored. */
 export type DisplayStage = RoundStage | 'in_play' | 'overdue';
 
-export type ScheduledRound = Pick<RoundRecord, 'stage' | 'teeTime'> & { scoredHoleCount: number };
+export type ScheduledRound = TeeTime & { stage: RoundStage; scoredHoleCount: number };
 
 export type RoundSchedule<Item> = {
   /** Unfinished rounds with a score, from today or later. */
@@ -23,32 +25,33 @@ export function isPlayed(round: Pick<RoundRecord, 'stage'>): boolean {
   return round.stage === 'played' || round.stage === 'reviewed';
 }
 
-/** Returns whole local calendar days from `now` to `teeTime`: 0 all day on the day, negative after. */
-export function getCountdownDays(teeTime: Date, now: Date): number {
-  return differenceInCalendarDays(teeTime, now);
+/** Returns whole days from the device's date to `calendarDate`: 0 all day on the day, negative after. */
+export function countDaysUntil(calendarDate: string, now: Date): number {
+  return differenceInCalendarDays(
+    parseCalendarDate(calendarDate),
+    parseCalendarDate(getDeviceDate(now)),
+  );
+}
+
+export function getCountdownDays(round: TeeTime, now: Date): number {
+  return countDaysUntil(getRoundDate(round), now);
 }
 
 export function getPreparingStart(teeTime: Date): Date {
   return subHours(teeTime, PREPARING_LEAD_HOURS);
 }
 
-/** Returns the `YYYY-MM-DD` date of the round at the course. */
-export function getRoundDate(round: Pick<RoundRecord, 'teeTime' | 'timeZone'>): string {
-  return getCalendarDateInZone(round.teeTime, round.timeZone);
-}
-
 export function getDisplayStage(round: ScheduledRound, now: Date): DisplayStage {
   if (isPlayed(round)) {
     return round.stage;
   }
-  const teeTime = new Date(round.teeTime);
-  if (getCountdownDays(teeTime, now) < 0) {
+  if (getCountdownDays(round, now) < 0) {
     return 'overdue';
   }
   if (round.scoredHoleCount > 0) {
     return 'in_play';
   }
-  return now >= getPreparingStart(teeTime) ? 'preparing' : 'booked';
+  return now >= getPreparingStart(getDeviceTeeTime(round)) ? 'preparing' : 'booked';
 }
 
 export function compareTeeTimes(first: { teeTime: string }, second: { teeTime: string }): number {
@@ -61,7 +64,10 @@ export function getRoundSchedule<Item extends ScheduledRound>(
   now: Date,
 ): RoundSchedule<Item> {
   const schedule: RoundSchedule<Item> = { inPlayRounds: [], overdueRounds: [], nextRound: null };
-  for (const round of [...rounds].sort(compareTeeTimes)) {
+  const sortedRounds = [...rounds].sort((first, second) =>
+    compareAsc(getDeviceTeeTime(first), getDeviceTeeTime(second)),
+  );
+  for (const round of sortedRounds) {
     const stage = getDisplayStage(round, now);
     if (stage === 'in_play') {
       schedule.inPlayRounds.push(round);
