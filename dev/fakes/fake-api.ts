@@ -13,7 +13,6 @@ import {
 import { findGuide, getGuideCost, GUIDES, toGuideVideo } from '../../server/src/guides/catalogue';
 import {
   createPullPage,
-  getStartCursor,
   parseChanges,
   resolvePush,
   type StoredRecord,
@@ -34,6 +33,7 @@ export interface FakeResponse {
 interface FakeAccount {
   points: number;
   syncVersion: number;
+  recordCount: number;
   awardedRoundIds: Set<string>;
   unlockTimesByVideoId: Map<string, string>;
 }
@@ -78,11 +78,16 @@ export class FakeApi {
     this.getAccount(userId).points = points;
   }
 
+  setRecordCount(userId: string, recordCount: number): void {
+    this.getAccount(userId).recordCount = recordCount;
+  }
+
   /** Creates the account on first use. */
   private getAccount(userId: string): FakeAccount {
     const account = this.accountsById.get(userId) ?? {
       points: STARTING_POINTS,
       syncVersion: 0,
+      recordCount: 0,
       awardedRoundIds: new Set(),
       unlockTimesByVideoId: new Map(),
     };
@@ -100,12 +105,21 @@ export class FakeApi {
       return createErrorResponse(400, 'invalid_request', request.error.message);
     }
     const account = this.getAccount(userId);
-    const previousVersion = account.syncVersion;
+    const { cursor, accountVersion = 0 } = request.data;
+    const { syncVersion: baseVersion, recordCount } = account;
+    if (Math.max(cursor, accountVersion) > baseVersion) {
+      return createErrorResponse(409, 'unknown_cursor', `The account is at version ${baseVersion}`);
+    }
     const { changes, rejected } = parseChanges(request.data.changes);
-    const push = resolvePush({ userId, previousVersion, changes }, [...this.recordsById.values()]);
+    const push = resolvePush({ userId, baseVersion, recordCount, changes }, [
+      ...this.recordsById.values(),
+    ]);
 
     for (const write of push.writes) {
       const { id } = write.change;
+      if (!this.recordsById.has(id)) {
+        account.recordCount += 1;
+      }
       this.recordsById.set(id, write);
       account.syncVersion = write.version;
       if (isReviewedRoundChange(write.change) && !account.awardedRoundIds.has(id)) {
@@ -114,12 +128,12 @@ export class FakeApi {
       }
     }
 
-    const cursor = getStartCursor(request.data.cursor, previousVersion);
     const newerRecords = [...this.recordsById.values()]
       .filter((stored) => stored.ownerId === userId && stored.version > cursor)
       .sort((first, second) => first.version - second.version);
     const response: SyncResponse = {
       ...createPullPage(newerRecords, cursor),
+      accountVersion: account.syncVersion,
       rejected: [...rejected, ...push.rejected],
       points: account.points,
     };

@@ -22,7 +22,8 @@ export async function seedRecords(
   userId: string,
   changes: SyncChange[],
 ): Promise<void> {
-  const { rejected } = await syncRecords(dependencies, userId, { cursor: 0, changes });
+  const claims = { userId, tokenVersion: 0 };
+  const { rejected } = await syncRecords(dependencies, claims, { cursor: 0, changes });
   if (rejected.length > 0) {
     throw new Error(`Seed changes were rejected: ${JSON.stringify(rejected)}`);
   }

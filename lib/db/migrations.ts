@@ -70,4 +70,8 @@ export const MIGRATIONS: string[] = [
   CREATE TABLE sync_state (cursor INTEGER NOT NULL, last_synced_at TEXT);
   INSERT INTO sync_state (cursor) VALUES (0);
   `,
+  `
+  CREATE TABLE tombstones (id TEXT PRIMARY KEY, change TEXT NOT NULL);
+  ALTER TABLE sync_state ADD COLUMN account_version INTEGER NOT NULL DEFAULT 0;
+  `,
 ];

@@ -1,8 +1,10 @@
 import { mergeChanges, type SyncChange, type SyncRejection } from '@niblick/domain';
-import { count, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { count, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/local-database';
-import { outbox } from '@/lib/db/schema';
+import { clubs, issues, outbox, practiceSessions, rounds, tombstones } from '@/lib/db/schema';
+
+const RECORD_TABLES = { round: rounds, practice: practiceSessions, club: clubs, issue: issues };
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 export type OutboxCounts = { pendingCount: number; rejectedCount: number };
@@ -10,6 +12,16 @@ export type OutboxCounts = { pendingCount: number; rejectedCount: number };
 export async function enqueueChanges(db: Database, changes: SyncChange[]): Promise<void> {
   for (const change of changes) {
     await db.insert(outbox).values({ recordId: change.id, change });
+  }
+}
+
+/** Queues every deletion and every record that this device has. */
+export async function enqueueAllRecords(db: Database): Promise<void> {
+  // Tombstones go first, so that a record that survived its deletion replaces that entry.
+  await db.run(sql`INSERT INTO ${outbox} (record_id, change) SELECT id, change FROM ${tombstones}`);
+  for (const [type, table] of Object.entries(RECORD_TABLES)) {
+    const change = sql`json_object('type', ${type}, 'id', id, 'record', json(record))`;
+    await db.run(sql`INSERT INTO ${outbox} (record_id, change) SELECT id, ${change} FROM ${table}`);
   }
 }
 
@@ -71,7 +83,10 @@ export async function acknowledgeEntries(
   await db.delete(outbox).where(inArray(outbox.revision, acceptedRevisions));
 }
 
-/** Merges each of `pulledChanges` that has an outbox entry into that entry. Returns the changes to store. */
+/**
+ * Merges each of `pulledChanges` that has an outbox entry into that entry, and removes the entries
+ * that add nothing to the server's version. Returns the changes to store.
+ */
 export async function mergeIntoOutbox(
   db: Database,
   pulledChanges: SyncChange[],
@@ -79,15 +94,21 @@ export async function mergeIntoOutbox(
   const pulledIds = pulledChanges.map((change) => change.id);
   const entries = await db.select().from(outbox).where(inArray(outbox.recordId, pulledIds));
   const changes: SyncChange[] = [];
+  const redundantRevisions: number[] = [];
   for (const pulledChange of pulledChanges) {
     const entry = entries.find(({ recordId }) => recordId === pulledChange.id);
     if (entry === undefined) {
       changes.push(pulledChange);
+      continue;
+    }
+    const change = mergeChanges(pulledChange, entry.change);
+    changes.push(change);
+    if (JSON.stringify(change) === JSON.stringify(pulledChange)) {
+      redundantRevisions.push(entry.revision);
     } else {
-      const change = mergeChanges(pulledChange, entry.change);
       await db.update(outbox).set({ change }).where(eq(outbox.revision, entry.revision));
-      changes.push(change);
     }
   }
+  await db.delete(outbox).where(inArray(outbox.revision, redundantRevisions));
   return changes;
 }

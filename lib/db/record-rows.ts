@@ -1,11 +1,18 @@
-import { isDeletion, type RecordChange, type RecordKey, type SyncChange } from '@niblick/domain';
+import { type Deletion, isDeletion, type RecordChange, type SyncChange } from '@niblick/domain';
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/lib/db/local-database';
 import { summarizeRound } from '@/lib/db/round-summary';
-import { clubs, issues, practiceSessions, rounds, roundSummaries } from '@/lib/db/schema';
+import {
+  clubs,
+  issues,
+  practiceSessions,
+  rounds,
+  roundSummaries,
+  tombstones,
+} from '@/lib/db/schema';
 
 const TABLES_BY_RECORD_TYPE = {
   round: [rounds, roundSummaries],
@@ -68,10 +75,12 @@ async function upsertRecords(db: Database, changes: RecordChange[]): Promise<voi
   await upsertRows(db, issues, issueRows);
 }
 
-async function deleteRecord(db: Database, { type, id }: RecordKey): Promise<void> {
+async function deleteRecord(db: Database, deletion: Deletion): Promise<void> {
+  const { type, id } = deletion;
   for (const table of TABLES_BY_RECORD_TYPE[type]) {
     await db.delete(table).where(eq(table.id, id));
   }
+  await upsertRows(db, tombstones, [{ id, change: deletion }]);
 }
 
 /** Writes `changes`, at most one per record, to the record tables. */

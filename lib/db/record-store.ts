@@ -4,6 +4,7 @@ import type { Database, LocalDatabase } from '@/lib/db/local-database';
 import {
   acknowledgeEntries,
   clearRejections,
+  enqueueAllRecords,
   enqueueChanges,
   mergeIntoOutbox,
   type OutboxEntry,
@@ -24,6 +25,8 @@ export type RecordStore = {
   /** Commits the acknowledgements, the pulled changes and the cursor in one transaction. */
   applySyncResponse(sentEntries: OutboxEntry[], response: SyncResponse): Promise<void>;
   requeueRejectedChanges(): Promise<void>;
+  /** Makes the next sync pull the whole account, and push whatever the server lacks. */
+  resetSyncState(): Promise<void>;
   /** Calls `listener` after each commit. Returns the function that unsubscribes. */
   subscribe(listener: (event: RecordChangeEvent) => void): () => void;
 };
@@ -60,6 +63,7 @@ export function createRecordStore(
       await storeChanges(db, mergedChanges);
       await updateSyncState(db, {
         cursor: response.cursor,
+        accountVersion: response.accountVersion,
         lastSyncedAt: response.hasMore ? undefined : getNow().toISOString(),
       });
       return mergedChanges;
@@ -67,11 +71,19 @@ export function createRecordStore(
     notifyListeners({ source: 'server', changes });
   }
 
+  function resetSyncState(): Promise<void> {
+    return database.write(async (db) => {
+      await enqueueAllRecords(db);
+      await updateSyncState(db, { cursor: 0, accountVersion: 0 });
+    });
+  }
+
   return {
     read: database.read,
     applyEdit,
     applySyncResponse,
     requeueRejectedChanges: () => database.write(clearRejections),
+    resetSyncState,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,5 +1,6 @@
 import type {
   ClubRecord,
+  Deletion,
   HoleCount,
   IssueRecord,
   IssueStage,
@@ -73,6 +74,12 @@ export const issues = sqliteTable('issues', {
   record: text({ mode: 'json' }).$type<IssueRecord>().notNull(),
 });
 
+/** The last deletion of each record, to upload again if the server loses it. */
+export const tombstones = sqliteTable('tombstones', {
+  id: text().primaryKey(),
+  change: text({ mode: 'json' }).$type<Deletion>().notNull(),
+});
+
 /** The latest unsynced change of each record. A later change replaces the row, with a new `revision`. */
 export const outbox = sqliteTable('outbox', {
   revision: integer().primaryKey({ autoIncrement: true }),
@@ -84,5 +91,6 @@ export const outbox = sqliteTable('outbox', {
 /** Always one row. */
 export const syncState = sqliteTable('sync_state', {
   cursor: integer().notNull(),
+  accountVersion: integer().notNull(),
   lastSyncedAt: text(),
 });

@@ -10,6 +10,7 @@ import type { Dependencies, ExternalDependencies } from './dependencies';
 import { closeHttpServer, getListeningPort, startHttpServer } from './http/http-server';
 import { RealtimeHooks } from './realtime/realtime-hooks';
 import { startSocketServer } from './realtime/socket-server';
+import { raiseVersionFloor } from './sync/version';
 
 export interface RunningServer {
   port: number;
@@ -28,6 +29,7 @@ export async function startServer(
   await migrateDatabase(pool);
 
   const db = getDatabase(pool);
+  await raiseVersionFloor(db);
   const dependencies: Dependencies = {
     ...external,
     pool,

@@ -1,8 +1,11 @@
-import { toRoundChange } from '@niblick/domain';
+import { randomUUID } from 'node:crypto';
+
+import { toRoundChange, type AccountKey } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 import { describe, expect, it } from 'vitest';
 
 import {
+  createTestEmail,
   createTestUser,
   findTablesContaining,
   startTestServer,
@@ -100,5 +103,57 @@ describe('DELETE /me', () => {
     const request = { email: user.email, password: TEST_PASSWORD, displayName: 'Alex' };
 
     expect((await server.request('POST', '/auth/signup', request)).status).toBe(201);
+  });
+});
+
+describe('POST /auth/delete-account', () => {
+  it('deletes a suspended account', async () => {
+    const { id, email } = await createTestUser(server, { suspendedAt: new Date() });
+
+    await server.request('POST', '/auth/delete-account', { email, password: TEST_PASSWORD });
+
+    expect(await findTablesContaining(server, id)).toEqual([]);
+  });
+
+  it('keeps the account when the password is wrong', async () => {
+    const { id, email } = await createTestUser(server, { suspendedAt: new Date() });
+
+    await server.request('POST', '/auth/delete-account', { email, password: 'wrong-password' });
+
+    expect(await findTablesContaining(server, id)).toContain('users');
+  });
+});
+
+describe('POST /auth/deletion-status', () => {
+  async function getDeletionStatus({ id, email }: AccountKey) {
+    return (await server.request('POST', '/auth/deletion-status', { id, email })).body;
+  }
+
+  it('confirms a deletion', async () => {
+    const user = await createTestUser(server);
+    await deleteAccount(user);
+
+    expect(await getDeletionStatus(user)).toEqual({ isDeleted: true });
+  });
+
+  it('confirms none for a suspended account', async () => {
+    const user = await createTestUser(server, { suspendedAt: new Date() });
+
+    expect(await getDeletionStatus(user)).toEqual({ isDeleted: false });
+  });
+
+  it('confirms none for an account that the database never had', async () => {
+    const account = { id: randomUUID(), email: createTestEmail() };
+
+    expect(await getDeletionStatus(account)).toEqual({ isDeleted: false });
+  });
+
+  it('confirms none to a caller who knows only the ID', async () => {
+    const user = await createTestUser(server);
+    await deleteAccount(user);
+
+    const status = await getDeletionStatus({ id: user.id, email: createTestEmail() });
+
+    expect(status).toEqual({ isDeleted: false });
   });
 });

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { signAccessToken } from '../src/auth/middleware';
+import { signAccessToken } from '../src/auth/access-token';
 import { findUserByEmail } from '../src/auth/service';
 import { createTokenSigner } from '../src/auth/token-signer';
 import { users } from '../src/db/schema';
@@ -145,14 +145,14 @@ describe('access tokens', () => {
 
   it('refuses an expired token', async () => {
     const user = await createTestUser(server);
-    const token = await signAccessToken(server.tokenSigner, user.id, -1);
+    const token = await signAccessToken(server.tokenSigner, user, -1);
 
     expect((await getProfile(token)).status).toBe(401);
   });
 
   it('refuses a token signed with another secret', async () => {
     const user = await createTestUser(server);
-    const token = await signAccessToken(await createTokenSigner('x'.repeat(32)), user.id);
+    const token = await signAccessToken(await createTokenSigner('x'.repeat(32)), user);
 
     expect((await getProfile(token)).status).toBe(401);
   });

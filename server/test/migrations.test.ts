@@ -4,6 +4,7 @@ import { parseSyncChange } from '@niblick/domain';
 import { Client } from 'pg';
 import { describe, expect, it } from 'vitest';
 
+import { findUserByEmail } from '../src/auth/service';
 import { createRequestSender, createTestDatabase, startTestServer } from './support';
 import { syncChanges } from './support/sync';
 
@@ -52,6 +53,10 @@ describe('a dump of an earlier database, after all migrations', () => {
     const { changes } = await syncChanges(user);
 
     expect((await syncChanges(user, changes)).points).toBe(210);
+  });
+
+  it('counts its records towards the limit', async () => {
+    expect(await findUserByEmail(server.db, credentials.email)).toMatchObject({ recordCount: 5 });
   });
 
   it('keeps the unlocked guide', async () => {

@@ -13,7 +13,14 @@ import { passwordResets, rateLimits } from '../src/db/schema';
 import { getListeningPort } from '../src/http/http-server';
 import { createLogger } from '../src/logger';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
-import { createTestEmail, createTestUser, startTestServer, TEST_PASSWORD } from './support';
+import {
+  connectSocket,
+  createRequestSender,
+  createTestEmail,
+  createTestUser,
+  startTestServer,
+  TEST_PASSWORD,
+} from './support';
 import { syncChanges } from './support/sync';
 
 const NEW_PASSWORD = 'new-password';
@@ -103,7 +110,44 @@ describe('POST /auth/password-reset/confirm', () => {
       friendId: user.friendId,
       points: 120,
     });
-    expect((await syncChanges(user)).changes).toEqual([round]);
+    const request = createRequestSender(server.url, response.body.accessToken);
+    expect((await syncChanges({ request })).changes).toEqual([round]);
+  });
+
+  it.each([
+    ['GET', '/me', undefined],
+    ['POST', '/sync', { cursor: 0, changes: [] }],
+  ])('revokes an earlier access token on %s %s', async (method, path, body) => {
+    const user = await createTestUser(server);
+
+    await confirmReset(user.email, await requestCode(user.email));
+
+    expect((await user.request(method, path, body)).status).toBe(401);
+  });
+
+  it('closes an open socket', async () => {
+    const user = await createTestUser(server);
+    const socket = await connectSocket(server, user);
+
+    await confirmReset(user.email, await requestCode(user.email));
+
+    expect(await socket.closed).toBe(4403);
+  });
+
+  it('gives a suspended account no session', async () => {
+    const { email } = await createTestUser(server, { suspendedAt: new Date() });
+
+    const response = await confirmReset(email, await requestCode(email));
+
+    expect(response).toMatchObject({ status: 403, body: { error: { code: 'account_suspended' } } });
+  });
+
+  it('lets a suspended user delete the account with the new password', async () => {
+    const { email } = await createTestUser(server, { suspendedAt: new Date() });
+    await confirmReset(email, await requestCode(email));
+    const credentials = { email, password: NEW_PASSWORD };
+
+    expect((await server.request('POST', '/auth/delete-account', credentials)).status).toBe(204);
   });
 
   it('revokes every earlier refresh token', async () => {

@@ -130,6 +130,47 @@ describe('the limit per address', () => {
 
     expect([...statuses]).toEqual([200]);
   });
+
+  it('lets 144 golfers behind one address refresh their tokens', async () => {
+    const statuses = new Set<number>();
+
+    for (let index = 0; index < 144; index += 1) {
+      const { refreshToken } = await createTestUser(defaultServer);
+      statuses.add((await defaultServer.request('POST', '/auth/refresh', { refreshToken })).status);
+    }
+
+    expect([...statuses]).toEqual([200]);
+  });
+});
+
+describe('after an address has reached its limit of refreshes', () => {
+  function refreshSession(refreshToken: string, forwardedFor = CLIENT_ADDRESS) {
+    const headers = { 'X-Forwarded-For': forwardedFor };
+    return proxiedServer.request('POST', '/auth/refresh', { refreshToken }, headers);
+  }
+
+  beforeEach(async () => {
+    await Promise.all(Array.from({ length: 15 }, () => refreshSession('unknown')));
+  });
+
+  it('returns 429 for its next refresh', async () => {
+    const { refreshToken } = await createTestUser(proxiedServer);
+
+    expect((await refreshSession(refreshToken)).status).toBe(429);
+  });
+
+  it('accepts the refused token from another address', async () => {
+    const { refreshToken } = await createTestUser(proxiedServer);
+    await refreshSession(refreshToken);
+
+    expect((await refreshSession(refreshToken, OTHER_ADDRESS)).status).toBe(200);
+  });
+
+  it('still lets it sign in', async () => {
+    const { email } = await createTestUser(proxiedServer);
+
+    expect((await signIn(proxiedServer, email)).status).toBe(200);
+  });
 });
 
 describe('X-Forwarded-For', () => {

@@ -14,6 +14,7 @@ export const ERROR_CODES = [
   'conflict',
   'email_taken',
   'insufficient_points',
+  'unknown_cursor',
   'payload_too_large',
   'rate_limited',
   'internal_error',

@@ -3,20 +3,15 @@ import { Hono } from 'hono';
 
 import { verifyPassword } from '../auth/hashing';
 import type { UserEnv } from '../auth/middleware';
-import { runTransaction } from '../db/client';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validateInput } from '../http/validation';
-import { publishAccountRemoval } from '../social/account-removal';
+import { deleteAccount } from './deletion';
 import { toProfile } from './profile';
-import { deleteUser, getUser, updateProfile } from './service';
+import { getUser, updateProfile } from './service';
 
-export function createAccountRoutes({
-  db,
-  pool,
-  authRateLimiter,
-  realtime,
-}: Dependencies): Hono<UserEnv> {
+export function createAccountRoutes(dependencies: Dependencies): Hono<UserEnv> {
+  const { db, authRateLimiter } = dependencies;
   const routes = new Hono<UserEnv>();
 
   routes.get('/me', async (c) => {
@@ -33,11 +28,7 @@ export function createAccountRoutes({
     if (!(await verifyPassword(user.passwordHash, c.req.valid('json').password))) {
       throw new ApiError(401, 'invalid_credentials', 'That password isn’t right.');
     }
-    await realtime.emitContactEnded(user.id, null);
-    await runTransaction(pool, async (tx) => {
-      await publishAccountRemoval(tx, user.id);
-      await deleteUser(tx, user.id);
-    });
+    await deleteAccount(dependencies, user);
     return c.body(null, 204);
   });
 

@@ -34,8 +34,3 @@ export async function updateProfile(
 ): Promise<UserRow> {
   return requireUserRow(await db.update(users).set(fields).where(eq(users.id, userId)).returning());
 }
-
-/** Foreign keys cascade the deletion to all of the user's data. */
-export async function deleteUser(db: Database, userId: string): Promise<void> {
-  await db.delete(users).where(eq(users.id, userId));
-}

@@ -1,13 +1,15 @@
 import { RESET_CODE_LENGTH, type PasswordResetConfirmation } from '@niblick/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
+import { requireUserRow } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { passwordResets, sessions, users, type UserRow } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import type { Mail } from '../mail/mailer';
+import { disconnectUser } from '../realtime/publish';
 import { hashPassword, verifyPassword } from './hashing';
-import { assertNotSuspended, findUserByEmail, generateRandomCode } from './service';
+import { findUserByEmail, generateRandomCode } from './service';
 
 const CODE_TTL_MINUTES = 15;
 const MAX_ATTEMPT_COUNT = 5;
@@ -72,7 +74,7 @@ async function claimAttempt(db: Database, userId: string): Promise<string | unde
   return reset?.codeHash;
 }
 
-/** Consumes the code, sets the new password and revokes every session. */
+/** Consumes the code, sets the new password and revokes every session, token and socket. */
 export async function resetPassword(
   { db, pool }: Dependencies,
   { email, code, password }: PasswordResetConfirmation,
@@ -82,11 +84,14 @@ export async function resetPassword(
   if (!user || !codeHash || !(await verifyPassword(codeHash, code))) {
     throw createInvalidCodeError();
   }
-  assertNotSuspended(user);
   const passwordHash = await hashPassword(password);
 
-  await runTransaction(pool, async (tx) => {
-    await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+  return runTransaction(pool, async (tx) => {
+    const updatedUsers = await tx
+      .update(users)
+      .set({ passwordHash, tokenVersion: sql`${users.tokenVersion} + 1` })
+      .where(eq(users.id, user.id))
+      .returning();
     const { rowCount } = await tx
       .delete(passwordResets)
       .where(and(eq(passwordResets.userId, user.id), eq(passwordResets.codeHash, codeHash)));
@@ -95,6 +100,7 @@ export async function resetPassword(
       throw createInvalidCodeError();
     }
     await tx.delete(sessions).where(eq(sessions.userId, user.id));
+    await disconnectUser(tx, user.id);
+    return requireUserRow(updatedUsers);
   });
-  return { ...user, passwordHash };
 }

@@ -1,20 +1,23 @@
 import {
+  accountKeySchema,
   passwordResetConfirmationSchema,
   passwordResetRequestSchema,
   refreshRequestSchema,
   signInRequestSchema,
   signUpRequestSchema,
   type AuthResponse,
+  type DeletionStatus,
 } from '@niblick/domain';
 import { Hono } from 'hono';
 
+import { deleteAccount, isAccountDeleted } from '../account/deletion';
 import { toProfile } from '../account/profile';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validateInput } from '../http/validation';
-import { signAccessToken } from './middleware';
+import { signAccessToken } from './access-token';
 import { resetPassword, sendResetCode } from './password-reset';
-import { createUser, verifyCredentials } from './service';
+import { assertNotSuspended, createUser, getUserByCredentials, verifyCredentials } from './service';
 import { createSession, revokeSession, rotateRefreshToken, type SessionGrant } from './sessions';
 
 export function createAuthRoutes(dependencies: Dependencies): Hono {
@@ -22,7 +25,7 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
   const routes = new Hono();
 
   async function createAuthResponse({ user, refreshToken }: SessionGrant): Promise<AuthResponse> {
-    const accessToken = await signAccessToken(tokenSigner, user.id);
+    const accessToken = await signAccessToken(tokenSigner, user);
     return { accessToken, refreshToken, profile: toProfile(user) };
   }
 
@@ -38,6 +41,7 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
   });
 
   routes.post('/auth/refresh', validateInput('json', refreshRequestSchema), async (c) => {
+    await authRateLimiter.countBackgroundRequest(c);
     const grant = await rotateRefreshToken(pool, c.req.valid('json').refreshToken);
     if (!grant) {
       throw new ApiError(401, 'invalid_refresh_token', 'You’ve been signed out. Sign in again.');
@@ -68,9 +72,24 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
       await authRateLimiter.countRequest(c);
       const user = await resetPassword(dependencies, c.req.valid('json'));
       await authRateLimiter.clearCredentialAttempts(c, user.email);
+      // A suspended user gets no session, but needs the new password to delete the account.
+      assertNotSuspended(user);
       return c.json(await createAuthResponse(await createSession(pool, user)));
     },
   );
+
+  // `DELETE /me` for a suspended user, who cannot get an access token.
+  routes.post('/auth/delete-account', validateInput('json', signInRequestSchema), async (c) => {
+    const user = await getUserByCredentials(c, dependencies, c.req.valid('json'));
+    await deleteAccount(dependencies, user);
+    return c.body(null, 204);
+  });
+
+  routes.post('/auth/deletion-status', validateInput('json', accountKeySchema), async (c) => {
+    await authRateLimiter.countBackgroundRequest(c);
+    const status: DeletionStatus = { isDeleted: await isAccountDeleted(db, c.req.valid('json')) };
+    return c.json(status);
+  });
 
   return routes;
 }

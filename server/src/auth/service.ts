@@ -59,8 +59,8 @@ export function assertNotSuspended(user: UserRow): void {
   }
 }
 
-/** Throws an ApiError: 401 for wrong credentials, 403 for a suspension, 429 above the limit. */
-export async function verifyCredentials(
+/** Throws an ApiError: 401 for wrong credentials, 429 above the limit. */
+export async function getUserByCredentials(
   c: Context,
   { db, authRateLimiter }: Dependencies,
   request: SignInRequest,
@@ -74,7 +74,17 @@ export async function verifyCredentials(
   if (!user || !(await verifyPassword(user.passwordHash, request.password))) {
     throw new ApiError(401, 'invalid_credentials', 'That email or password isn’t right.');
   }
-  assertNotSuspended(user);
   await authRateLimiter.clearCredentialAttempts(c, user.email);
+  return user;
+}
+
+/** `getUserByCredentials` for a sign-in: it also throws a 403 ApiError for a suspension. */
+export async function verifyCredentials(
+  c: Context,
+  dependencies: Dependencies,
+  request: SignInRequest,
+): Promise<UserRow> {
+  const user = await getUserByCredentials(c, dependencies, request);
+  assertNotSuspended(user);
   return user;
 }

@@ -2,14 +2,29 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 
 const ALGORITHM = 'HS256';
 
-export interface VerifiedToken {
+interface TokenClaims {
+  audience: string;
   subject: string;
+  ttlSeconds: number;
+  /** Lets the issuer revoke the token, by moving on to another version. 0 by default. */
+  version?: number;
+}
+
+interface TokenPayload {
+  sub: string;
+  exp: number;
+  version?: number;
+}
+
+interface VerifiedToken {
+  subject: string;
+  version: number;
   expiresAt: Date;
 }
 
 /** Signs short-lived JWTs. `audience` names the purpose, and a token is valid for that one only. */
 export interface TokenSigner {
-  sign(claims: { audience: string; subject: string; ttlSeconds: number }): Promise<string>;
+  sign(claims: TokenClaims): Promise<string>;
   /** Returns null if `token` is malformed, forged, expired or meant for another audience. */
   verify(token: string, audience: string): Promise<VerifiedToken | null>;
 }
@@ -20,8 +35,8 @@ export async function createTokenSigner(secret: string): Promise<TokenSigner> {
   const key = await crypto.subtle.importKey('raw', secretBytes, hmac, false, ['sign', 'verify']);
 
   return {
-    sign({ audience, subject, ttlSeconds }) {
-      return new SignJWT()
+    sign({ audience, subject, ttlSeconds, version }) {
+      return new SignJWT({ version })
         .setProtectedHeader({ alg: ALGORITHM })
         .setAudience(audience)
         .setSubject(subject)
@@ -33,8 +48,9 @@ export async function createTokenSigner(secret: string): Promise<TokenSigner> {
     async verify(token, audience) {
       try {
         const options = { audience, algorithms: [ALGORITHM], requiredClaims: ['sub', 'exp'] };
-        const { payload } = await jwtVerify<{ sub: string; exp: number }>(token, key, options);
-        return { subject: payload.sub, expiresAt: new Date(payload.exp * 1000) };
+        const { payload } = await jwtVerify<TokenPayload>(token, key, options);
+        const { sub, exp, version = 0 } = payload;
+        return { subject: sub, version, expiresAt: new Date(exp * 1000) };
       } catch (error) {
         if (error instanceof errors.JOSEError) {
           return null;

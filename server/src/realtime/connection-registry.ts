@@ -6,6 +6,7 @@ import type { Broadcast } from './broadcast';
 export interface Connection {
   id: string;
   userId: string;
+  tokenVersion: number;
   send(event: ServerEvent): void;
   close(code: number): void;
 }
@@ -31,8 +32,8 @@ export class ConnectionRegistry {
     }
   }
 
-  getUserIds(): string[] {
-    return [...this.connectionsByUserId.keys()];
+  getConnections(): Connection[] {
+    return [...this.connectionsById.values()];
   }
 
   sendToUsers(userIds: string[], event: ServerEvent): void {

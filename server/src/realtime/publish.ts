@@ -30,7 +30,7 @@ export function publishToConnection(
   return publishBroadcast(db, { type: 'connection_event', connectionId, event });
 }
 
-/** Closes every socket of a suspended or deleted user, on any instance. */
+/** Closes every socket of `userId`, on any instance. */
 export function disconnectUser(db: Database, userId: string): Promise<void> {
   return publishBroadcast(db, { type: 'disconnect_user', userId });
 }

@@ -1,6 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 
+import { SOCKET_CLOSE_CODES } from '@niblick/domain';
 import { and, isNull, sql } from 'drizzle-orm';
 import { WebSocketServer, type WebSocket } from 'ws';
 
@@ -22,18 +23,19 @@ export interface SocketServer {
 
 /** Broadcasts are lost while LISTEN is down, so this repeats the effect of any that were missed. */
 async function resyncConnections(db: Database, registry: ConnectionRegistry): Promise<void> {
-  const userIds = registry.getUserIds();
+  const connections = registry.getConnections();
+  const userIds = connections.map((connection) => connection.userId);
   const activeUsers = await db
-    .select({ id: users.id })
+    .select({ id: users.id, tokenVersion: users.tokenVersion })
     .from(users)
     .where(and(sql`${users.id} = any(${sql.param(userIds)})`, isNull(users.suspendedAt)));
-  const activeUserIds = new Set(activeUsers.map((user) => user.id));
+  const tokenVersionsByUserId = new Map(activeUsers.map((user) => [user.id, user.tokenVersion]));
 
-  for (const userId of userIds) {
-    if (activeUserIds.has(userId)) {
-      registry.sendToUsers([userId], { type: 'connection:resync' });
+  for (const connection of connections) {
+    if (connection.tokenVersion === tokenVersionsByUserId.get(connection.userId)) {
+      connection.send({ type: 'connection:resync' });
     } else {
-      registry.closeUserConnections(userId);
+      connection.close(SOCKET_CLOSE_CODES.forbidden);
     }
   }
 }

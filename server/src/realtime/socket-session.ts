@@ -9,7 +9,7 @@ import {
 } from '@niblick/domain';
 import type { WebSocket } from 'ws';
 
-import { authenticateAccessToken } from '../auth/middleware';
+import { authenticateAccessToken } from '../auth/access-token';
 import type { Dependencies } from '../dependencies';
 import { ApiError, createInternalError, createUnauthorizedError } from '../http/errors';
 import { describeValidationError } from '../http/validation';
@@ -124,8 +124,11 @@ export class SocketSession {
 
   /** The first token opens the connection. A later token of the same user extends it. */
   private async authenticate(token: string): Promise<void> {
-    const { userId, expiresAt } = await authenticateAccessToken(this.dependencies, token);
-    this.connection ??= this.openConnection(userId);
+    const { userId, tokenVersion, expiresAt } = await authenticateAccessToken(
+      this.dependencies,
+      token,
+    );
+    this.connection ??= this.openConnection(userId, tokenVersion);
     if (this.connection.userId !== userId) {
       throw createUnauthorizedError();
     }
@@ -134,10 +137,11 @@ export class SocketSession {
     this.scheduleExpiryWarning(Math.max(0, ttlMs - EXPIRY_WARNING_MS));
   }
 
-  private openConnection(userId: string): Connection {
+  private openConnection(userId: string, tokenVersion: number): Connection {
     const connection: Connection = {
       id: randomUUID(),
       userId,
+      tokenVersion,
       send: (event) => this.send(event),
       close: (code) => this.close(code),
     };

@@ -7,6 +7,7 @@ import {
 import type { Pool } from 'pg';
 
 import type { StoredRecord } from './protocol';
+import type { SyncSnapshot } from './record-queries';
 
 // One statement, so one round trip and one transaction. Every step depends on `account`, which
 // locks the user's row and is empty if another write has taken a version since the snapshot.
@@ -32,7 +33,7 @@ const COMMIT_PUSH_SQL = `
         then records.submitted_at else excluded.submitted_at end,
       approved_at = case when excluded.review_status = 'approved' then records.approved_at end
     where records.owner_id = excluded.owner_id
-    returning id, owner_id, version
+    returning id, owner_id, version, xmax = 0 as is_inserted
   ),
   erased_posts as (
     delete from board_posts where record_id in (select id from saved where id = any($5))
@@ -45,6 +46,8 @@ const COMMIT_PUSH_SQL = `
   )
   update users set
     sync_version = coalesce((select max(version) from saved), sync_version),
+    skipped_versions = skipped_versions + multirange(int8range($2, $6, '(]')),
+    record_count = record_count + (select count(*) from saved where is_inserted),
     points = points + ${REVIEWED_ROUND_POINTS} * (select count(*) from awarded)
   where id = (select id from account)
   returning points, (select count(*)::integer from saved) as saved_count`;
@@ -64,12 +67,12 @@ function toPushedRow({ version, change }: StoredRecord): object {
 /**
  * Stores `writes`, awards points for rounds that are reviewed for the first time, and returns the
  * balance. Returns null if the snapshot behind `writes` was stale: the user is no longer at
- * `previousVersion`, or another user has since taken one of the IDs.
+ * `snapshot.version`, or another user has since taken one of the IDs.
  */
 export async function commitPush(
   pool: Pool,
   userId: string,
-  previousVersion: number,
+  snapshot: SyncSnapshot,
   writes: StoredRecord[],
 ): Promise<number | null> {
   const reviewedRoundIds = writes
@@ -83,10 +86,11 @@ export async function commitPush(
     text: COMMIT_PUSH_SQL,
     values: [
       userId,
-      previousVersion,
+      snapshot.version,
       JSON.stringify(writes.map(toPushedRow)),
       reviewedRoundIds,
       deletedRecordIds,
+      snapshot.baseVersion,
     ],
   });
   const [result] = rows;

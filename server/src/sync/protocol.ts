@@ -1,5 +1,7 @@
 // The steps of a sync that need no storage. The in-memory API in dev/fakes runs them too.
 import {
+  isDeletion,
+  MAX_RECORD_COUNT,
   parseSyncChange,
   resolveChange,
   SYNC_PAGE_SIZE,
@@ -9,6 +11,8 @@ import {
   type UnvalidatedChange,
 } from '@niblick/domain';
 
+const ACCOUNT_FULL_MESSAGE = `Your account has reached its limit of ${MAX_RECORD_COUNT.toLocaleString('en')} entries`;
+
 export interface StoredRecord {
   ownerId: string;
   version: number;
@@ -17,8 +21,10 @@ export interface StoredRecord {
 
 interface Push {
   userId: string;
-  /** The user's version before this push. */
-  previousVersion: number;
+  /** The writes take the versions after this one. */
+  baseVersion: number;
+  /** The number of records that the user has before this push. */
+  recordCount: number;
   changes: SyncChange[];
 }
 
@@ -41,12 +47,13 @@ export function parseChanges(inputs: UnvalidatedChange[]): {
 
 /** Merges `push` into `storedRecords`. Returns the records to write, in version order. */
 export function resolvePush(
-  { userId, previousVersion, changes }: Push,
+  { userId, baseVersion, recordCount, changes }: Push,
   storedRecords: StoredRecord[],
 ): { writes: StoredRecord[]; rejected: SyncRejection[] } {
   const storedById = new Map(storedRecords.map((stored) => [stored.change.id, stored]));
   const writesById = new Map<string, StoredRecord>();
   const rejected: SyncRejection[] = [];
+  let remainingCapacity = MAX_RECORD_COUNT - recordCount;
 
   for (const [index, incoming] of changes.entries()) {
     const { type, id } = incoming;
@@ -55,17 +62,22 @@ export function resolvePush(
       rejected.push({ type, id, path: 'id', message: 'Another record already has this ID' });
       continue;
     }
+    if (!stored && remainingCapacity <= 0) {
+      // No other device has the record, so its deletion succeeds without a tombstone.
+      if (!isDeletion(incoming)) {
+        rejected.push({ type, id, path: '', message: ACCOUNT_FULL_MESSAGE });
+      }
+      continue;
+    }
+    if (!stored) {
+      remainingCapacity -= 1;
+    }
     const change = resolveChange(stored?.change, incoming);
-    writesById.set(id, { ownerId: userId, version: previousVersion + index + 1, change });
+    writesById.set(id, { ownerId: userId, version: baseVersion + index + 1, change });
   }
 
   const writes = [...writesById.values()].sort((first, second) => first.version - second.version);
   return { writes, rejected };
-}
-
-/** A cursor beyond `previousVersion` predates a restore from backup, so the pull starts over. */
-export function getStartCursor(requestCursor: number, previousVersion: number): number {
-  return requestCursor > previousVersion ? 0 : requestCursor;
 }
 
 /** Returns the first page of `newerRecords`: the records above `cursor`, in version order. */

@@ -1,13 +1,18 @@
 import { isPublishableChange, setPublicationFields, SYNC_PAGE_SIZE } from '@niblick/domain';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { requireUserRow } from '../account/service';
+import { isActiveUserSql, type AccessClaims } from '../auth/access-token';
 import { defineStatement, type Database } from '../db/client';
 import { records, users, type RecordRow } from '../db/schema';
 import type { StoredRecord } from './protocol';
+import { baseVersionSql } from './version';
 
-interface SyncSnapshot {
+export interface SyncSnapshot {
   version: number;
+  baseVersion: number;
+  isDeviceVersionSkipped: boolean;
+  recordCount: number;
   points: number;
   storedRecords: StoredRecord[];
 }
@@ -22,10 +27,19 @@ const storedColumns = {
 
 const selectSnapshot = defineStatement((db) =>
   db
-    .select({ version: users.syncVersion, points: users.points, record: storedColumns })
+    .select({
+      account: {
+        version: users.syncVersion,
+        baseVersion: baseVersionSql,
+        isDeviceVersionSkipped: sql<boolean>`${users.skippedVersions} @> ${sql.placeholder('deviceVersion')}::bigint`,
+        recordCount: users.recordCount,
+        points: users.points,
+      },
+      record: storedColumns,
+    })
     .from(users)
     .leftJoin(records, sql`${records.id} = any(${sql.placeholder('recordIds')})`)
-    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.suspendedAt)))
+    .where(isActiveUserSql)
     .prepare('select_sync_snapshot'),
 );
 
@@ -54,19 +68,20 @@ function toStoredRecord(row: Pick<RecordRow, keyof typeof storedColumns>): Store
 }
 
 /**
- * Reads the user's version and points, and the records with `recordIds`, at one instant. The
+ * Reads the state of the account, and the records with `recordIds`, at one instant. The
  * records may belong to anyone, so that the caller can reject another user's ID. Throws a 401
- * ApiError if the account is suspended or deleted.
+ * ApiError if `claims` no longer give access.
  */
 export async function getSyncSnapshot(
   db: Database,
-  userId: string,
+  claims: AccessClaims,
+  deviceVersion: number,
   recordIds: string[],
 ): Promise<SyncSnapshot> {
-  const rows = await selectSnapshot(db).execute({ userId, recordIds });
-  const { version, points } = requireUserRow(rows);
+  const rows = await selectSnapshot(db).execute({ ...claims, deviceVersion, recordIds });
+  const { account } = requireUserRow(rows);
   const storedRecords = rows.flatMap(({ record }) => (record ? [toStoredRecord(record)] : []));
-  return { version, points, storedRecords };
+  return { ...account, storedRecords };
 }
 
 /** Returns one page of the user's records above `cursor`, and one more if it exists. */

@@ -2,16 +2,33 @@ import { eq, sql } from 'drizzle-orm';
 
 import { requireUserRow } from '../account/service';
 import type { Database } from '../db/client';
-import { users } from '../db/schema';
+import { users, versionFloor } from '../db/schema';
+
+/** The version that a user's next write follows. */
+export const baseVersionSql =
+  sql`greatest(${users.syncVersion}, (select version from ${versionFloor}))`.mapWith(Number);
+
+/**
+ * Raises the floor to the current time in microseconds, which exceeds every version issued so far.
+ * It runs at each start, so a database restored from a backup never reissues a version that a
+ * device already holds as its cursor.
+ */
+export async function raiseVersionFloor(db: Database): Promise<void> {
+  await db.update(versionFloor).set({ version: sql`extract(epoch from now()) * 1000000` });
+}
 
 /**
  * Returns the version for a write to one record outside a sync, such as a review decision. It
  * locks the user's row until `tx` ends, so versions commit in order and no cursor skips a row.
  */
 export async function reserveSyncVersion(tx: Database, userId: string): Promise<number> {
+  const skippedRange = sql`int8range(${users.syncVersion}, ${baseVersionSql}, '(]')`;
   const rows = await tx
     .update(users)
-    .set({ syncVersion: sql`${users.syncVersion} + 1` })
+    .set({
+      syncVersion: sql`${baseVersionSql} + 1`,
+      skippedVersions: sql`${users.skippedVersions} + multirange(${skippedRange})`,
+    })
     .where(eq(users.id, userId))
     .returning({ syncVersion: users.syncVersion });
   return requireUserRow(rows).syncVersion;

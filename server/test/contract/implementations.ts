@@ -8,7 +8,7 @@ import type { ApiClient } from '../support/sync';
 
 interface Implementation {
   name: string;
-  createClient(points?: number): Promise<ApiClient>;
+  createClient(points?: number, recordCount?: number): Promise<ApiClient>;
 }
 
 const server = await startTestServer();
@@ -18,13 +18,15 @@ const fakeApi = new FakeApi();
 export const IMPLEMENTATIONS: Implementation[] = [
   {
     name: 'server',
-    createClient: (points = STARTING_POINTS) => createTestUser(server, { points }),
+    createClient: (points = STARTING_POINTS, recordCount = 0) =>
+      createTestUser(server, { points, recordCount }),
   },
   {
     name: 'in-memory API',
-    async createClient(points = STARTING_POINTS) {
+    async createClient(points = STARTING_POINTS, recordCount = 0) {
       const userId = randomUUID();
       fakeApi.setPoints(userId, points);
+      fakeApi.setRecordCount(userId, recordCount);
       return {
         request: async (method, path, body) =>
           fakeApi.handleRequest({ userId, method, path, body }),

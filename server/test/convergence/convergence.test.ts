@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createTestUser, startTestServer } from '../support';
+import { startTestServer } from '../support';
 import { historyArbitrary, runHistory } from './history';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 20);
@@ -11,7 +11,7 @@ const server = await startTestServer();
 
 async function assertEveryOutcome(seed: number, assertOutcome) {
   const property = fc.asyncProperty(historyArbitrary, async (history) => {
-    assertOutcome(await runHistory(await createTestUser(server), history));
+    assertOutcome(await runHistory(server, history));
   });
   await fc.assert(property, { seed, numRuns: HISTORY_COUNT });
 }

@@ -1,17 +1,43 @@
 import { randomUUID } from 'node:crypto';
 
-import type { RecordChange, RecordType, SyncChange } from '@niblick/domain';
+import {
+  RECORD_TYPES,
+  type RecordChange,
+  type RecordType,
+  type SyncChange,
+  type SyncRequest,
+  type SyncResponse,
+} from '@niblick/domain';
 
 import { FakeDatabaseFiles } from '@/dev/fakes/fake-database-files';
+import { ApiError } from '@/lib/api/api-error';
 import { type Database, openLocalDatabase } from '@/lib/db/local-database';
 import { createRecordStore, type RecordStore } from '@/lib/db/record-store';
 import { clubs, issues, practiceSessions, rounds } from '@/lib/db/schema';
+
+import type { ApiClient } from '../support';
 
 const TABLES = { round: rounds, practice: practiceSessions, club: clubs, issue: issues };
 
 export async function listStoredChanges(db: Database, type: RecordType): Promise<RecordChange[]> {
   const rows = await db.select().from(TABLES[type]);
   return rows.map(({ id, record }) => ({ type, id, record }));
+}
+
+export function sortById(changes: SyncChange[]) {
+  return [...changes].sort((first, second) => first.id.localeCompare(second.id));
+}
+
+/** Rejects with an ApiError for an error status, as the app's own client does. */
+export async function sendSyncRequest(
+  client: ApiClient,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const { status, body } = await client.request('POST', '/sync', request);
+  if (status !== 200) {
+    throw new ApiError(status, body.error.code, body.error.message);
+  }
+  return body;
 }
 
 /** The app's own record store on a SQLite file, with a clock of its own. */
@@ -31,6 +57,13 @@ export class Device {
     this.records.subscribe(({ source, changes }) => {
       if (source === 'device') this.edits.push(...changes);
     });
+  }
+
+  async listRecords() {
+    const changes = await Promise.all(
+      RECORD_TYPES.map((type) => this.records.read((db) => listStoredChanges(db, type))),
+    );
+    return sortById(changes.flat());
   }
 
   deleteFile() {

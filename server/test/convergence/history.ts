@@ -1,16 +1,12 @@
-import {
-  RECORD_TYPES,
-  type SyncChange,
-  type SyncRequest,
-  type SyncResponse,
-} from '@niblick/domain';
+import type { SyncRequest, SyncResponse } from '@niblick/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
 import { syncRecords } from '@/lib/sync/sync-records';
 
-import type { TestUser } from '../support';
-import { Device, listStoredChanges } from './device';
+import { createTestUser, type TestServer } from '../support';
+import { backUpAccount } from './backup';
+import { Device, sendSyncRequest, sortById } from './device';
 import { EDITS } from './edits';
 
 const DEVICE_COUNT = 3;
@@ -31,6 +27,8 @@ const stepArbitrary = fc.record({
         'repeatRequest',
         'editDuringSync',
         'restart',
+        'backUpServer',
+        'restoreServer',
       ),
     },
   ),
@@ -47,32 +45,34 @@ export const historyArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { maxLength: 50, size: 'max' }),
 });
 
-function sortById(changes: SyncChange[]) {
-  return [...changes].sort((first, second) => first.id.localeCompare(second.id));
-}
-
-async function readDeviceRecords({ records }: Device) {
-  const changes = await Promise.all(
-    RECORD_TYPES.map((type) => records.read((db) => listStoredChanges(db, type))),
-  );
-  return sortById(changes.flat());
-}
-
-/** Plays `steps` on three devices of `user`, lets them sync without faults, and returns the outcome. */
-export async function runHistory(user: TestUser, { clockSkewsMs, steps }) {
+/** Plays `steps` on three devices of a new user, lets them sync without faults, and returns the outcome. */
+export async function runHistory(server: TestServer, { clockSkewsMs, steps }) {
+  const user = await createTestUser(server);
   let timeMs = START_TIME_MS;
   const devices: Device[] = clockSkewsMs.map(
     (skewMs) => new Device(() => new Date(timeMs + skewMs)),
   );
   const requests: SyncRequest[] = [];
   const responses: SyncResponse[] = [];
+  let restoreServer: () => Promise<void>;
 
   async function sendRequest(request: SyncRequest): Promise<SyncResponse> {
-    const { status, body } = await user.request('POST', '/sync', request);
-    expect({ status, rejected: body.rejected }).toEqual({ status: 200, rejected: [] });
+    const response = await sendSyncRequest(user, request);
+    expect(response.rejected).toEqual([]);
     requests.push(request);
-    responses.push(body);
-    return body;
+    responses.push(response);
+    return response;
+  }
+
+  /** A restore also drops the later requests and responses: the server no longer reflects them. */
+  async function backUpServer() {
+    const restoreAccount = await backUpAccount(server, user.id);
+    const requestCount = requests.length;
+    restoreServer = async () => {
+      await restoreAccount();
+      requests.splice(requestCount);
+      responses.splice(requestCount);
+    };
   }
 
   async function syncAllDevices() {
@@ -86,6 +86,8 @@ export async function runHistory(user: TestUser, { clockSkewsMs, steps }) {
     const applyEdit = () => device.records.applyEdit(EDITS[editName](value));
     if (action === 'edit') return applyEdit();
     if (action === 'restart') return device.start();
+    if (action === 'backUpServer') return backUpServer();
+    if (action === 'restoreServer') return restoreServer();
     if (action === 'repeatRequest') return sendRequest(requests[value % requests.length]);
 
     const attempt = syncRecords(device.records, async (request) => {
@@ -103,6 +105,7 @@ export async function runHistory(user: TestUser, { clockSkewsMs, steps }) {
     await devices[0].records.applyEdit(EDITS[editName](0));
   }
   await syncAllDevices();
+  await backUpServer();
   for (const step of steps) {
     timeMs += step.elapsedMs;
     await runStep(step);
@@ -110,7 +113,7 @@ export async function runHistory(user: TestUser, { clockSkewsMs, steps }) {
   await syncAllDevices();
 
   const { changes, points } = await sendRequest({ cursor: 0, changes: [] });
-  const deviceRecords = await Promise.all(devices.map(readDeviceRecords));
+  const deviceRecords = await Promise.all(devices.map((device) => device.listRecords()));
   await Promise.all(devices.map((device) => device.deleteFile()));
   return {
     serverRecords: sortById(changes.filter((change) => 'record' in change)),

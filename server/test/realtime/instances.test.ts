@@ -105,9 +105,12 @@ describe('after the LISTEN connection drops', () => {
     expect(await socket.getEvents('message:new')).toHaveLength(1);
   });
 
-  it('closes the socket of a user whose suspension was missed', async () => {
+  it.each([
+    ['suspension', { suspendedAt: new Date() }],
+    ['password reset', { tokenVersion: 1 }],
+  ])('closes the socket of a user whose %s was missed', async (_title, fields) => {
     const { instance, robin, socket, dropListenConnection } = await createFixture();
-    await instance.db.update(users).set({ suspendedAt: new Date() }).where(eq(users.id, robin.id));
+    await instance.db.update(users).set(fields).where(eq(users.id, robin.id));
 
     await dropListenConnection();
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { signAccessToken } from '../../src/auth/middleware';
+import { signAccessToken } from '../../src/auth/access-token';
 import { MAX_FRAME_BYTES } from '../../src/realtime/socket-server';
 import {
   AUTH_TIMEOUT_MS,
@@ -85,7 +85,7 @@ describe('a socket whose token has 70 seconds left', () => {
   async function connectWithExpiringToken(): Promise<TestSocket> {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     return connectSocket(server, {
-      accessToken: await signAccessToken(server.tokenSigner, user.id, 70),
+      accessToken: await signAccessToken(server.tokenSigner, user, 70),
     });
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { signAccessToken } from '../../src/auth/access-token';
 import { hashPassword } from '../../src/auth/hashing';
-import { signAccessToken } from '../../src/auth/middleware';
 import { insertUser } from '../../src/auth/service';
 import { createSession } from '../../src/auth/sessions';
 import type { UserRow } from '../../src/db/schema';
@@ -31,7 +31,7 @@ export async function createTestUser(
   const defaults = { email: createTestEmail(), displayName: 'Test Golfer', passwordHash };
   const user = await insertUser(server.db, { ...defaults, ...overrides });
   const { refreshToken } = await createSession(server.pool, user);
-  const accessToken = await signAccessToken(server.tokenSigner, user.id);
+  const accessToken = await signAccessToken(server.tokenSigner, user);
   const request = createRequestSender(server.url, accessToken);
   return { ...user, accessToken, refreshToken, request };
 }

@@ -54,6 +54,8 @@ export const passwordResetConfirmationSchema = z.object({
 });
 export const updateProfileRequestSchema = z.object({ displayName: displayNameSchema });
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
+/** Names an account to `/auth/deletion-status`. Other users know the `id`, but not the `email`. */
+export const accountKeySchema = z.object({ id: idSchema, email: emailSchema });
 
 /** The signed-in user's own profile. `avatarUrl` is a path relative to the API address. */
 export const profileSchema = z.object({
@@ -78,5 +80,7 @@ export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
 export type PasswordResetConfirmation = z.infer<typeof passwordResetConfirmationSchema>;
 export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;
 export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
+export type AccountKey = z.infer<typeof accountKeySchema>;
+export type DeletionStatus = { isDeleted: boolean };
 export type Profile = z.infer<typeof profileSchema>;
 export type AuthResponse = z.infer<typeof authResponseSchema>;

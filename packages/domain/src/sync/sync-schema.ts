@@ -9,6 +9,8 @@ import { timestampSchema } from '../time';
 export const RECORD_TYPES = ['round', 'practice', 'club', 'issue'] as const;
 /** The most changes in one request, and in one response. */
 export const SYNC_PAGE_SIZE = 200;
+/** The most records that the server stores for one account, tombstones included. */
+export const MAX_RECORD_COUNT = 50_000;
 
 const recordKeySchema = z.object({ type: z.enum(RECORD_TYPES), id: idSchema });
 const deletionSchema = recordKeySchema.extend({ deletedAt: timestampSchema });
@@ -24,6 +26,8 @@ const unvalidatedChangeSchema = z.looseObject({ type: z.string().max(64), id: z.
 
 export const syncRequestSchema = z.object({
   cursor: z.int().min(0),
+  /** From the last response. The server uses it to detect that it has lost writes. */
+  accountVersion: z.int().min(0).optional(),
   changes: z.array(unvalidatedChangeSchema).max(SYNC_PAGE_SIZE),
 });
 
@@ -38,6 +42,8 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type SyncRejection = { type: string; id: string; path: string; message: string };
 export type SyncResponse = {
   cursor: number;
+  /** The version of the account's latest write. It is above `cursor` while `hasMore` is true. */
+  accountVersion: number;
   hasMore: boolean;
   changes: SyncChange[];
   rejected: SyncRejection[];

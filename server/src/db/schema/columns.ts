@@ -6,3 +6,7 @@ export function timestampColumn(): PgTimestampBuilderInitial<''> {
 }
 
 export const binaryColumn = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const bigintRangesColumn = customType<{ data: string }>({
+  dataType: () => 'int8multirange',
+});

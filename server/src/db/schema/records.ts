@@ -65,3 +65,8 @@ export const pointAwards = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.roundId] })],
 );
+
+/** Always one row. Every new record version is above `version`; see sync/version.ts. */
+export const versionFloor = pgTable('version_floor', {
+  version: bigint({ mode: 'number' }).notNull(),
+});

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { timestampColumn } from './columns';
+import { bigintRangesColumn, timestampColumn } from './columns';
 
 export const userRole = pgEnum('user_role', ['golfer', 'moderator']);
 
@@ -19,11 +19,22 @@ export const users = pgTable(
     points: integer().notNull(),
     role: userRole().notNull().default('golfer'),
     suspendedAt: timestampColumn(),
+    /** A password reset increments it, which revokes the access tokens that carry the old value. */
+    tokenVersion: integer().notNull().default(0),
     /** The highest version among this user's records. */
     syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** The ranges that `syncVersion` has jumped over. This database issued no version in them. */
+    skippedVersions: bigintRangesColumn().notNull().default('{}'),
+    /** The number of this user's rows in `records`. */
+    recordCount: integer().notNull().default(0),
     createdAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [check('users_points_not_negative', sql`${table.points} >= 0`)],
 );
 
 export type UserRow = typeof users.$inferSelect;
+
+/** All that remains of a deleted account, so that its other devices can learn of the deletion. */
+export const deletedAccounts = pgTable('deleted_accounts', {
+  keyHash: text().primaryKey(),
+});
