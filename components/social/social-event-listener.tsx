@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useSession } from '@/lib/auth/session-context';
 import { evictRecords } from '@/lib/data/social-cache';
+import { useMessageSender } from '@/lib/data/unsent-messages';
 import { applyServerEvent } from '@/lib/realtime/apply-server-event';
 import { useServerEvents } from '@/lib/realtime/realtime-context';
 import { showNotification } from '@/lib/realtime/show-notification';
@@ -11,9 +12,10 @@ function isApproved(change: SyncChange): boolean {
   return isPublishableChange(change) && change.record.reviewStatus === 'approved';
 }
 
-/** Keeps the cached social data current, and shows pushes. Mount it once per session. */
+/** Keeps the cached social data current, shows pushes and sends queued messages. */
 export function SocialEventListener(): null {
   const session = useSession();
+  useMessageSender();
 
   useServerEvents((event) => {
     if (event.type === 'notification') showNotification(event);

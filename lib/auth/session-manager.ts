@@ -68,7 +68,7 @@ export function createSessionManager(
     state.setState({ status: 'signed_out', notice }, true);
     // A toast can hold the text of a private message.
     hideToast();
-    await session.eraseQueryCache({ keepsUnsentText: true });
+    await session.eraseQueryCache();
     await session.close();
     // A failure must not stop an account deletion. The system also clears the cache directory.
     await deleteCachedFiles().catch(() => undefined);
@@ -112,7 +112,7 @@ export function createSessionManager(
   async function eraseAccount(session: Session): Promise<void> {
     // The deletion may already have ended the session, through a refused refresh.
     await runIfCurrent(session, () => endSession(session, null));
-    await session.eraseQueryCache({ keepsUnsentText: false });
+    await session.unsentText.erase();
     await databaseFiles.delete(getDatabaseFileName(session.initialProfile.id));
   }
 

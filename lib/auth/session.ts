@@ -12,6 +12,7 @@ import {
 import { updateLocalQueries } from '@/lib/data/local-query-cache';
 import { setCachedPoints } from '@/lib/data/profile-cache';
 import { invalidateServerQueries, openQueryCache, type QueryCache } from '@/lib/data/query-cache';
+import { openUnsentTextStore, type UnsentTextStore } from '@/lib/data/unsent-text-store';
 import { openLocalDatabase } from '@/lib/db/local-database';
 import { createRecordStore, type RecordStore } from '@/lib/db/record-store';
 import type { DatabaseFiles } from '@/lib/device/database-files';
@@ -27,6 +28,7 @@ export type Session = QueryCache & {
   tokens: TokenManager;
   records: RecordStore;
   sync: SyncLoop;
+  unsentText: UnsentTextStore;
   reachability: StoreApi<{ isServerReachable: boolean }>;
   /** Stops syncing and closes the database file. */
   close(): Promise<void>;
@@ -56,6 +58,7 @@ export async function openSession({
   );
   const records = createRecordStore(database);
   const { queryClient, eraseQueryCache } = await openQueryCache(profile.id);
+  const unsentText = await openUnsentTextStore(profile.id);
 
   const reachability = createStore(() => ({ isServerReachable: true }));
   const tokens = createTokenManager(publicApi, credentials, tokenListeners);
@@ -107,6 +110,7 @@ export async function openSession({
     tokens,
     records,
     sync,
+    unsentText,
     queryClient,
     reachability,
     eraseQueryCache,

@@ -2,7 +2,6 @@ import type { BoardPage, BoardPost, CreatePostRequest, SharedRecordKey } from '@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSession } from '@/lib/auth/session-context';
-import { deleteDraft } from '@/lib/data/drafts';
 import {
   type PagedQuery,
   removeCachedItems,
@@ -33,7 +32,7 @@ export function useBoard(recordKey: SharedRecordKey): PagedQuery<BoardPage> {
 export function useCreatePost(
   recordKey: SharedRecordKey,
 ): UseMutationResult<BoardPost, Error, CreatePostRequest> {
-  const { api, queryClient, records, sync } = useSession();
+  const { api, queryClient, records, sync, unsentText } = useSession();
   const refreshSocial = useRefreshSocial();
   return useMutation({
     mutationFn: async (request) => {
@@ -43,8 +42,8 @@ export function useCreatePost(
       return api.post<BoardPost>(getPostsPath(recordKey), request);
     },
     onSuccess: (post) => {
-      // The composer cannot clear its draft if the user left the screen during the request.
-      deleteDraft(queryClient, recordKey.id);
+      // This runs even if the user left the screen during the request.
+      unsentText.setDraft(recordKey.id, '');
       const queryKey = [...SOCIAL_KEYS.posts, recordKey.id];
       updateCachedPages<BoardPost>(queryClient, queryKey, (posts, pageIndex) => {
         const otherPosts = posts.filter(({ id }) => id !== post.id);

@@ -1,28 +1,10 @@
-import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useStore } from 'zustand';
 
-import { DRAFT_QUERY_KEY } from '@/lib/data/query-cache';
+import { useSession } from '@/lib/auth/session-context';
 
-function getDraftKey(subjectId: string): QueryKey {
-  return [DRAFT_QUERY_KEY, subjectId];
-}
-
-export function deleteDraft(queryClient: QueryClient, subjectId: string): void {
-  queryClient.removeQueries({ queryKey: getDraftKey(subjectId) });
-}
-
-/** The text typed for a thread or record. The query cache keeps it across a restart. */
+/** The text typed for a thread or a record, which is kept across a restart. */
 export function useDraft(subjectId: string): [string, (text: string) => void] {
-  const queryClient = useQueryClient();
-  const [text, setText] = useState(
-    () => queryClient.getQueryData<string>(getDraftKey(subjectId)) ?? '',
-  );
-
-  function updateText(newText: string): void {
-    setText(newText);
-    if (newText === '') deleteDraft(queryClient, subjectId);
-    else queryClient.setQueryData(getDraftKey(subjectId), newText);
-  }
-
-  return [text, updateText];
+  const { unsentText } = useSession();
+  const draft = useStore(unsentText.state, ({ drafts }) => drafts[subjectId] ?? '');
+  return [draft, (text) => unsentText.setDraft(subjectId, text)];
 }

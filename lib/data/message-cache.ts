@@ -1,38 +1,11 @@
-import type { Message, SendMessageRequest, ServerEventOf, Thread } from '@niblick/domain';
+import type { Message, ServerEventOf, Thread } from '@niblick/domain';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { updateCachedItems, updateCachedPages } from '@/lib/data/paged-query';
-import { UNSENT_MESSAGES_QUERY_KEY } from '@/lib/data/query-cache';
 import { refetchSocialQueries, SOCIAL_KEYS } from '@/lib/data/social-cache';
 
 export function getMessagesKey(threadId: string): QueryKey {
   return [...SOCIAL_KEYS.messages, threadId];
-}
-
-/** Unsent messages are kept in the query cache, which survives a restart and not a sign-out. */
-export function getUnsentMessagesKey(threadId: string): QueryKey {
-  return [UNSENT_MESSAGES_QUERY_KEY, threadId];
-}
-
-/** A message that is being retried keeps its index. */
-export function addUnsentMessage(
-  queryClient: QueryClient,
-  threadId: string,
-  request: SendMessageRequest,
-): void {
-  queryClient.setQueryData<SendMessageRequest[]>(getUnsentMessagesKey(threadId), (requests = []) =>
-    requests.some(({ id }) => id === request.id) ? requests : [...requests, request],
-  );
-}
-
-export function removeUnsentMessages(
-  queryClient: QueryClient,
-  threadId: string,
-  messageIds: string[],
-): void {
-  queryClient.setQueryData<SendMessageRequest[]>(getUnsentMessagesKey(threadId), (requests) =>
-    requests?.filter(({ id }) => !messageIds.includes(id)),
-  );
 }
 
 function refetchAfterMessageChange(queryClient: QueryClient, threadId: string): void {
@@ -52,7 +25,6 @@ export function addCachedMessage(queryClient: QueryClient, message: Message): vo
     if (pageIndex > 0 || messages.some(({ id }) => id === message.id)) return messages;
     return [message, ...messages].sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
   });
-  removeUnsentMessages(queryClient, threadId, [message.id]);
   refetchAfterMessageChange(queryClient, threadId);
 }
 

@@ -4,18 +4,14 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { useSession } from '@/lib/auth/session-context';
 import { useIsOffline } from '@/lib/data/connectivity';
-import {
-  getMessagesKey,
-  markCachedMessagesRead,
-  removeUnsentMessages,
-} from '@/lib/data/message-cache';
+import { getMessagesKey, markCachedMessagesRead } from '@/lib/data/message-cache';
 import { type PagedQuery, usePagedQuery } from '@/lib/data/paged-query';
 import { catchNotFound, refetchSocialQueries, SOCIAL_KEYS } from '@/lib/data/social-cache';
 import { useOwnProfileId } from '@/lib/data/social-profiles';
 
 /** Newest first. */
 export function useMessages(threadId: string): PagedQuery<Page<Message>> {
-  const { api, queryClient } = useSession();
+  const { api, queryClient, unsentText } = useSession();
   return usePagedQuery(getMessagesKey(threadId), async (cursor) => {
     const path = `/threads/${threadId}/messages`;
     const page = await catchNotFound(api.get<Page<Message>>(path, { cursor }));
@@ -23,9 +19,8 @@ export function useMessages(threadId: string): PagedQuery<Page<Message>> {
       void refetchSocialQueries(queryClient, SOCIAL_KEYS.thread);
       return { items: [], nextCursor: null };
     }
-    // The server may have stored a message whose response was lost.
-    const storedIds = page.items.map(({ id }) => id);
-    removeUnsentMessages(queryClient, threadId, storedIds);
+    // The server may have stored a message whose request then failed.
+    unsentText.removeMessages(page.items.map(({ id }) => id));
     return page;
   });
 }

@@ -3,9 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { type Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
-  type Persister,
   persistQueryClientRestore,
-  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
@@ -17,21 +15,11 @@ const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_CACHE_CHARACTER_COUNT = 600_000;
 const MAX_RETRY_COUNT = 2;
 
-/** The first elements of the keys of text that exists only on this device. */
-export const DRAFT_QUERY_KEY = 'draft';
-export const UNSENT_MESSAGES_QUERY_KEY = 'unsent-messages';
-
-type EraseOptions = { keepsUnsentText: boolean };
-
 export type QueryCache = {
   queryClient: QueryClient;
   /** Erases the cached data from memory and from the device, and stops storing it. */
-  eraseQueryCache(options: EraseOptions): Promise<void>;
+  eraseQueryCache(): Promise<void>;
 };
-
-function isUnsentText({ queryKey }: Query): boolean {
-  return queryKey[0] === DRAFT_QUERY_KEY || queryKey[0] === UNSENT_MESSAGES_QUERY_KEY;
-}
 
 /** A NetworkError is not retried here: every server query is refetched when the server is back. */
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
@@ -42,7 +30,7 @@ function shouldPersistQuery(query: Query): boolean {
   return !isLocalQuery(query) && Date.now() - query.state.dataUpdatedAt < MAX_CACHE_AGE_MS;
 }
 
-/** Leaves out the largest queries until the cache fits, which keeps drafts and unsent messages. */
+/** Leaves out the largest queries until the cache fits. */
 function serializeCache(client: PersistedClient): string {
   const sizedQueries = client.clientState.queries
     .map((query) => ({ query, characterCount: JSON.stringify(query).length }))
@@ -58,14 +46,6 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
-function createPersister(profileId: string): Persister {
-  return createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: `query-cache:${profileId}`,
-    serialize: serializeCache,
-  });
-}
-
 /** Creates the account's query client, with the server data that was cached on the device. */
 export async function openQueryCache(profileId: string): Promise<QueryCache> {
   const queryClient = new QueryClient({
@@ -77,24 +57,25 @@ export async function openQueryCache(profileId: string): Promise<QueryCache> {
   });
   queryClient.setQueryDefaults([LOCAL_QUERY_KEY], { networkMode: 'always', staleTime: Infinity });
 
-  const persister = createPersister(profileId);
-  const saveOptions = {
-    queryClient,
-    persister,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-  };
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: `query-cache:${profileId}`,
+    serialize: serializeCache,
+  });
   // The library discards an unreadable cache before it rethrows, and the data is fetched again.
   await persistQueryClientRestore({ queryClient, persister, maxAge: MAX_CACHE_AGE_MS }).catch(
     () => undefined,
   );
-  const stopPersisting = persistQueryClientSubscribe(saveOptions);
+  const stopPersisting = persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  });
 
-  async function eraseQueryCache({ keepsUnsentText }: EraseOptions): Promise<void> {
+  async function eraseQueryCache(): Promise<void> {
     stopPersisting();
-    queryClient.removeQueries({ predicate: (query) => !(keepsUnsentText && isUnsentText(query)) });
-    // `persister` may have a throttled write due, which this replaces. A new persister writes at once.
-    void persistQueryClientSave(saveOptions);
-    await persistQueryClientSave({ ...saveOptions, persister: createPersister(profileId) });
+    queryClient.removeQueries();
+    await persister.removeClient();
   }
 
   return { queryClient, eraseQueryCache };

@@ -1,63 +1,80 @@
-import { type Message, type SendMessageRequest, sendMessageRequestSchema } from '@niblick/domain';
-import {
-  skipToken,
-  useMutation,
-  useMutationState,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { Mutex } from 'async-mutex';
+import type { Message } from '@niblick/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
-import { ApiError, getErrorMessage } from '@/lib/api/api-error';
+import { getErrorMessage, NetworkError } from '@/lib/api/api-error';
 import { useSession } from '@/lib/auth/session-context';
-import {
-  addCachedMessage,
-  addUnsentMessage,
-  getUnsentMessagesKey,
-  removeUnsentMessages,
-} from '@/lib/data/message-cache';
+import { useIsOffline } from '@/lib/data/connectivity';
+import { useDraft } from '@/lib/data/drafts';
+import { addCachedMessage } from '@/lib/data/message-cache';
 import { refetchSocialQueries } from '@/lib/data/social-cache';
+import type { UnsentMessage } from '@/lib/data/unsent-text-store';
 import { showToast } from '@/lib/toast';
 
-export type UnsentMessage = SendMessageRequest & { status: 'sending' | 'failed' };
-
-/** Sends one message at a time, so that the server stores them in the order they were written. */
-const sendMutex = new Mutex();
+const WRITE_FAILED_MESSAGE = 'Your phone couldn’t save that. Keep Niblick open until it’s sent.';
 
 /** The messages that the server has not confirmed, oldest first. */
 export function useUnsentMessages(threadId: string): UnsentMessage[] {
-  const queryKey = getUnsentMessagesKey(threadId);
-  const { data: requests = [] } = useQuery<SendMessageRequest[]>({ queryKey, queryFn: skipToken });
-  const sendingIds = useMutationState({
-    filters: { mutationKey: queryKey, status: 'pending' },
-    select: (mutation) => sendMessageRequestSchema.parse(mutation.state.variables).id,
-  });
-  return requests.map((request) => ({
-    ...request,
-    status: sendingIds.includes(request.id) ? 'sending' : 'failed',
-  }));
+  const messages = useStore(useSession().unsentText.state, (state) => state.messages);
+  return messages.filter((message) => message.threadId === threadId);
 }
 
-/** Shows the message at once. A retry passes the same `id`, so the server stores it only once. */
-export function useSendMessage(threadId: string): (request: SendMessageRequest) => void {
-  const { api, queryClient } = useSession();
-  const { mutate } = useMutation({
-    mutationKey: getUnsentMessagesKey(threadId),
-    mutationFn: (request: SendMessageRequest) =>
-      sendMutex.runExclusive(() => api.post<Message>(`/threads/${threadId}/messages`, request)),
-    onMutate: (request) => addUnsentMessage(queryClient, threadId, request),
-    onSuccess: (message) => addCachedMessage(queryClient, message),
-    onError: (error) => {
-      if (error instanceof ApiError) {
-        showToast(getErrorMessage(error), { tone: 'error' });
-        void refetchSocialQueries(queryClient);
-      }
+type MessageDraft = { text: string; setText(text: string): void; queueMessage(): Promise<void> };
+
+/** After `queueMessage`, `text` is cleared only once the message is written to the device. */
+export function useMessageDraft(threadId: string): MessageDraft {
+  const { unsentText } = useSession();
+  const [draft, setDraft] = useDraft(threadId);
+  const [pendingText, setPendingText] = useState('');
+
+  async function queueMessage(): Promise<void> {
+    setPendingText(draft);
+    const isWritten = await unsentText.queueDraft(threadId);
+    setPendingText('');
+    if (!isWritten) showToast(WRITE_FAILED_MESSAGE, { tone: 'error' });
+  }
+
+  return { text: draft || pendingText, setText: setDraft, queueMessage };
+}
+
+type UnsentMessageActions = { retryMessage(): void; discardMessage(): void };
+
+export function useUnsentMessageActions(messageId: string): UnsentMessageActions {
+  const { unsentText } = useSession();
+  return {
+    retryMessage: () => unsentText.setMessageStatus(messageId, 'queued'),
+    discardMessage: () => unsentText.removeMessages([messageId]),
+  };
+}
+
+/**
+ * Sends the queued messages one at a time, so that the server stores them in order. Every attempt
+ * has the message's `id`, so the server stores it once. Mount it once per session.
+ */
+export function useMessageSender(): void {
+  const { api, queryClient, unsentText } = useSession();
+  const isOffline = useIsOffline();
+  const nextMessage = useStore(unsentText.state, ({ messages }) =>
+    messages.find(({ status }) => status === 'queued'),
+  );
+  const { mutate: sendMessage } = useMutation({
+    mutationFn: ({ threadId, id, text }: UnsentMessage) =>
+      api.post<Message>(`/threads/${threadId}/messages`, { id, text }),
+    onSuccess: (message) => {
+      addCachedMessage(queryClient, message);
+      unsentText.removeMessages([message.id]);
+    },
+    onError: (error, { id }) => {
+      // A NetworkError sets `isOffline`, and the effect sends the message again when that ends.
+      if (error instanceof NetworkError) return;
+      unsentText.setMessageStatus(id, 'failed');
+      showToast(getErrorMessage(error), { tone: 'error', title: 'Message not sent' });
+      void refetchSocialQueries(queryClient);
     },
   });
-  return mutate;
-}
 
-export function useDiscardUnsentMessage(threadId: string): (messageId: string) => void {
-  const queryClient = useQueryClient();
-  return (messageId) => removeUnsentMessages(queryClient, threadId, [messageId]);
+  useEffect(() => {
+    if (nextMessage && !isOffline) sendMessage(nextMessage);
+  }, [nextMessage, isOffline, sendMessage]);
 }

@@ -60,10 +60,14 @@ export function describeCall({ outcome, durationSeconds }: CallMessage, isCaller
   }
 }
 
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 /** Returns a message on one line, as the list of threads shows it. */
 export function formatMessagePreview(message: Message, isOwn: boolean): string {
   if (message.kind === 'call') return describeCall(message, isOwn);
   if (message.hidden) return HIDDEN_MESSAGE_TEXT;
-  const text = message.text.replace(/\s+/g, ' ');
+  const text = collapseWhitespace(message.text);
   return isOwn ? `You: ${text}` : text;
 }

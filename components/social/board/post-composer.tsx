@@ -14,7 +14,6 @@ export function PostComposer({ recordKey }: { recordKey: SharedRecordKey }): Rea
   const createPost = useCreatePost(recordKey);
 
   function handleSuccess(): void {
-    setDraft('');
     Keyboard.dismiss();
     showToast('Posted to the board', { tone: 'success' });
   }

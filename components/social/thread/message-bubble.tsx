@@ -53,6 +53,22 @@ export function HiddenMessageBubble({ isOwn }: { isOwn: boolean }): ReactElement
   );
 }
 
+/** The time or the delivery status under a bubble. */
+export function MessageCaption({ isOwn, text }: { isOwn: boolean; text: string }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <AppText
+      variant="caption"
+      color="tertiaryText"
+      align={isOwn ? 'right' : 'left'}
+      style={styles.caption}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   bubble: {
     maxWidth: '82%',
@@ -80,4 +96,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
+  caption: { padding: SPACING.xs, marginBottom: SPACING.xs },
 }));

@@ -1,24 +1,20 @@
 import { isMutualFollow, sendMessageRequestSchema, type Thread } from '@niblick/domain';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 
 import { Composer } from '@/components/social/composer';
 import { FollowButton } from '@/components/social/profile/follow-button';
 import { Notice } from '@/components/ui/notice';
-import { useDraft } from '@/lib/data/drafts';
-import { useSendMessage } from '@/lib/data/unsent-messages';
+import { useMessageDraft } from '@/lib/data/unsent-messages';
 
 type ThreadFooterProps = { thread: Thread; onSend: () => void };
 
 /** The composer, or the reason why the thread is read-only. */
 export function ThreadFooter({ thread, onSend }: ThreadFooterProps): ReactElement {
-  const [draft, setDraft] = useDraft(thread.id);
-  const sendMessage = useSendMessage(thread.id);
+  const draft = useMessageDraft(thread.id);
   const { profile } = thread;
 
-  function handleSubmit(text: string): void {
-    sendMessage({ id: randomUUID(), text });
-    setDraft('');
+  function handleSubmit(): void {
+    void draft.queueMessage();
     onSend();
   }
 
@@ -38,8 +34,8 @@ export function ThreadFooter({ thread, onSend }: ThreadFooterProps): ReactElemen
       label="Write a message"
       submitLabel="Send message"
       schema={sendMessageRequestSchema.shape.text}
-      text={draft}
-      onChangeText={setDraft}
+      text={draft.text}
+      onChangeText={draft.setText}
       onSubmit={handleSubmit}
     />
   );

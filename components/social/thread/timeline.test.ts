@@ -1,5 +1,5 @@
 import { buildTimeline } from '@/components/social/thread/timeline';
-import { buildMessage } from '@/test/social';
+import { buildMessage, THREAD_ID } from '@/test/social';
 
 function buildMessageAt(localDateTime: string) {
   return buildMessage({ sentAt: new Date(localDateTime).toISOString() });
@@ -35,8 +35,8 @@ it('puts the unsent messages first, newest first', () => {
   const timeline = buildTimeline(
     [buildMessage({ id: 'sent' })],
     [
-      { id: 'older', text: 'A', status: 'failed' },
-      { id: 'newer', text: 'B', status: 'sending' },
+      { id: 'older', threadId: THREAD_ID, text: 'A', status: 'failed' },
+      { id: 'newer', threadId: THREAD_ID, text: 'B', status: 'queued' },
     ],
   );
 
@@ -46,7 +46,7 @@ it('puts the unsent messages first, newest first', () => {
 it('omits an unsent message that the server has stored', () => {
   const timeline = buildTimeline(
     [buildMessage({ id: 'same' })],
-    [{ id: 'same', text: 'A', status: 'sending' }],
+    [{ id: 'same', threadId: THREAD_ID, text: 'A', status: 'queued' }],
   );
 
   expect(timeline).toMatchObject([{ type: 'sent' }]);

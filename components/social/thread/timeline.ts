@@ -2,7 +2,7 @@ import type { Message } from '@niblick/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { UnsentMessage } from '@/lib/data/unsent-messages';
+import type { UnsentMessage } from '@/lib/data/unsent-text-store';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 
