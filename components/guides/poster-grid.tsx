@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { POSTER_ASPECT_RATIO } from '@/components/guides/poster';
 import { PosterTile } from '@/components/guides/poster-tile';
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
@@ -16,6 +15,7 @@ import { useRefreshGuides } from '@/lib/data/guides';
 
 const COLUMN_COUNT = 2;
 const SKELETON_TILE_COUNT = 6;
+const SKELETON_ASPECT_RATIO = 4 / 5;
 const CELL_PADDING = SPACING.md / 2;
 
 type PosterGridProps = { guides: GuideVideo[]; onSelect: (guide: GuideVideo) => void };
@@ -76,10 +76,10 @@ export function PosterGridSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
   notice: { margin: CELL_PADDING },
   footnote: { paddingVertical: SPACING.gutter },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
   skeletonCell: { width: `${100 / COLUMN_COUNT}%` },
-  skeletonTile: { aspectRatio: POSTER_ASPECT_RATIO },
+  skeletonTile: { aspectRatio: SKELETON_ASPECT_RATIO },
 });

@@ -1,35 +1,42 @@
 import type { GuideVideo } from '@niblick/domain';
-import { Image } from 'expo-image';
+import { Image, type ImageContentPosition } from 'expo-image';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { MOTION } from '@/constants/theme';
 import { useMediaUrl } from '@/lib/api/use-media-url';
 import { useIsOffline } from '@/lib/data/connectivity';
-import { createThemedStyles } from '@/lib/theme';
 
-export const POSTER_ASPECT_RATIO = 3 / 4;
 /** The artwork is in the upper part of a poster, so a wide crop keeps that part. */
 const ARTWORK_POSITION = { top: '28%', left: '50%' };
 
-type PosterProps = { guide: GuideVideo; style?: StyleProp<ViewStyle>; children?: ReactNode };
+type PosterProps = {
+  guide: GuideVideo;
+  contentPosition?: ImageContentPosition;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
 
-/** A plain tile in the artwork's tone shows until the image loads, and if it fails. */
-export function Poster({ guide, style, children }: PosterProps): ReactElement {
-  const styles = useStyles();
+/** A plain tile in the poster's colour shows until the image loads, and if it fails. */
+export function Poster({
+  guide,
+  contentPosition = ARTWORK_POSITION,
+  style,
+  children,
+}: PosterProps): ReactElement {
   const url = useMediaUrl(guide.posterUrl);
   const isOffline = useIsOffline();
   const [hasFailed, setHasFailed] = useState(false);
 
   return (
-    <View style={[styles.poster, styles[guide.posterTone], style]}>
+    <View style={[styles.poster, { backgroundColor: guide.posterColor }, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Image
           // The new key requests a failed image again when the connection returns.
           key={hasFailed && !isOffline ? 'retry' : 'initial'}
           source={url}
           recyclingKey={guide.id}
-          contentPosition={ARTWORK_POSITION}
+          contentPosition={contentPosition}
           transition={MOTION.enterDurationMs}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}
@@ -40,8 +47,4 @@ export function Poster({ guide, style, children }: PosterProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  poster: { overflow: 'hidden' },
-  dark: { backgroundColor: colors.brand },
-  light: { backgroundColor: colors.onBrandSecondary },
-}));
+const styles = StyleSheet.create({ poster: { overflow: 'hidden' } });

@@ -3,15 +3,15 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { getContentPath, readCatalogue } from './catalogue';
+import { GUIDES } from '../../server/src/guides/catalogue';
 import { CATEGORY_THEMES } from './category-themes';
+import { getContentPath } from './content-path';
 import { groupLayers } from './drawing/layer';
 import { registerFonts } from './drawing/text';
 import { createCaption } from './output/caption';
 import { getDurationSeconds } from './storyboard';
 import { getStoryboard } from './storyboards';
 
-const catalogue = readCatalogue();
 const CATEGORIES = ['scoring', 'putting', 'range', 'club_choice', 'preparation'];
 const ISSUE_CATEGORIES = ['putting', 'tee', 'approach', 'short_game', 'other'];
 
@@ -31,39 +31,43 @@ function readVideoSeconds(id: string): number {
   return video.readUInt32BE(boxTypeOffset + 20) / timescale;
 }
 
-/** Returns the distinct tones of the pixels in the bottom 28% of the poster. */
-async function readTitleAreaTones(id: string): Promise<string[]> {
+function parseChannels(hexColor: string): number[] {
+  return [...Buffer.from(hexColor.slice(1), 'hex')];
+}
+
+/** Returns the distinct colors of the poster's pixels below its artwork, as "#RRGGBB". */
+async function readColorsBelowArtwork(id: string): Promise<string[]> {
   const context = createCanvas(640, 800).getContext('2d');
   context.drawImage(await loadImage(getContentPath(`${id}.webp`)), 0, 0);
-  const pixels = context.getImageData(0, 576, 640, 224).data;
-  const greenValues = new Set(pixels.filter((_, index) => index % 4 === 1));
-  return [...new Set([...greenValues].map((value) => (value > 127 ? 'light' : 'dark')))];
+  const hexPixels = Buffer.from(context.getImageData(0, 576, 640, 224).data).toString('hex');
+  const rgbaColors = new Set(hexPixels.toUpperCase().match(/.{8}/g));
+  return [...rgbaColors].map((color) => `#${color.slice(0, 6)}`);
 }
 
 beforeAll(registerFonts);
 
 describe('catalogue', () => {
   it('has 25 distinct IDs', () => {
-    expect(new Set(catalogue.map((guide) => guide.id)).size).toBe(25);
+    expect(new Set(GUIDES.map((guide) => guide.id)).size).toBe(25);
   });
 
   it('has 8 free guides', () => {
-    expect(catalogue.filter((guide) => guide.free)).toHaveLength(8);
+    expect(GUIDES.filter((guide) => guide.free)).toHaveLength(8);
   });
 
   it('has 17 locked guides', () => {
-    expect(catalogue.filter((guide) => !guide.free)).toHaveLength(17);
+    expect(GUIDES.filter((guide) => !guide.free)).toHaveLength(17);
   });
 
   it('has under 40 MB of video', () => {
-    const sizes = catalogue.map(({ id }) => statSync(getContentPath(`${id}.mp4`)).size);
+    const sizes = GUIDES.map(({ id }) => statSync(getContentPath(`${id}.mp4`)).size);
 
     expect(sizes.reduce((total, size) => total + size)).toBeLessThan(40_000_000);
   });
 });
 
 describe.each(CATEGORIES)('category %s', (category) => {
-  const guides = catalogue.filter((guide) => guide.category === category);
+  const guides = GUIDES.filter((guide) => guide.category === category);
 
   it('has 5 guides', () => {
     expect(guides).toHaveLength(5);
@@ -75,7 +79,7 @@ describe.each(CATEGORIES)('category %s', (category) => {
 });
 
 describe.each(ISSUE_CATEGORIES)('issue category %s', (issueCategory) => {
-  const guides = catalogue.filter((guide) => guide.issueCategories.includes(issueCategory));
+  const guides = GUIDES.filter((guide) => guide.issueCategories.includes(issueCategory));
 
   it('matches at least 3 guides', () => {
     expect(guides.length).toBeGreaterThanOrEqual(3);
@@ -86,7 +90,7 @@ describe.each(ISSUE_CATEGORIES)('issue category %s', (issueCategory) => {
   });
 });
 
-describe.each(catalogue)('guide $id', ({ id, category, durationSeconds, posterTone }) => {
+describe.each(GUIDES)('guide $id', ({ id, category, durationSeconds, posterTone, posterColor }) => {
   it('has a text, a video and a poster', () => {
     const fileNames = [`${id}.md`, `${id}.mp4`, `${id}.webp`];
 
@@ -122,7 +126,13 @@ describe.each(catalogue)('guide $id', ({ id, category, durationSeconds, posterTo
     expect(() => groupLayers(...captions)(context, 0)).not.toThrow();
   });
 
-  it('has a poster whose title area matches posterTone', async () => {
-    expect(await readTitleAreaTones(id)).toEqual([posterTone]);
+  it('has a poster filled with posterColor below its artwork', async () => {
+    expect(await readColorsBelowArtwork(id)).toEqual([posterColor]);
+  });
+
+  it('has the posterTone of its posterColor', () => {
+    const [, green] = parseChannels(posterColor);
+
+    expect(green > 127 ? 'light' : 'dark').toBe(posterTone);
   });
 });

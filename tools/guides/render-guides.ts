@@ -2,8 +2,9 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { getContentPath, readCatalogue } from './catalogue';
+import { findGuide, GUIDES } from '../../server/src/guides/catalogue';
 import { CATEGORY_THEMES } from './category-themes';
+import { getContentPath } from './content-path';
 import { registerFonts } from './drawing/text';
 import { composeScenes } from './output/frames';
 import { writeContactSheet, writePoster } from './output/images';
@@ -14,11 +15,10 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { preview: { type: 'string' } },
 });
-const catalogue = readCatalogue();
 
 /** With `previewDirectory`, writes a contact sheet and the poster there and encodes no video. */
 async function renderGuide(id: string, previewDirectory: string | undefined): Promise<void> {
-  const guide = catalogue.find((entry) => entry.id === id);
+  const guide = findGuide(id);
   if (!guide) {
     throw new RangeError(`catalogue.json has no guide with id "${id}"`);
   }
@@ -36,7 +36,7 @@ async function renderGuide(id: string, previewDirectory: string | undefined): Pr
 }
 
 registerFonts();
-const ids = positionals.length > 0 ? positionals : catalogue.map((guide) => guide.id);
+const ids = positionals.length > 0 ? positionals : GUIDES.map((guide) => guide.id);
 for (const id of ids) {
   await renderGuide(id, values.preview);
   console.log(`Rendered ${id}`);

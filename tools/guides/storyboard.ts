@@ -1,8 +1,9 @@
-import type { Box } from './drawing/geometry';
+import type { Box, Point } from './drawing/geometry';
 import type { Layer } from './drawing/layer';
 
 /** The area right of the caption panel. Scene coordinates are relative to it. */
 export const STAGE: Box = [0, 0, 800, 720];
+export const STAGE_CENTER: Point = [400, 360];
 
 export interface Scene {
   seconds: number;
@@ -18,7 +19,7 @@ export interface Scene {
 export interface Storyboard {
   /** The guide's ID in catalogue.json. */
   id: string;
-  /** Artwork for a 640×800 canvas. The app covers the top left 250×130 and y > 576. */
+  /** Artwork for a 640×800 canvas. A badge covers the top left 250×130, and y > 576 is one color. */
   poster: Layer[];
   scenes: Scene[];
 }

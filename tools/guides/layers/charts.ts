@@ -1,33 +1,14 @@
 import type { Point } from '../drawing/geometry';
 import { groupLayers, type Layer } from '../drawing/layer';
-import {
-  BRASS,
-  CORAL,
-  DARK_BRASS,
-  DARK_PINE,
-  DIVIDER,
-  INK,
-  MINT,
-  PAPER,
-  PINE,
-  SAGE,
-} from '../drawing/palette';
-import { createCircle, createPath, createRectangle } from '../drawing/shapes';
+import { BRASS, DARK_BRASS, DIVIDER, INK, MINT, PAPER, PINE } from '../drawing/palette';
+import { createPath, createRectangle } from '../drawing/shapes';
 import { createText } from '../drawing/text';
-import { animateFrames, animateProgress, fadeIn, scaleIn } from '../drawing/timing';
-import { animateShotPattern } from './balls';
+import { animateProgress, fadeIn, scaleIn } from '../drawing/timing';
 
 interface Bar {
   label: string;
   value: number;
   color?: string;
-}
-
-interface Tally {
-  start: number;
-  interval: number;
-  results: boolean[];
-  top?: number;
 }
 
 interface Table {
@@ -64,56 +45,6 @@ export function animateBars(title: string, bars: Bar[]): Layer {
     return groupLayers(createText(label, [220, y], { align: 'right' }), fadeIn(start, bar));
   });
   return groupLayers(createChartTitle(title, top - 95), ...rows);
-}
-
-export function createResultIcon(isSuccess: boolean): Layer {
-  return groupLayers(
-    createCircle([0, 0], 19, { fill: isSuccess ? BRASS : CORAL }),
-    createPath(isSuccess ? 'M-8 1L-2 7L9 -6' : 'M-7 -7L7 7M7 -7L-7 7', {
-      stroke: DARK_PINE,
-      width: 4,
-    }),
-  );
-}
-
-/** A row of ticks and crosses with a running count of successes. */
-export function animateTally({ start, interval, results, top = 24 }: Tally): Layer {
-  const width = results.length * 46 + 190;
-  const left = 400 - width / 2;
-  const icons = results.map((isSuccess, index) => {
-    const center: Point = [left + 40 + index * 46, top + 36];
-    return groupLayers(
-      createCircle(center, 17, { stroke: SAGE, width: 2, opacity: 0.6 }),
-      scaleIn(start + index * interval, center, createResultIcon(isSuccess)),
-    );
-  });
-  const count = animateFrames((seconds) => {
-    const successes = results.filter(
-      (isSuccess, index) => isSuccess && seconds >= start + index * interval,
-    );
-    return createText(`${successes.length} of ${results.length}`, [left + width - 26, top + 36], {
-      align: 'right',
-    });
-  });
-  return groupLayers(
-    createRectangle([left, top, width, 72], { fill: DARK_PINE, opacity: 0.92 }, 36),
-    ...icons,
-    count,
-  );
-}
-
-/** Plan view of a scored drill: the tally records each shot as it lands. */
-export function animateScoredShots(
-  from: Point,
-  targets: Point[],
-  isMiss: (target: Point) => boolean,
-  aim?: Point,
-): Layer {
-  const interval = 5.5 / targets.length;
-  return groupLayers(
-    animateShotPattern({ start: 0.8, interval, from, targets, isMiss, aim }),
-    animateTally({ start: 2.2, interval, results: targets.map((target) => !isMiss(target)) }),
-  );
 }
 
 /** A paper card whose cells appear in reading order. The first column holds the row labels. */

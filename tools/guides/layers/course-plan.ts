@@ -11,12 +11,10 @@ import {
 } from '../drawing/geometry';
 import { clipLayers, groupLayers, type Layer, transformLayers } from '../drawing/layer';
 import {
-  BRASS,
   DARK_PINE,
   DARK_SAND,
   FRINGE,
   LIGHT_TURF,
-  MINT,
   PAPER,
   PINE,
   SAND,
@@ -29,13 +27,10 @@ import {
   buildSmoothPath,
   createArc,
   createCircle,
-  createEllipse,
   createPath,
   createRectangle,
 } from '../drawing/shapes';
-import { animateFrames, scaleIn } from '../drawing/timing';
-import { STAGE } from '../storyboard';
-import { createBall } from './balls';
+import { STAGE, STAGE_CENTER } from '../storyboard';
 
 /** A cross-section of a fairway that runs up the stage. */
 export type FairwaySection = readonly [centerX: number, y: number, halfWidth: number];
@@ -46,17 +41,16 @@ interface HoleLayout {
   green?: Ellipse;
   bunkers?: Ellipse[];
   ponds?: Ellipse[];
-  woods?: Ellipse[];
+  treeAreas?: Ellipse[];
 }
 
 const AREA_PER_TREE = 520;
-const MAX_FLAG_SCALE = 1.4;
 
 function createMowingStripes(degrees: number, width: number): Layer {
   const stripes = mapRange(Math.ceil(600 / width), (index) =>
     createRectangle([-600 + 2 * index * width, -600, width, 1200], { fill: PAPER, opacity: 0.04 }),
   );
-  return transformLayers({ at: [400, 360], degrees }, ...stripes);
+  return transformLayers({ at: STAGE_CENTER, degrees }, ...stripes);
 }
 
 export function createContours(center: Point, count: number, color = PAPER, opacity = 0.14): Layer {
@@ -117,7 +111,7 @@ export function createTreeCrown(center: Point, radius: number): Layer {
   );
 }
 
-function createWood(area: Ellipse): Layer {
+function createTrees(area: Ellipse): Layer {
   const treeCount = Math.ceil((area.radii[0] * area.radii[1]) / AREA_PER_TREE);
   return groupLayers(
     ...scatterPoints(area, treeCount).map((center, index) =>
@@ -138,7 +132,7 @@ export function createHole({
   green,
   bunkers = [],
   ponds = [],
-  woods = [],
+  treeAreas = [],
 }: HoleLayout): Layer {
   const layers = [
     createRectangle(STAGE, { fill: PINE }),
@@ -165,7 +159,7 @@ export function createHole({
       ),
     );
   }
-  return groupLayers(...layers, ...bunkers.map(createBunker), ...woods.map(createWood));
+  return groupLayers(...layers, ...bunkers.map(createBunker), ...treeAreas.map(createTrees));
 }
 
 /** A green that fills the stage. Its contour lines are centered on `highPoint`. */
@@ -215,34 +209,8 @@ export function createRange(): Layer {
         opacity: 0.2,
       }),
     ),
-    createWood({ center: [40, 590], radii: [70, 150] }),
-    createWood({ center: [760, 590], radii: [70, 150] }),
+    createTrees({ center: [40, 590], radii: [70, 150] }),
+    createTrees({ center: [760, 590], radii: [70, 150] }),
     createRectangle([345, 625, 110, 70], { fill: DARK_PINE, stroke: FRINGE, width: 4 }, 8),
   );
-}
-
-export function createCup(center: Point, radius = 19): Layer {
-  return createCircle(center, radius, { fill: DARK_PINE, stroke: MINT, width: 3 });
-}
-
-/** A tee peg or coin pushed into the ground, seen from above. */
-export function showMarker(start: number, center: Point, radius = 9): Layer {
-  return scaleIn(start, center, createBall([0, 0], radius, BRASS));
-}
-
-export function animateFlag(base: Point, height = 64, color = BRASS, poleColor = PAPER): Layer {
-  const scale = Math.min(height / 100, MAX_FLAG_SCALE);
-  const poleLength = height / scale;
-  return animateFrames((seconds) => {
-    const wave = 4 * Math.sin(seconds * 4 + base[0]);
-    return transformLayers(
-      { at: base, scale },
-      createEllipse({ center: [0, 0], radii: [11, 4] }, { fill: DARK_PINE }),
-      transformLayers(
-        { at: [0, -poleLength] },
-        createPath(`M0 0Q22 ${4 + wave} 48 ${17 - wave}Q22 ${26 + wave} 0 34Z`, { fill: color }),
-      ),
-      createPath(`M0 0V${-poleLength}`, { stroke: poleColor, width: 4 }),
-    );
-  });
 }

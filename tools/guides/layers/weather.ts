@@ -3,6 +3,7 @@ import { type Layer, transformLayers } from '../drawing/layer';
 import { SKY } from '../drawing/palette';
 import { createPath } from '../drawing/shapes';
 import { animateFrames } from '../drawing/timing';
+import { STAGE_CENTER } from '../storyboard';
 
 /** Particles repeat over a square of this size, which covers the stage at any rotation. */
 const FIELD_SIZE = 1100;
@@ -19,7 +20,7 @@ function animateParticles(particle: Layer, count: number, degrees: number, speed
       ];
       return transformLayers({ at }, particle);
     });
-    return transformLayers({ at: [400, 360], degrees }, ...particles);
+    return transformLayers({ at: STAGE_CENTER, degrees }, ...particles);
   });
 }
 

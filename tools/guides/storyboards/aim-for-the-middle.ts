@@ -12,8 +12,7 @@ import { buildIrregularPath, createCircle, createPath } from '../drawing/shapes'
 import { animateProgress } from '../drawing/timing';
 import { animateDashedLine, animateZone, showLabel } from '../layers/annotations';
 import { animateRoll, animateShot, createBall } from '../layers/balls';
-import { animateScoredShots } from '../layers/charts';
-import { animateFlag, createHole, createRange, RANGE_TEE, showMarker } from '../layers/course-plan';
+import { createHole, createRange, RANGE_TEE } from '../layers/course-plan';
 import { animateSwings } from '../layers/golfer';
 import {
   BALL_Y,
@@ -22,6 +21,8 @@ import {
   createLandscape,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag, showMarker } from '../layers/markers';
+import { animateScoredShots } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [380, 690];
@@ -49,7 +50,7 @@ const HOLE = createHole({
     { center: [635, 290], radii: [52, 95] },
     { center: [535, 440], radii: [65, 34] },
   ],
-  woods: [
+  treeAreas: [
     { center: [50, 560], radii: [70, 150] },
     { center: [750, 620], radii: [70, 100] },
   ],

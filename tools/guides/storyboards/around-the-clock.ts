@@ -5,9 +5,10 @@ import { createCircle, createPath } from '../drawing/shapes';
 import { animateFrames, animateProgress, fadeOut, getProgress } from '../drawing/timing';
 import { animateArrow, animatePulse, showLabel } from '../layers/annotations';
 import { animateRoll, createBall, type Putt } from '../layers/balls';
-import { animateTally } from '../layers/charts';
 import { animatePutts } from '../layers/clubs';
-import { createContours, createCup, createTurf, showMarker } from '../layers/course-plan';
+import { createContours, createTurf } from '../layers/course-plan';
+import { createCup, showMarker } from '../layers/markers';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const CUP: Point = [400, 385];
@@ -29,11 +30,11 @@ function buildPutt(index: number, start: number, radius = RADIUS): Putt {
 }
 
 /** Plays `putts` in order. Positions that have no putt keep their ball. */
-function animateCircuit(putts: Putt[]): Layer {
-  const waitingBalls = mapRange(POSITION_COUNT, (index) =>
+function animatePuttSequence(putts: Putt[]): Layer {
+  const unplayedBalls = mapRange(POSITION_COUNT, (index) =>
     fadeOut((putts[index]?.start ?? Infinity) - 0.5, createBall(buildPutt(index, 0).from)),
   );
-  return groupLayers(...waitingBalls, animatePutts(putts));
+  return groupLayers(...unplayedBalls, animatePutts(putts));
 }
 
 function animateTees(radius: number): Layer {
@@ -129,7 +130,7 @@ export const aroundTheClock: Storyboard = {
       body: 'Begin with the uphill putt and work clockwise. A lip-out is a miss.',
       background: [GREEN, TEES],
       animation: [
-        animateCircuit([
+        animatePuttSequence([
           ...mapRange(3, (index) => buildPutt(index, 1.2 + index * 1.4)),
           { ...buildPutt(3, 5.4), to: [385, 455], isHoled: false, color: CORAL },
         ]),
@@ -143,7 +144,7 @@ export const aroundTheClock: Storyboard = {
       body: 'The last one will feel different. Breathe out and keep the same routine.',
       background: [GREEN, TEES],
       animation: [
-        animateCircuit(mapRange(POSITION_COUNT, (index) => buildPutt(index, 1 + index * 1.1))),
+        animatePuttSequence(mapRange(POSITION_COUNT, (index) => buildPutt(index, 1 + index * 1.1))),
         animateTally({ start: 2.1, interval: 1.1, results: mapRange(POSITION_COUNT, () => true) }),
         animatePulse(9.8, CUP),
       ],

@@ -30,11 +30,12 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { animateSpray, createBall, createDimpledBall } from '../layers/balls';
-import { animateTally, createResultIcon } from '../layers/charts';
 import { createIronProfile } from '../layers/clubs';
-import { createTurf, showMarker } from '../layers/course-plan';
+import { createTurf } from '../layers/course-plan';
 import { animateSwings, getArmDegrees } from '../layers/golfer';
 import { BALL_Y, createGround, createLandscape, createSky, GROUND_Y } from '../layers/landscape';
+import { showMarker } from '../layers/markers';
+import { animateTally, createResultIcon } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const SURFACE_Y = 500;

@@ -32,9 +32,10 @@ import {
 import { animateFlight, animateShot, createBall, createDimpledBall } from '../layers/balls';
 import { animateBars } from '../layers/charts';
 import { createDriverPlan, createShoes } from '../layers/clubs';
-import { animateFlag, createHole, createTurf } from '../layers/course-plan';
+import { createHole, createTurf } from '../layers/course-plan';
 import { animateGolfer, getArmDegrees } from '../layers/golfer';
 import { BALL_Y, createBackdrop, createLandscape, GROUND_Y } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [440, 480];
@@ -141,7 +142,7 @@ export const buildARoutine: Storyboard = {
           ],
           green: { center: [400, 180], radii: [140, 100] },
           ponds: [{ center: [655, 240], radii: [95, 130] }],
-          woods: [{ center: [70, 330], radii: [75, 220] }],
+          treeAreas: [{ center: [70, 330], radii: [75, 220] }],
         }),
         createBall([380, 620]),
       ],

@@ -8,7 +8,7 @@ import { animateFrames, getProgress } from '../drawing/timing';
 import { animateDashedLine, animatePulse, showLabel } from '../layers/annotations';
 import { animateShot, createBall } from '../layers/balls';
 import { animateBars } from '../layers/charts';
-import { animateFlag, createHole } from '../layers/course-plan';
+import { createHole } from '../layers/course-plan';
 import { animateGolfer, animateSwings, type Golfer } from '../layers/golfer';
 import {
   BALL_Y,
@@ -17,6 +17,7 @@ import {
   createLandscape,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
 import { animateWind } from '../layers/weather';
 import type { Storyboard } from '../storyboard';
 
@@ -143,7 +144,7 @@ export const clubForTheWind: Storyboard = {
           ],
           green: { center: [430, 190], radii: [150, 105] },
           bunkers: [{ center: [640, 230], radii: [48, 72] }],
-          woods: [{ center: [70, 520], radii: [80, 170] }],
+          treeAreas: [{ center: [70, 520], radii: [80, 170] }],
         }),
       ],
       animation: [

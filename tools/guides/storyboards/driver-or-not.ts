@@ -4,9 +4,10 @@ import { buildIrregularPath, createCircle, createPath } from '../drawing/shapes'
 import { animateProgress } from '../drawing/timing';
 import { animateArrow, animateMeasure, animateZone, showLabel } from '../layers/annotations';
 import { animateShot, animateShotPattern, createBall } from '../layers/balls';
-import { animateTally } from '../layers/charts';
-import { animateFlag, buildFairwayPath, createHole, createTreeCrown } from '../layers/course-plan';
+import { buildFairwayPath, createHole, createTreeCrown } from '../layers/course-plan';
 import { createBackdrop } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const TEE: Point = [400, 675];
@@ -22,7 +23,7 @@ const OPEN_HOLE = createHole({
     [410, 80, 40],
   ],
   green: { center: [410, 70], radii: [66, 42] },
-  woods: [
+  treeAreas: [
     { center: [60, 340], radii: [70, 280] },
     { center: [745, 340], radii: [65, 280] },
   ],
@@ -38,7 +39,7 @@ const NARROW_HOLE = createHole({
   ],
   green: { center: [410, 70], radii: [66, 42] },
   ponds: [{ center: [575, 218], radii: [115, 72] }],
-  woods: [{ center: [225, 200], radii: [115, 92] }],
+  treeAreas: [{ center: [225, 200], radii: [115, 92] }],
 });
 const FLAG = animateFlag([420, 72], 54);
 
@@ -171,7 +172,7 @@ export const driverOrNot: Storyboard = {
             [630, 150, 50],
           ],
           green: { center: [670, 150], radii: [70, 52] },
-          woods: [
+          treeAreas: [
             { center: [220, 140], radii: [150, 85] },
             { center: [550, 440], radii: [130, 110] },
           ],

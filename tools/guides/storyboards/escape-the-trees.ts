@@ -12,16 +12,10 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { animateFlight, animateRoll, animateShot, animateSpray, createBall } from '../layers/balls';
-import {
-  animateFlag,
-  createHole,
-  createRange,
-  createTreeCrown,
-  RANGE_TEE,
-  showMarker,
-} from '../layers/course-plan';
+import { createHole, createRange, createTreeCrown, RANGE_TEE } from '../layers/course-plan';
 import { animateGolfer, animateSwings } from '../layers/golfer';
 import { BALL_Y, createLandscape, createTreeProfile, GROUND_Y } from '../layers/landscape';
+import { animateFlag, showMarker } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [630, 520];
@@ -38,7 +32,7 @@ const HOLE = groupLayers(
     ],
     green: { center: [350, 105], radii: [85, 58] },
     bunkers: [{ center: [235, 150], radii: [30, 36] }],
-    woods: [
+    treeAreas: [
       { center: [70, 420], radii: [80, 260] },
       { center: [680, 230], radii: [105, 160] },
       { center: [690, 650], radii: [130, 60] },

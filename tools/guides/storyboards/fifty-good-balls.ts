@@ -13,13 +13,14 @@ import { createText } from '../drawing/text';
 import { animateProgress, fadeIn } from '../drawing/timing';
 import { animateZone, showLabel } from '../layers/annotations';
 import { animateFlight, animateShot, createBall } from '../layers/balls';
-import { animateBars, animateScoredShots } from '../layers/charts';
+import { animateBars } from '../layers/charts';
 import { createRange, RANGE_TEE } from '../layers/course-plan';
 import { animateGolfer, animateSwings } from '../layers/golfer';
 import { BALL_Y, createBackdrop, createLandscape, GROUND_Y } from '../layers/landscape';
+import { animateScoredShots } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
-const GROUPS = [
+const BALL_GROUPS = [
   { label: 'Warm up', ballCount: 10, color: PAPER },
   { label: 'One thing', ballCount: 15, color: SKY },
   { label: 'Mix it up', ballCount: 15, color: SAGE },
@@ -54,7 +55,7 @@ function createBucket(color: string): Layer {
 }
 
 function animateBallGroups(): Layer {
-  const layers = GROUPS.flatMap(({ label, ballCount, color }, groupIndex) => {
+  const layers = BALL_GROUPS.flatMap(({ label, ballCount, color }, groupIndex) => {
     const start = 0.6 + groupIndex * 1.5;
     const centerX = 115 + groupIndex * 190;
     const balls = mapRange(ballCount, (index) => {

@@ -20,9 +20,9 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { animateShot, animateSpray, createDimpledBall } from '../layers/balls';
-import { animateTally } from '../layers/charts';
 import { createRange, RANGE_TEE } from '../layers/course-plan';
 import { createBackdrop, createGround, createSky, GROUND_Y } from '../layers/landscape';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const FACE_OUTLINE =

@@ -13,11 +13,12 @@ import { createText } from '../drawing/text';
 import { animateFrames, animateProgress, easeInOut, getProgress, scaleIn } from '../drawing/timing';
 import { animateDashedLine, animateZone, showLabel } from '../layers/annotations';
 import { animateShotPattern, createDimpledBall } from '../layers/balls';
-import { animateTally } from '../layers/charts';
-import { animateFlag, createHole, createRange, RANGE_TEE } from '../layers/course-plan';
+import { createHole, createRange, RANGE_TEE } from '../layers/course-plan';
 import { createTeePeg } from '../layers/equipment';
 import { animateSwings, type Golfer } from '../layers/golfer';
 import { BALL_Y, createBackdrop, createLandscape, GROUND_Y } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const TEE: Point = [420, 670];
@@ -149,7 +150,7 @@ export const firstTeeNerves: Storyboard = {
           ],
           green: { center: [500, 80], radii: [66, 45] },
           bunkers: [{ center: [545, 205], radii: [40, 32] }],
-          woods: [
+          treeAreas: [
             { center: [700, 400], radii: [85, 240] },
             { center: [70, 170], radii: [80, 140] },
           ],

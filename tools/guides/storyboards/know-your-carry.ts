@@ -7,7 +7,6 @@ import { fadeIn } from '../drawing/timing';
 import { animateDashedLine, animateMeasure, animatePulse, showLabel } from '../layers/annotations';
 import { animateFlight, animateSpray, createBall } from '../layers/balls';
 import { animateBars } from '../layers/charts';
-import { animateFlag } from '../layers/course-plan';
 import { animateSwings, type Golfer } from '../layers/golfer';
 import {
   BALL_Y,
@@ -17,6 +16,7 @@ import {
   createLandscape,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const GOLFER: Golfer = { at: [115, GROUND_Y], scale: 0.55 };

@@ -14,9 +14,8 @@ import { createText } from '../drawing/text';
 import { animateFrames, fadeIn, getProgress, scaleIn } from '../drawing/timing';
 import { animateArrow, animateZone, showLabel } from '../layers/annotations';
 import { createBall, type Putt } from '../layers/balls';
-import { animateTally } from '../layers/charts';
 import { animatePutts } from '../layers/clubs';
-import { animateFlag, createCup, createPuttingGreen } from '../layers/course-plan';
+import { createPuttingGreen } from '../layers/course-plan';
 import { animatePuttingStrokes } from '../layers/golfer';
 import {
   BALL_Y,
@@ -26,6 +25,8 @@ import {
   createSky,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag, createCup } from '../layers/markers';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [130, 540];

@@ -43,11 +43,12 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { animateSpray, createDimpledBall } from '../layers/balls';
-import { animateTally } from '../layers/charts';
 import { createIronProfile, createShoes } from '../layers/clubs';
-import { animateFlag, createTurf } from '../layers/course-plan';
+import { createTurf } from '../layers/course-plan';
 import { animateSwings } from '../layers/golfer';
 import { createBackdrop, createGround, createSky } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const STANCE: Point = [195, 600];

@@ -27,7 +27,6 @@ import {
 } from '../drawing/timing';
 import { showLabel } from '../layers/annotations';
 import { createDimpledBall } from '../layers/balls';
-import { createResultIcon } from '../layers/charts';
 import {
   createBag,
   createBaggedClub,
@@ -40,6 +39,7 @@ import {
   createUmbrella,
 } from '../layers/equipment';
 import { createBackdrop, createLandscape, GROUND_Y } from '../layers/landscape';
+import { createResultIcon } from '../layers/tally';
 import { animateRain } from '../layers/weather';
 import type { Storyboard } from '../storyboard';
 

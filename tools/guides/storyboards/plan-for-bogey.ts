@@ -13,8 +13,9 @@ import { animateDashedLine, animatePulse, animateZone, showLabel } from '../laye
 import { animateShot } from '../layers/balls';
 import { animateTable } from '../layers/charts';
 import { animatePutts } from '../layers/clubs';
-import { animateFlag, createCup, createHole, createPuttingGreen } from '../layers/course-plan';
+import { createHole, createPuttingGreen } from '../layers/course-plan';
 import { createBackdrop } from '../layers/landscape';
+import { animateFlag, createCup } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const TEE: Point = [250, 670];
@@ -37,7 +38,7 @@ const HOLE = createHole({
     { center: [435, 85], radii: [26, 32] },
   ],
   ponds: [{ center: [610, 240], radii: [90, 58] }],
-  woods: [
+  treeAreas: [
     { center: [490, 410], radii: [70, 80] },
     { center: [110, 260], radii: [70, 190] },
   ],

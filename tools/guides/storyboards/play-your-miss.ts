@@ -19,15 +19,15 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { animateShot, animateShotPattern, createBall } from '../layers/balls';
-import { animateScoredShots } from '../layers/charts';
 import {
-  animateFlag,
   createHole,
   createRange,
   createTreeCrown,
   type FairwaySection,
   RANGE_TEE,
 } from '../layers/course-plan';
+import { animateFlag } from '../layers/markers';
+import { animateScoredShots } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const TEE: Point = [400, 670];
@@ -54,7 +54,7 @@ const FAIRWAY: FairwaySection[] = [
 const HOLE = createHole({
   tee: TEE,
   fairway: FAIRWAY,
-  woods: [
+  treeAreas: [
     { center: [70, 340], radii: [80, 300] },
     { center: [715, 340], radii: [85, 300] },
   ],
@@ -154,7 +154,7 @@ export const playYourMiss: Storyboard = {
         createHole({
           tee: TEE,
           fairway: FAIRWAY,
-          woods: [{ center: [40, 480], radii: [60, 200] }],
+          treeAreas: [{ center: [40, 480], radii: [60, 200] }],
         }),
         createRectangle([BOUNDARY_X, 0, 260, 720], { fill: INK, opacity: 0.6 }),
         ...mapRange(12, (index) =>

@@ -24,15 +24,8 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { animateSpray, createBall, createDimpledBall } from '../layers/balls';
-import { createResultIcon } from '../layers/charts';
 import { animatePutts, createShoes } from '../layers/clubs';
-import {
-  animateFlag,
-  createCup,
-  createPuttingGreen,
-  createTurf,
-  showMarker,
-} from '../layers/course-plan';
+import { createPuttingGreen, createTurf } from '../layers/course-plan';
 import { createGlove, createTowel, createUmbrella } from '../layers/equipment';
 import { animateSwings } from '../layers/golfer';
 import {
@@ -42,6 +35,8 @@ import {
   createTreeProfile,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag, createCup, showMarker } from '../layers/markers';
+import { createResultIcon } from '../layers/tally';
 import { animateRain } from '../layers/weather';
 import type { Storyboard } from '../storyboard';
 

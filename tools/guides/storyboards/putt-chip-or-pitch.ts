@@ -4,7 +4,7 @@ import { BRASS, LIGHT_TURF, PAPER, SAND, SKY } from '../drawing/palette';
 import { createPath, createRectangle } from '../drawing/shapes';
 import { animateMeasure, animatePulse, showLabel } from '../layers/annotations';
 import { animateFlight, animateRoll, animateShot, createBall } from '../layers/balls';
-import { animateFlag, createHole } from '../layers/course-plan';
+import { createHole } from '../layers/course-plan';
 import { animatePuttingStrokes, animateSwings, type Golfer } from '../layers/golfer';
 import {
   BALL_Y,
@@ -13,6 +13,7 @@ import {
   createLandscape,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const GOLFER: Golfer = { at: [130, GROUND_Y], scale: 0.8 };

@@ -13,7 +13,8 @@ import { animateFrames, animateProgress, fadeOut, scaleIn } from '../drawing/tim
 import { animateDashedLine, animatePulse, showLabel } from '../layers/annotations';
 import { createBall, type Putt } from '../layers/balls';
 import { animatePutts } from '../layers/clubs';
-import { createContours, createCup, createTurf, showMarker } from '../layers/course-plan';
+import { createContours, createTurf } from '../layers/course-plan';
+import { createCup, showMarker } from '../layers/markers';
 import { STAGE, type Storyboard } from '../storyboard';
 
 const CUP: Point = [400, 360];

@@ -17,7 +17,7 @@ import {
 import { animateProgress, fadeIn } from '../drawing/timing';
 import { animateDashedLine, animatePulse, showLabel } from '../layers/annotations';
 import { animateFlight, animateShot, animateSpray, createBall } from '../layers/balls';
-import { animateFlag, createTurf, showMarker } from '../layers/course-plan';
+import { createTurf } from '../layers/course-plan';
 import {
   animateGolfer,
   animateSwings,
@@ -25,6 +25,7 @@ import {
   createGolferFromBehind,
 } from '../layers/golfer';
 import { createGround, createSky } from '../layers/landscape';
+import { animateFlag, showMarker } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const SLOPE_DEGREES = 11;

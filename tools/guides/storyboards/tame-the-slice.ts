@@ -24,9 +24,10 @@ import { createCircle, createEllipse, createPath, createRectangle } from '../dra
 import { animateProgress, fadeIn, fadeOut, getProgress, scaleIn } from '../drawing/timing';
 import { animateArrow, animateDashedLine, animatePulse, showLabel } from '../layers/annotations';
 import { animateShot, createBall, type Shot } from '../layers/balls';
-import { animateScoredShots } from '../layers/charts';
 import { createDriverPlan } from '../layers/clubs';
-import { animateFlag, createRange, createTurf, RANGE_TEE } from '../layers/course-plan';
+import { createRange, createTurf, RANGE_TEE } from '../layers/course-plan';
+import { animateFlag } from '../layers/markers';
+import { animateScoredShots } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [400, 440];

@@ -8,9 +8,7 @@ import { animatePulse, showLabel } from '../layers/annotations';
 import { animateShot, type Putt } from '../layers/balls';
 import { animatePutts } from '../layers/clubs';
 import {
-  animateFlag,
   buildFairwayPath,
-  createCup,
   createPuttingGreen,
   createRange,
   RANGE_TEE,
@@ -23,9 +21,10 @@ import {
   createLandscape,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag, createCup } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
-const STAGES = [
+const PHASES = [
   { label: 'Body', startMinute: 0, minutes: 4, color: CORAL },
   { label: 'Swing', startMinute: 4, minutes: 8, color: BRASS },
   { label: 'Chip', startMinute: 12, minutes: 3, color: SKY },
@@ -38,7 +37,7 @@ function getDialDegrees(minute: number): number {
 
 /** A 20-minute dial of radius 190 at the origin, filled up to `elapsedMinutes`. */
 function createDial(elapsedMinutes: number): Layer {
-  const arcs = STAGES.filter((stage) => stage.startMinute < elapsedMinutes).map(
+  const arcs = PHASES.filter((phase) => phase.startMinute < elapsedMinutes).map(
     ({ startMinute, minutes, color }) =>
       createArc(
         [0, 0],
@@ -95,7 +94,7 @@ export const the20MinuteWarmUp: Storyboard = {
           animateFrames((seconds) => createDial(20 * getProgress(seconds, 0.4, 5.4))),
           createText('minutes', [0, 100], { font: 'italic' }),
         ),
-        ...STAGES.map(({ label, startMinute, minutes, color }) =>
+        ...PHASES.map(({ label, startMinute, minutes, color }) =>
           fadeIn(
             0.7 + startMinute * 0.27,
             createText(

@@ -11,16 +11,11 @@ import {
   showLabel,
 } from '../layers/annotations';
 import { createBall, createDimpledBall, type Putt } from '../layers/balls';
-import { animateTally } from '../layers/charts';
 import { animatePutts } from '../layers/clubs';
-import {
-  createContours,
-  createCup,
-  createPuttingGreen,
-  createTurf,
-  showMarker,
-} from '../layers/course-plan';
+import { createContours, createPuttingGreen, createTurf } from '../layers/course-plan';
 import { createTeePeg } from '../layers/equipment';
+import { createCup, showMarker } from '../layers/markers';
+import { animateTally } from '../layers/tally';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [170, 400];

@@ -11,9 +11,10 @@ import { fadeIn, fadeOut, scaleIn } from '../drawing/timing';
 import { animateDashedLine, showLabel } from '../layers/annotations';
 import { animateRoll, createBall, type Putt } from '../layers/balls';
 import { animatePutts } from '../layers/clubs';
-import { createContours, createPuttingGreen, showMarker } from '../layers/course-plan';
+import { createContours, createPuttingGreen } from '../layers/course-plan';
 import { animatePuttingStrokes } from '../layers/golfer';
 import { BALL_Y, createGreenProfile, createLandscape, GROUND_Y } from '../layers/landscape';
+import { showMarker } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const BALL: Point = [140, 490];

@@ -5,7 +5,6 @@ import { createCircle, createPolyline } from '../drawing/shapes';
 import { animateFrames, easeInOut, getProgress } from '../drawing/timing';
 import { animateArrow, animateDashedLine, showLabel } from '../layers/annotations';
 import { animateTable } from '../layers/charts';
-import { animateFlag } from '../layers/course-plan';
 import { animateSwings, createGolfer } from '../layers/golfer';
 import {
   BALL_Y,
@@ -14,6 +13,7 @@ import {
   createLandscape,
   GROUND_Y,
 } from '../layers/landscape';
+import { animateFlag } from '../layers/markers';
 import type { Storyboard } from '../storyboard';
 
 const SWINGS = [

@@ -19,6 +19,8 @@ export const guideEntrySchema = z.object({
   durationSeconds: z.number().positive(),
   /** The tone of the artwork: text on a dark poster must be light. */
   posterTone: z.enum(['dark', 'light']),
+  /** The colour of the poster below its artwork. */
+  posterColor: z.string().regex(/^#[0-9A-F]{6}$/),
   /** The issues that the guide helps with. */
   issueCategories: z.array(z.enum(ISSUE_CATEGORIES)),
   /** The size of one session of the guide's drill. */
