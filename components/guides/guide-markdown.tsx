@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import Markdown, { type RenderRules } from 'react-native-markdown-display';
+import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 
 import { AppText, type AppTextProps } from '@/components/ui/app-text';
 import { FONT_FAMILY, SIZE, SPACING } from '@/constants/theme';
@@ -21,6 +21,11 @@ export const GuideMarkdown = memo(function GuideMarkdown({
 }): ReactElement {
   const styles = useStyles();
 
+  const renderCell: RenderFunction = (node, children) => (
+    <View key={node.key} style={styles.column}>
+      {children}
+    </View>
+  );
   const rules: RenderRules = {
     body: (node, children) => (
       <View key={node.key} style={styles.body}>
@@ -59,16 +64,8 @@ export const GuideMarkdown = memo(function GuideMarkdown({
         {children}
       </View>
     ),
-    th: (node, children) => (
-      <View key={node.key} style={styles.column}>
-        {children}
-      </View>
-    ),
-    td: (node, children) => (
-      <View key={node.key} style={styles.column}>
-        {children}
-      </View>
-    ),
+    th: renderCell,
+    td: renderCell,
   };
 
   return <Markdown rules={rules}>{markdown}</Markdown>;

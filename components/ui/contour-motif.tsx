@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Ellipse, G, Line, Path } from 'react-native-svg';
+import { Ellipse, G, Path } from 'react-native-svg';
 
 import { buildContourPath } from '@/lib/contour';
+import { useTheme } from '@/lib/theme';
 
 const INNER_RING_OPACITY = 0.5;
 const OUTER_RING_OPACITY = 0.1;
@@ -25,31 +26,18 @@ export function ContourRings({ ringCount, spacing, color }: ContourRingsProps): 
   );
 }
 
-type FlagstickProps = { height: number; poleColor: string; flagColor: string; cupColor: string };
+/** A flagstick for the brand surface, which stands at the origin of the enclosing Svg. */
+export function Flagstick({ height }: { height: number }): ReactElement {
+  const { colors } = useTheme();
 
-/** A flagstick that stands at the origin of the enclosing Svg. */
-export function Flagstick({
-  height,
-  poleColor,
-  flagColor,
-  cupColor,
-}: FlagstickProps): ReactElement {
   return (
-    <G>
-      <Ellipse rx={6} ry={2.5} fill={cupColor} />
+    <>
+      <Ellipse rx={6} ry={2.5} fill={colors.brandShadow} />
       <Path
         d={`M0 ${-height}L${height * 0.44} ${-height * 0.86}L0 ${-height * 0.72}Z`}
-        fill={flagColor}
+        fill={colors.flag}
       />
-      <Line
-        x1={0}
-        y1={0}
-        x2={0}
-        y2={-height}
-        stroke={poleColor}
-        strokeWidth={2}
-        strokeLinecap="round"
-      />
-    </G>
+      <Path d={`M0 0V${-height}`} stroke={colors.onBrand} strokeWidth={2} strokeLinecap="round" />
+    </>
   );
 }

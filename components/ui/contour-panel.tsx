@@ -43,14 +43,7 @@ const CardArtwork = memo(function CardArtwork({ emblem }: { emblem?: ReactElemen
   return (
     <Svg width={230} height={150} viewBox="-182 -98 230 150">
       <ContourRings ringCount={9} spacing={17} color={colors.onBrandSecondary} />
-      {emblem ?? (
-        <Flagstick
-          height={70}
-          poleColor={colors.onBrand}
-          flagColor={colors.flag}
-          cupColor={colors.brandShadow}
-        />
-      )}
+      {emblem ?? <Flagstick height={70} />}
     </Svg>
   );
 });
@@ -75,12 +68,7 @@ const HeroArtwork = memo(function HeroArtwork(): ReactElement {
         strokeLinecap="round"
       />
       <Circle cx={-21} cy={2} r={4} fill={colors.onBrand} />
-      <Flagstick
-        height={92}
-        poleColor={colors.onBrand}
-        flagColor={colors.flag}
-        cupColor={colors.brandShadow}
-      />
+      <Flagstick height={92} />
     </Svg>
   );
 });

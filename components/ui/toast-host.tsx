@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { MOTION, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 import { hideToast, registerToastHost, useToastStore, type Toast } from '@/lib/toast';
@@ -47,16 +47,8 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   return (
     <Animated.View entering={FadeInUp.duration(MOTION.enterDurationMs)} style={styles.container}>
       <AppPressable onPress={handlePress} style={[styles.toast, tone === 'error' && styles.error]}>
-        {tone === 'success' && (
-          <View>
-            <Icon name="circle-check" size="md" color="background" />
-          </View>
-        )}
-        {tone === 'error' && (
-          <View>
-            <Icon name="circle-alert" size="md" color="background" />
-          </View>
-        )}
+        {tone === 'success' && <ToastIcon name="circle-check" />}
+        {tone === 'error' && <ToastIcon name="circle-alert" />}
         <View style={styles.text}>
           {title !== undefined && (
             <AppText variant="detailStrong" color="background" numberOfLines={1}>
@@ -67,13 +59,18 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
             {message}
           </AppText>
         </View>
-        {onPress && (
-          <View>
-            <Icon name="chevron-right" size="md" color="background" />
-          </View>
-        )}
+        {onPress && <ToastIcon name="chevron-right" />}
       </AppPressable>
     </Animated.View>
+  );
+}
+
+/** The wrapper stops a long message from shrinking the icon. */
+function ToastIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <View>
+      <Icon name={name} size="md" color="background" />
+    </View>
   );
 }
 
