@@ -11,6 +11,7 @@ import { ErrorBoundary } from '@/app/error-boundary';
 import { AuthNavigator } from '@/app/navigation/auth-navigator';
 import { ThemedNavigationContainer } from '@/app/navigation/themed-navigation-container';
 import { SignedInApp } from '@/app/signed-in-app';
+import { VideoOverlay } from '@/components/guides/player/video-overlay';
 import { ToastHost } from '@/components/ui/toast-host';
 import { createPublicApiClient } from '@/lib/api/api-client';
 import { SessionManagerContext, useSessionManager } from '@/lib/auth/session-context';
@@ -45,6 +46,7 @@ export function Root({ services }: { services: DeviceServices }): ReactElement {
                 <ErrorBoundary>
                   <SessionRouter />
                 </ErrorBoundary>
+                <VideoOverlay />
                 <ToastHost />
               </KeyboardProvider>
             </SafeAreaProvider>

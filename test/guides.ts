@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServer } from '@/test/fake-server';
 import { FakeVideoPlayer } from '@/test/fake-video';
 import { pressButton } from '@/test/interactions';
-import { navigateTo } from '@/test/render-app';
+import { navigateTo, renderApp } from '@/test/render-app';
 
 export async function openGuidesTab() {
   await navigateTo('Tabs', { screen: 'Guides' });
@@ -22,11 +22,13 @@ export async function loadVideo(): Promise<FakeVideoPlayer> {
   return player;
 }
 
-export async function playFreeGuide(): Promise<FakeVideoPlayer> {
+/** Renders the app and plays a free guide. */
+export async function renderGuide() {
+  const { server } = await renderApp();
   await openGuidesTab();
   await pressButton('The ladder drill, Putting, Free');
   await screen.findByText('The written guide to The ladder drill.');
-  return loadVideo();
+  return { server, player: await loadVideo() };
 }
 
 /** Cuts or restores the network. A test file that cuts it must reset `onlineManager`. */

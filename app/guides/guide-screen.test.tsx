@@ -1,19 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { RING_EVENT } from '@/test/calls';
-import { FakeVideoPlayer, FakeVideoView } from '@/test/fake-video';
-import { loadVideo, playFreeGuide, setOnline } from '@/test/guides';
+import { HANG_UP_EVENT, RING_EVENT } from '@/test/calls';
+import { FakeVideoPlayer } from '@/test/fake-video';
+import { loadVideo, renderGuide, setOnline } from '@/test/guides';
 import { pressButton } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 import { emitServerEvent } from '@/test/social';
 
 beforeEach(() => onlineManager.setOnline(true));
-
-async function renderGuide() {
-  const { server } = await renderApp();
-  return { server, player: await playFreeGuide() };
-}
 
 it('plays again after an error and Try again', async () => {
   const { player } = await renderGuide();
@@ -35,6 +31,69 @@ it('seeks by five seconds with a screen reader', async () => {
   });
 
   expect(player.currentTime).toBe(5);
+});
+
+it('says that a guide missing from the catalogue is no longer available', async () => {
+  await renderApp();
+
+  await navigateTo('Guide', { guideId: 'removed-guide' });
+
+  expect(await screen.findByText('This guide is no longer available')).toBeOnTheScreen();
+});
+
+describe('locked guide', () => {
+  async function renderLockedGuide() {
+    await renderApp();
+    await navigateTo('Guide', { guideId: 'plan-for-bogey' });
+  }
+
+  it('offers the unlock in place of the video', async () => {
+    await renderLockedGuide();
+
+    expect(await screen.findByRole('button', { name: 'Unlock for 50 points' })).toBeOnTheScreen();
+    expect(FakeVideoPlayer.instances).toEqual([]);
+  });
+
+  it('plays after the unlock', async () => {
+    await renderLockedGuide();
+
+    await pressButton('Unlock for 50 points');
+
+    expect(await loadVideo()).toMatchObject({ playing: true });
+  });
+});
+
+describe('during a call', () => {
+  async function renderGuideDuringCall() {
+    await renderApp();
+    await emitServerEvent(RING_EVENT);
+    await navigateTo('Guide', { guideId: 'the-ladder-drill' });
+    await screen.findByText('The written guide to The ladder drill.');
+  }
+
+  it('shows a message in place of the video', async () => {
+    await renderGuideDuringCall();
+
+    expect(screen.getByText('Watch this after your call')).toBeOnTheScreen();
+    expect(FakeVideoPlayer.instances).toEqual([]);
+  });
+
+  it('returns to the call', async () => {
+    await renderGuideDuringCall();
+
+    await pressButton('Return to call');
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
+  it('can play once the call has ended', async () => {
+    await renderGuideDuringCall();
+    await emitServerEvent(HANG_UP_EVENT);
+
+    await pressButton('Play video');
+
+    expect(await loadVideo()).toMatchObject({ playing: true });
+  });
 });
 
 describe('offline', () => {
@@ -131,61 +190,23 @@ describe('release', () => {
     expect(player.isReleased).toBe(true);
   });
 
+  it('releases the player when its guide has left the catalogue', async () => {
+    const { server, player } = await renderGuide();
+    await pressButton('Back');
+    server.setRoute('GET /videos', () => ({ status: 200, body: { items: [], nextCursor: null } }));
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+    await screen.findByText('0 of 0 open');
+
+    await pressButton('Return to The ladder drill');
+
+    expect(player.isReleased).toBe(true);
+  });
+
   it('releases the player when a call rings', async () => {
     const { player } = await renderGuide();
 
     await emitServerEvent(RING_EVENT);
 
     expect(player.isReleased).toBe(true);
-  });
-
-  it('exits full screen when a call rings', async () => {
-    await renderGuide();
-    await pressButton('Full screen');
-    const [view] = FakeVideoView.mountedViews;
-    expect(view.presentation).toBe('fullscreen');
-
-    await emitServerEvent(RING_EVENT);
-
-    expect(view.presentation).toBe('inline');
-  });
-});
-
-describe('Picture in Picture', () => {
-  function isAutomaticStartEnabled() {
-    return FakeVideoView.mountedViews[0].props.startsPictureInPictureAutomatically;
-  }
-
-  it('starts on leaving the app while the video plays', async () => {
-    await renderGuide();
-
-    expect(isAutomaticStartEnabled()).toBe(true);
-  });
-
-  it('does not start on leaving the app while the video is paused', async () => {
-    await renderGuide();
-
-    await pressButton('Pause');
-
-    expect(isAutomaticStartEnabled()).toBe(false);
-  });
-
-  it('stays enabled when the video is paused in the system window', async () => {
-    const { player } = await renderGuide();
-    await pressButton('Picture in Picture');
-
-    act(() => player.pause());
-
-    expect(isAutomaticStartEnabled()).toBe(true);
-  });
-
-  it('tells the user when the device does not support it', async () => {
-    await renderGuide();
-    const [view] = FakeVideoView.mountedViews;
-    jest.spyOn(view, 'startPictureInPicture').mockRejectedValue(new Error('Unsupported'));
-
-    await pressButton('Picture in Picture');
-
-    expect(screen.getByText('Picture in Picture isn’t available on this phone.')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import type { GuideVideo } from '@niblick/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { GuideArticle } from '@/components/guides/guide-article';
@@ -13,7 +13,7 @@ import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
 import { UnavailableState } from '@/components/ui/unavailable-state';
 import { SIZE } from '@/constants/theme';
 import { useGuides } from '@/lib/data/guides';
-import { useGuidePlayer } from '@/lib/guides/player-context';
+import { useGuidePlayer, usePlaybackField } from '@/lib/guides/player-context';
 import { GUIDE_HEADER_HEIGHT } from '@/lib/guides/player-layout';
 import { useAutoplay } from '@/lib/guides/use-autoplay';
 import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
@@ -23,6 +23,14 @@ export function GuideScreen({ route }: StackScreenProps<'Guide'>): ReactElement 
   const { guideId, issueId } = route.params;
   const guidesQuery = useGuides();
   const guide = guidesQuery.data?.find(({ id }) => id === guideId);
+  const { closePlayer } = useGuidePlayer();
+  const isInPlayer = usePlaybackField('guide')?.id === guideId;
+  const hasLostAccess = isInPlayer && guidesQuery.data !== undefined && !guide?.isUnlocked;
+
+  // A refreshed catalogue can lock or omit the guide, and its video would cover the explanation.
+  useEffect(() => {
+    if (hasLostAccess) closePlayer();
+  }, [hasLostAccess, closePlayer]);
 
   if (guide?.isUnlocked) {
     return <UnlockedGuide key={guide.id} guide={guide} issueId={issueId} />;

@@ -11,23 +11,31 @@ import type { Page, Route } from '@playwright/test';
 import {
   callApi,
   captureScreen,
+  captureState,
   createTestUser,
   expect,
   openOwnRound,
+  pressButton,
   pushRecords,
   scrollToTop,
   setOffline,
   signInSeededUser,
   test,
 } from '../support';
+import { acceptCall, callFromProfile, openFriendApps } from '../support/calls';
 import { getGuideButton, openGuides, playGuide } from '../support/guides';
 
 const FREE_GUIDE = 'The ladder drill';
 const LOCKED_GUIDE = 'Plan for bogey';
 const WALL_HEIGHT = 3400;
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 function rejectRequest(route: Route): Promise<void> {
-  return route.fulfill({ status: 400, headers: { 'Access-Control-Allow-Origin': '*' } });
+  return route.fulfill({ status: 400, headers: CORS_HEADERS });
+}
+
+async function serveCatalogue(page: Page, json: ApiPage<GuideVideo>): Promise<void> {
+  await page.route('**/videos', (route) => route.fulfill({ json, headers: CORS_HEADERS }));
 }
 
 /** Opens a guide and pauses it halfway, which gives a stable picture. */
@@ -60,6 +68,7 @@ test('wall without data', async ({ openApp }) => {
   await page.route('**/videos', (route) => pendingRoutes.push(route));
   await page.route('**/poster.webp', (route) => route.abort());
   await openGuides(page);
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
   await captureScreen(page, 'guides-loading');
 
   await page.route('**/videos', rejectRequest);
@@ -68,7 +77,7 @@ test('wall without data', async ({ openApp }) => {
   await captureScreen(page, 'guides-error');
 
   await setOffline(page, true);
-  await captureScreen(page, 'guides-offline');
+  await captureState(page, "You're offline", 'guides-offline');
 
   await page.unroute('**/videos');
   await setOffline(page, false);
@@ -80,10 +89,10 @@ test('unlock sheet', async ({ openApp }) => {
   const page = await openApp(await createTestUser());
   await openGuides(page);
   await getGuideButton(page, LOCKED_GUIDE).click();
-  await captureScreen(page, 'guides-unlock');
+  await captureState(page, 'Unlock for 50 points', 'guides-unlock');
 
   await setOffline(page, true);
-  await captureScreen(page, 'guides-unlock-offline');
+  await captureState(page, 'Unlock it when you have a signal', 'guides-unlock-offline');
 });
 
 test('not enough points', async ({ openApp }) => {
@@ -96,7 +105,7 @@ test('not enough points', async ({ openApp }) => {
   await openGuides(page);
   await page.getByRole('radio', { name: 'Putting' }).click();
   await getGuideButton(page, 'Read the break').click();
-  await captureScreen(page, 'guides-not-enough-points');
+  await captureState(page, 'Not enough points', 'guides-not-enough-points');
 });
 
 test('guide screen', async ({ openApp }) => {
@@ -122,8 +131,7 @@ test('guide without video', async ({ openApp }) => {
   await page.route('**/video.mp4*', rejectRequest);
   await openGuides(page);
   await getGuideButton(page, FREE_GUIDE).click();
-  await page.getByText('The video didn’t play').waitFor();
-  await captureScreen(page, 'guide-failed');
+  await captureState(page, 'The video didn’t play', 'guide-failed');
 
   await page.getByRole('button', { name: 'Log this practice' }).first().click();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
@@ -133,7 +141,39 @@ test('guide without video', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await setOffline(page, true);
   await getGuideButton(page, 'Fifty good balls').click();
-  await captureScreen(page, 'guide-offline');
+  await captureState(page, 'The video will be back', 'guide-offline');
+});
+
+test('guide that the catalogue locks or omits', async ({ openApp }) => {
+  const user = await createTestUser();
+  const initialCatalogue = await callApi<ApiPage<GuideVideo>>(user, 'GET', '/videos');
+  const page = await openApp(user);
+  await serveCatalogue(page, initialCatalogue);
+  await openGuides(page);
+  await getGuideButton(page, LOCKED_GUIDE).click();
+  await pressButton(page, 'Unlock for 50 points');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureState(page, 'Unlock for 50 points', 'guide-locked');
+
+  await serveCatalogue(page, { ...initialCatalogue, items: [] });
+  await pressButton(page, 'Unlock for 50 points');
+  await captureState(page, 'no longer available', 'guide-unavailable');
+});
+
+test('guide during a call', async ({ openApp }) => {
+  const { alex, alexPage, robinPage } = await openFriendApps(openApp);
+  await playGuide(alexPage, FREE_GUIDE);
+  await callFromProfile(robinPage, alex);
+  await acceptCall(alexPage, robinPage);
+
+  // On a phone, a pressed reminder leads away from the call. The preview delivers no reminders, so
+  // this reveals the guide screen below the call screen.
+  await alexPage.getByText('Return to call').evaluate((button) => {
+    const guideScreen = button.closest<HTMLElement>('[aria-hidden="true"]');
+    Object.assign(guideScreen?.style ?? {}, { display: 'flex', zIndex: 1 });
+    guideScreen?.removeAttribute('aria-hidden');
+  });
+  await captureState(alexPage, 'Watch this after your call', 'guide-during-call');
 });
 
 test('mini player with tabs and a composer', async ({ openApp }) => {

@@ -9,6 +9,7 @@ import {
   signInSeededUser,
   test,
 } from '../support';
+import { getGuideButton, openGuides, playGuide } from '../support/guides';
 import { openLog } from '../support/log';
 import { applyFontScale } from './font-scale';
 
@@ -45,6 +46,22 @@ test('settings', async ({ openApp }) => {
   await pressButton(page, 'Settings');
 
   await captureLargeText(page, 'Round reminders', 'settings');
+});
+
+test('guide', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await playGuide(page, 'The ladder drill');
+  await pressButton(page, 'Pause');
+
+  await captureLargeText(page, 'A ten-minute session', 'guide');
+});
+
+test('unlock sheet', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await openGuides(page);
+  await getGuideButton(page, 'Plan for bogey').click();
+
+  await captureLargeText(page, 'Unlock for 50 points', 'unlock');
 });
 
 test('issue', async ({ openApp }) => {

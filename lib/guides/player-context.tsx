@@ -1,14 +1,4 @@
-import type { VideoView } from 'expo-video';
-import {
-  createContext,
-  createRef,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-  use,
-  useEffect,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/lib/auth/session-context';
@@ -19,19 +9,16 @@ import { useDeviceServices } from '@/lib/device/device-services';
 import { getPlaybackStatus, type Playback, type PlaybackStatus } from '@/lib/guides/playback';
 import { createPlayerController, type PlayerController } from '@/lib/guides/player-controller';
 
-type GuidePlayer = PlayerController & { videoViewRef: RefObject<VideoView | null> };
-
-const GuidePlayerContext = createContext<GuidePlayer | null>(null);
+const GuidePlayerContext = createContext<PlayerController | null>(null);
 
 export function GuidePlayerProvider({ children }: { children: ReactNode }): ReactElement {
   const session = useSession();
   const { apiUrl } = useDeviceServices();
   const isOffline = useIsOffline();
   const isCallInProgress = useIsCallInProgress();
-  const [guidePlayer] = useState<GuidePlayer>(() => ({
-    ...createPlayerController(async (id) => apiUrl + (await fetchVideoPath(session, id))),
-    videoViewRef: createRef(),
-  }));
+  const [guidePlayer] = useState(() =>
+    createPlayerController(async (id) => apiUrl + (await fetchVideoPath(session, id))),
+  );
   const { state, closePlayer, retryPlayback } = guidePlayer;
   const hasPlayback = useStore(state, ({ playback }) => playback !== null);
 
@@ -50,7 +37,7 @@ export function GuidePlayerProvider({ children }: { children: ReactNode }): Reac
   return <GuidePlayerContext value={guidePlayer}>{children}</GuidePlayerContext>;
 }
 
-export function useGuidePlayer(): GuidePlayer {
+export function useGuidePlayer(): PlayerController {
   const guidePlayer = use(GuidePlayerContext);
   if (guidePlayer === null) {
     throw new Error('useGuidePlayer must be called inside GuidePlayerProvider');

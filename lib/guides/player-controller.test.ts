@@ -1,5 +1,6 @@
 import type { GuideVideo } from '@niblick/domain';
 import { setImmediate } from 'node:timers/promises';
+import { Platform } from 'react-native';
 
 import { getPlaybackStatus } from '@/lib/guides/playback';
 import { createPlayerController, type PlayerController } from '@/lib/guides/player-controller';
@@ -17,6 +18,7 @@ function buildGuide(id: string): GuideVideo {
     durationSeconds: 48,
     posterUrl: '/poster.webp',
     posterTone: 'dark',
+    posterColor: '#0B4F38',
     issueCategories: ['putting'],
     practice: { minutes: 10, balls: 30 },
   };
@@ -65,6 +67,17 @@ it('does not interrupt the audio of other apps', async () => {
   const { player } = await startPlayback();
 
   expect(player).toMatchObject({ audioMixingMode: 'mixWithOthers' });
+});
+
+it.each([
+  ['ios', true],
+  ['android', false],
+] as const)('on %s sets staysActiveInBackground to %s', async (platform, expected) => {
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+
+  const { player } = await startPlayback().finally(() => replacedPlatform.restore());
+
+  expect(player).toMatchObject({ staysActiveInBackground: expected });
 });
 
 it('stays paused after buffering', async () => {

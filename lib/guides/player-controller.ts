@@ -1,5 +1,6 @@
 import type { GuideVideo } from '@niblick/domain';
 import { createVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Playback } from '@/lib/guides/playback';
@@ -86,6 +87,9 @@ export function createPlayerController(
     const player = createVideoPlayer(url);
     // The videos are silent, and the default mode would stop the user's music.
     player.audioMixingMode = 'mixWithOthers';
+    // On iOS the app can enter the background before Picture in Picture has started, and expo-video
+    // would then pause the player. On Android the setting would need a foreground service.
+    player.staysActiveInBackground = Platform.OS === 'ios';
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
     subscriptions = [
       player.addListener('statusChange', ({ status }) => handleStatusChange(status)),

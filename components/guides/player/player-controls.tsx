@@ -7,14 +7,14 @@ import { SeekBar } from '@/components/guides/player/seek-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { SIZE, SPACING } from '@/constants/theme';
 import { hasVideoFrame } from '@/lib/guides/playback';
-import { useGuidePlayer, usePlaybackStatus } from '@/lib/guides/player-context';
+import { usePlaybackStatus } from '@/lib/guides/player-context';
+import { videoViewRef } from '@/lib/guides/video-overlay-store';
 import { createThemedStyles } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
 /** The controls are below the video, where they never cover its captions. */
 export function PlayerControls({ guide }: { guide: GuideVideo }): ReactElement {
   const styles = useStyles();
-  const { videoViewRef } = useGuidePlayer();
   const status = usePlaybackStatus(guide.id);
   const isDisabled = !hasVideoFrame(status);
 

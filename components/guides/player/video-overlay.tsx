@@ -2,12 +2,10 @@ import { VideoView, type VideoViewProps } from 'expo-video';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
-import { MOTION } from '@/constants/theme';
+import { MOTION, RADIUS } from '@/constants/theme';
 import { hasVideoFrame } from '@/lib/guides/playback';
-import { useGuidePlayer, usePlaybackField, usePlaybackStatus } from '@/lib/guides/player-context';
-import type { Frame } from '@/lib/guides/player-layout';
+import { useVideoOverlayStore, videoViewRef } from '@/lib/guides/video-overlay-store';
 import { createThemedStyles } from '@/lib/theme';
 
 const FULLSCREEN_OPTIONS: VideoViewProps['fullscreenOptions'] = {
@@ -15,15 +13,14 @@ const FULLSCREEN_OPTIONS: VideoViewProps['fullscreenOptions'] = {
   orientation: 'landscape',
 };
 
-type VideoOverlayProps = { frame: Frame; borderRadius: number };
-
-/** The app's only VideoView. Touches pass through it to the slot or the mini player below. */
-export function VideoOverlay({ frame, borderRadius }: VideoOverlayProps): ReactElement | null {
+/**
+ * The app's only VideoView. Touches pass through it to the slot or the mini player below. The root
+ * renders it, so that neither a sign-out nor a crash unmounts it during Picture in Picture.
+ */
+export function VideoOverlay(): ReactElement | null {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const { state, videoViewRef } = useGuidePlayer();
-  const player = useStore(state, (current) => current.player);
-  const status = usePlaybackStatus(usePlaybackField('guide')?.id);
+  const { player, status, frame, isMinimized } = useVideoOverlayStore();
   const [isFullscreen, setIsFullscreen] = useState(false);
   const [isPictureInPicture, setIsPictureInPicture] = useState(false);
 
@@ -35,7 +32,7 @@ export function VideoOverlay({ frame, borderRadius }: VideoOverlayProps): ReactE
     if (isPictureInPicture && Platform.OS !== 'android') {
       void videoViewRef.current?.stopPictureInPicture();
     }
-  }, [player, isFullscreen, isPictureInPicture, videoViewRef]);
+  }, [player, isFullscreen, isPictureInPicture]);
 
   // Android hides the app's views during Picture in Picture. It restores them only if the VideoView
   // is still mounted at the end, and startsPictureInPictureAutomatically has not been switched off.
@@ -49,7 +46,7 @@ export function VideoOverlay({ frame, borderRadius }: VideoOverlayProps): ReactE
         styles.overlay,
         frame,
         {
-          borderRadius,
+          borderRadius: isMinimized ? RADIUS.sm : 0,
           opacity: hasVideoFrame(status) ? 1 : 0,
           pointerEvents: isFullscreen ? 'auto' : 'none',
           transitionProperty: ['left', 'top', 'width', 'height', 'borderRadius', 'opacity'],

@@ -1,5 +1,5 @@
 import type { GuideVideo } from '@niblick/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Poster } from '@/components/guides/poster';
@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
-import { useIsCallInProgress } from '@/lib/calls/call-context';
+import { showCallScreen, useIsCallInProgress } from '@/lib/calls/call-context';
 import { useGuidePlayer, usePlaybackStatus } from '@/lib/guides/player-context';
 import { useVideoSlotFrame } from '@/lib/guides/player-layout';
 import { createThemedStyles } from '@/lib/theme';
@@ -25,7 +25,11 @@ export function VideoSlot({ guide, onPlay }: VideoSlotProps): ReactElement {
   function renderContent(): ReactElement {
     if (isCallInProgress) {
       return (
-        <SlotMessage icon="video" title="You’re on a call" detail="Watch this once it ends." />
+        <SlotMessage
+          icon="video"
+          title="Watch this after your call"
+          action={{ label: 'Return to call', onPress: showCallScreen }}
+        />
       );
     }
     switch (status) {
@@ -39,14 +43,11 @@ export function VideoSlot({ guide, onPlay }: VideoSlotProps): ReactElement {
         );
       case 'failed':
         return (
-          <SlotMessage icon="circle-alert" title="The video didn’t play">
-            <Button
-              label="Try again"
-              variant="onBrand"
-              onPress={retryPlayback}
-              style={styles.retryButton}
-            />
-          </SlotMessage>
+          <SlotMessage
+            icon="circle-alert"
+            title="The video didn’t play"
+            action={{ label: 'Try again', onPress: retryPlayback }}
+          />
         );
       case 'idle':
         return (
@@ -74,9 +75,14 @@ export function VideoSlot({ guide, onPlay }: VideoSlotProps): ReactElement {
   );
 }
 
-type SlotMessageProps = { icon: IconName; title: string; detail?: string; children?: ReactNode };
+type SlotMessageProps = {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+};
 
-function SlotMessage({ icon, title, detail, children }: SlotMessageProps): ReactElement {
+function SlotMessage({ icon, title, detail, action }: SlotMessageProps): ReactElement {
   const styles = useStyles();
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
 
@@ -91,7 +97,7 @@ function SlotMessage({ icon, title, detail, children }: SlotMessageProps): React
           {detail}
         </AppText>
       )}
-      {children}
+      {action && <Button {...action} variant="onBrand" style={styles.action} />}
     </View>
   );
 }
@@ -104,7 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
   },
-  retryButton: { marginTop: SPACING.sm },
+  action: { marginTop: SPACING.sm },
   scrim: { backgroundColor: colors.scrim },
   message: { backgroundColor: colors.brandShadow },
 }));
