@@ -15,15 +15,15 @@ export function hasFollow(followerId: UserId, followeeId: UserId): SQL<boolean> 
   );
 }
 
-function hasBlock(blockerId: UserId, blockedId: UserId): SQL {
-  return exists(sql`(select 1 from ${blocks}
-    where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`);
-}
-
-/** A user is visible unless they are suspended or there is a block in either direction. */
+/**
+ * A user is visible unless they are suspended or there is a block in either direction. PostgreSQL
+ * reads the subquery of NOT IN once, where NOT EXISTS would search `blocks` for each row.
+ */
 export function isUserVisibleTo(viewerId: UserId): SQL {
-  return sql`(${users.suspendedAt} is null
-    and not ${hasBlock(viewerId, users.id)} and not ${hasBlock(users.id, viewerId)})`;
+  return sql`(${users.suspendedAt} is null and ${users.id} not in (
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
+    union all
+    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId}))`;
 }
 
 /** The query must join the record's owner as `users`. */
