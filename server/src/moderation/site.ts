@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import { Hono, type Context } from 'hono';
 import { csrf } from 'hono/csrf';
 import { secureHeaders } from 'hono/secure-headers';
 
@@ -28,6 +28,12 @@ const setSecurityHeaders = secureHeaders({
   referrerPolicy: 'same-origin',
 });
 
+/** Behind a TLS proxy, the browser's `origin` is https while the request's URL is http. */
+function isOwnOrigin(origin: string, c: Context): boolean {
+  const url = new URL(c.req.url);
+  return origin === url.origin || origin === `https://${url.host}`;
+}
+
 /** The moderators' web pages, to be mounted at `/moderation`. */
 export function createModerationSite(dependencies: Dependencies): Hono {
   const site = new Hono();
@@ -35,13 +41,8 @@ export function createModerationSite(dependencies: Dependencies): Hono {
     const { status, message } = resolveApiError(error, c, dependencies.logger);
     return c.html(renderErrorPage(status, message), status);
   });
-  site.use(setSecurityHeaders, csrf());
+  site.use(setSecurityHeaders, csrf({ origin: isOwnOrigin }));
   site.route('/', createAssetRoutes());
-
-  site.use((c, next) => {
-    c.header('Cache-Control', 'no-store');
-    return next();
-  });
   site.route('/', createSessionRoutes(dependencies));
 
   // Every route below this line needs a moderator's session.
