@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CallEndReason, CallOutcome, ClientEventOf } from '@niblick/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { getUser, lockUsers } from '../account/service';
+import { lockUsers } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { callSessions, type CallSession } from '../db/schema';
 import type { Dependencies } from '../dependencies';
@@ -11,6 +11,7 @@ import { requireFound } from '../http/errors';
 import { insertCallEntry } from '../messages/service';
 import type { Connection } from '../realtime/connection-registry';
 import { publishToUsers } from '../realtime/publish';
+import { getDisplayName } from '../social/profiles';
 import { findOpenCall, hasParticipant, lockCall, lockOpenCalls } from './call-queries';
 
 export interface ClosedCall {
@@ -77,7 +78,7 @@ export async function announceMissedCalls(
   closedCalls: ClosedCall[],
 ): Promise<void> {
   for (const { call, threadId } of closedCalls.filter(({ outcome }) => outcome === 'missed')) {
-    const { displayName } = await getUser(db, call.callerId);
+    const displayName = await getDisplayName(db, call.callerId);
     await pushGateway.send(call.calleeId, displayName, 'Missed video call', {
       type: 'thread',
       id: threadId,

@@ -13,7 +13,8 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import type { Connection } from '../realtime/connection-registry';
 import { publishToConnection, publishToUsers } from '../realtime/publish';
-import { assertCanContact, toProfileSummary } from '../social/profiles';
+import { assertCanContact } from '../social/contact-rule';
+import { toProfileSummary } from '../social/profiles';
 import { findSharedRecord } from '../social/shared-records';
 import {
   findOpenCall,

@@ -13,6 +13,7 @@ import { createRateLimiter } from '../http/rate-limiter';
 import { validateInput, validateIdParam } from '../http/validation';
 import { listMessages } from './message-queries';
 import { markMessagesRead, sendMessage } from './service';
+import { assertThreadVisible } from './thread-members';
 import { getThread, getUnreadTotals, listThreads, openThread } from './threads';
 
 const MESSAGE_RATE_LIMIT = { name: 'message', limit: 300, windowSeconds: 60 };
@@ -45,8 +46,9 @@ export function createMessageRoutes(dependencies: Dependencies): Hono<UserEnv> {
     validateIdParam,
     validateInput('query', pageQuerySchema),
     async (c) => {
-      const thread = await getThread(db, c.var.userId, c.req.valid('param').id);
-      return c.json(await listMessages(db, thread.id, c.req.valid('query')));
+      const threadId = c.req.valid('param').id;
+      await assertThreadVisible(db, c.var.userId, threadId);
+      return c.json(await listMessages(db, threadId, c.req.valid('query')));
     },
   );
 

@@ -11,9 +11,11 @@ import { messages } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError, requireFound } from '../http/errors';
 import { publishToUsers } from '../realtime/publish';
-import { assertMutualFollow, getDisplayName } from '../social/profiles';
+import { assertMutualFollow } from '../social/contact-rule';
+import { getDisplayName } from '../social/profiles';
 import { appendMessage, findMessage } from './message-queries';
-import { getOtherMember, isUnreadBy, upsertThread } from './threads';
+import { getOtherMember } from './thread-members';
+import { isUnreadBy, upsertThread } from './threads';
 
 interface CallEntry {
   id: string;

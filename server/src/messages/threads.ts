@@ -1,16 +1,18 @@
 import assert from 'node:assert';
 
-import type { Page, SocialProfile, Thread, ThreadsQuery, UnreadTotals } from '@niblick/domain';
+import type { Page, Thread, ThreadsQuery, UnreadTotals } from '@niblick/domain';
 import { and, count, desc, eq, exists, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { defineStatement, type Database } from '../db/client';
+import type { Database } from '../db/client';
 import { messages, threads, users } from '../db/schema';
 import { requireFound } from '../http/errors';
 import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
-import { assertCanContact, getSocialProfileColumns, toSocialProfile } from '../social/profiles';
-import { isUserVisibleTo, type UserId } from '../social/visibility';
+import { assertCanContact } from '../social/contact-rule';
+import { getSocialProfileColumns, toSocialProfile } from '../social/profiles';
+import { isUserVisibleTo } from '../social/visibility';
 import { toMessage } from './message-queries';
+import { isVisibleOtherMember } from './thread-members';
 
 const lastMessages = alias(messages, 'last_messages');
 
@@ -37,34 +39,6 @@ function getFilterCondition(viewerId: string, { filter, weekStart }: ThreadsQuer
         sql`${messages.recipientId} = ${viewerId} and ${messages.sentAt} >= ${weekStart}`,
       );
   }
-}
-
-/** Joins a thread of `viewerId` to its other member. A thread is visible while that member is. */
-function isVisibleOtherMember(viewerId: UserId): SQL {
-  const { firstMemberId, secondMemberId } = threads;
-  return sql`(${viewerId} in (${firstMemberId}, ${secondMemberId})
-    and ${users.id} = case ${firstMemberId} when ${viewerId} then ${secondMemberId}
-      else ${firstMemberId} end
-    and ${isUserVisibleTo(viewerId)})`;
-}
-
-const selectOtherMember = defineStatement((db) =>
-  db
-    .select(getSocialProfileColumns(sql.placeholder('viewerId')))
-    .from(threads)
-    .innerJoin(users, isVisibleOtherMember(sql.placeholder('viewerId')))
-    .where(eq(threads.id, sql.placeholder('threadId')))
-    .prepare('select_other_member'),
-);
-
-/** Throws a 404 ApiError if the thread is missing or hidden from `viewerId`. */
-export async function getOtherMember(
-  db: Database,
-  viewerId: string,
-  threadId: string,
-): Promise<SocialProfile> {
-  const [row] = await selectOtherMember(db).execute({ viewerId, threadId });
-  return toSocialProfile(requireFound(row));
 }
 
 async function findVisibleThreads(

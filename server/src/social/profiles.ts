@@ -1,16 +1,11 @@
-import {
-  isMutualFollow,
-  type ProfileSummary,
-  type Relationship,
-  type SocialProfile,
-} from '@niblick/domain';
+import type { ProfileSummary, Relationship, SocialProfile } from '@niblick/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { getAvatarUrl } from '../account/profile';
 import { requireUserRow } from '../account/service';
 import { defineStatement, type Database } from '../db/client';
 import { users, type UserRow } from '../db/schema';
-import { ApiError, requireFound } from '../http/errors';
+import { requireFound } from '../http/errors';
 import { hasFollow, isUserVisibleTo, type UserId } from './visibility';
 
 export const profileSummaryColumns = {
@@ -80,24 +75,4 @@ export async function getVisibleProfile(
 ): Promise<SocialProfile> {
   const [profile] = await findVisibleProfiles(db, viewerId, eq(users.id, profileId));
   return requireFound(profile);
-}
-
-/** The rule for messages and calls. Throws a 404 ApiError for a hidden profile, or else a 403. */
-export async function assertCanContact(
-  db: Database,
-  userId: string,
-  otherUserId: string,
-): Promise<void> {
-  assertMutualFollow(await getVisibleProfile(db, userId, otherUserId));
-}
-
-/** The part of `assertCanContact` that remains once the profile is known to be visible. */
-export function assertMutualFollow(profile: SocialProfile): void {
-  if (!isMutualFollow(profile)) {
-    throw new ApiError(
-      403,
-      'not_mutual_follow',
-      'You can message and call once you follow each other.',
-    );
-  }
 }
