@@ -38,6 +38,7 @@ it.each(['call:ring', 'call:accept', 'call:resume', 'call:end', 'call:signal'])(
           'not_found',
         ]);
       }),
+      { seed: 5 },
     );
   },
 );

@@ -231,14 +231,17 @@ describe('a suspension', () => {
     expect(handleContactEnded).toHaveBeenCalledExactlyOnceWith(alex.id, null);
   });
 
-  it('hides the user’s profile, records and thread', async () => {
+  it.each(['profile', 'record', 'thread'] as const)('hides the user’s %s', async (resource) => {
     const { alex, robin, roundPath, threadId, applySanction } = await createReport('profile');
+    const paths = {
+      profile: `/profiles/${alex.id}`,
+      record: roundPath,
+      thread: `/threads/${threadId}`,
+    };
 
     await applySanction('suspend_user');
 
-    for (const path of [`/profiles/${alex.id}`, roundPath, `/threads/${threadId}`]) {
-      expect((await robin.request('GET', path)).status, path).toBe(404);
-    }
+    expect((await robin.request('GET', paths[resource])).status).toBe(404);
   });
 
   it('refuses the user’s access token', async () => {

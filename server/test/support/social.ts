@@ -38,6 +38,14 @@ export function postMessage(
   return user.request('POST', `/threads/${threadId}/messages`, { id, text });
 }
 
+export function markRead(
+  user: TestUser,
+  threadId: string,
+  messageId: string,
+): Promise<TestResponse> {
+  return user.request('POST', `/threads/${threadId}/read`, { messageId });
+}
+
 export async function createPendingRound(
   owner: TestUser,
   overrides: Partial<Round> = {},
@@ -66,6 +74,14 @@ export async function createApprovedRound(
   const round = await createPendingRound(owner, overrides);
   await markApproved(server, round.id);
   return round;
+}
+
+/** Creates an approved round, its owner, and a viewer named Robin. */
+export async function createSharedRound(server: TestServer) {
+  const owner = await createTestUser(server);
+  const viewer = await createTestUser(server, { displayName: 'Robin' });
+  const round = await createApprovedRound(server, owner);
+  return { owner, viewer, round, path: `/records/round/${round.id}` };
 }
 
 export function postComment(
