@@ -1,12 +1,17 @@
 # Copy .env.example to .env and fill it in, then run: docker compose up --detach --build
 name: niblick
 
+# Unlike the default driver, this one rotates its files.
+x-logging: &logging
+  driver: local
+
 services:
   api:
     build:
       context: ..
       dockerfile: deploy/Dockerfile
     restart: unless-stopped
+    logging: *logging
     # Longer than the server's own shutdown timeout of 15 seconds.
     stop_grace_period: 20s
     depends_on:
@@ -22,6 +27,7 @@ services:
   postgres:
     image: postgres:15
     restart: unless-stopped
+    logging: *logging
     environment:
       POSTGRES_USER: niblick
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
@@ -35,11 +41,14 @@ services:
   coturn:
     image: coturn/coturn:4.6
     restart: unless-stopped
+    logging: *logging
     # The relay uses thousands of UDP ports, too many to publish one by one.
     network_mode: host
     volumes:
       - ./turnserver.conf:/etc/coturn/turnserver.conf:ro
     command:
+      - -c
+      - /etc/coturn/turnserver.conf
       - --static-auth-secret=${TURN_SECRET:?}
       - --listening-ip=${RELAY_IP:?}
       - --relay-ip=${RELAY_IP}
