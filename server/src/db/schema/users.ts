@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { bigint, check, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import { bigint, check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { bigintRangesColumn, timestampColumn } from './columns';
 
@@ -29,7 +29,12 @@ export const users = pgTable(
     recordCount: integer().notNull().default(0),
     createdAt: timestampColumn().notNull().defaultNow(),
   },
-  (table) => [check('users_points_not_negative', sql`${table.points} >= 0`)],
+  (table) => [
+    check('users_points_not_negative', sql`${table.points} >= 0`),
+    index('users_suspended_index')
+      .on(table.suspendedAt, table.id)
+      .where(isNotNull(table.suspendedAt)),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,1 @@
+CREATE INDEX "users_suspended_index" ON "users" USING btree ("suspended_at","id") WHERE "users"."suspended_at" is not null;
