@@ -95,13 +95,21 @@ describe('after the LISTEN connection drops', () => {
     return { ...followers, instance, socket, dropListenConnection };
   }
 
-  it('tells clients to refetch, and delivers every message from then on', async () => {
-    const { alex, threadId, socket, dropListenConnection } = await createFixture();
+  it('tells clients to refetch', async () => {
+    const { socket, dropListenConnection } = await createFixture();
 
     await dropListenConnection();
 
+    expect(await socket.waitForEvent('connection:resync')).toEqual({ type: 'connection:resync' });
+  });
+
+  it('delivers a message that is sent after the resync', async () => {
+    const { alex, threadId, socket, dropListenConnection } = await createFixture();
+    await dropListenConnection();
     await socket.waitForEvent('connection:resync');
+
     await postMessage(alex, threadId);
+
     expect(await socket.getEvents('message:new')).toHaveLength(1);
   });
 
