@@ -105,6 +105,14 @@ describe('password reset', () => {
     expect(await screen.findByHintText('Wrong code.')).toHaveAccessibleName('Code');
   });
 
+  it('keeps only the digits of a pasted code', async () => {
+    await renderCodeForm();
+
+    await enterText('Code', 'password: 123 456\n');
+
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('123456');
+  });
+
   it('sends a new code to the same address', async () => {
     const server = await renderCodeForm();
 
@@ -114,5 +122,43 @@ describe('password reset', () => {
     expect(server.getRequests('POST /auth/password-reset')[1]?.body).toEqual({
       email: 'alex@example.com',
     });
+  });
+});
+
+describe('a suspended account', () => {
+  const SUSPENDED_RESPONSE = buildErrorResponse(403, 'account_suspended');
+
+  async function signInWhileSuspended() {
+    const server = await renderSignIn();
+    server.setRoute('POST /auth/signin', () => SUSPENDED_RESPONSE);
+    await enterText('Password', 'test-password');
+    await pressButton('Sign in');
+    await screen.findByText('Account suspended');
+    return server;
+  }
+
+  it('can be deleted with its password', async () => {
+    const server = await signInWhileSuspended();
+    const { id, email } = server.createAccount().profile;
+    server.setRoute('POST /auth/delete-account', () => ({ status: 200, body: { id, email } }));
+    await enterText('Password', 'test-password');
+
+    await pressButton('Delete my account');
+
+    expect(
+      await screen.findByText('The account alex@example.com has been deleted.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('attaches the error for a wrong password to its field', async () => {
+    const server = await signInWhileSuspended();
+    server.setRoute('POST /auth/delete-account', () =>
+      buildErrorResponse(401, 'invalid_credentials', 'That isn’t right.'),
+    );
+    await enterText('Password', 'wrong-password');
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByHintText('That isn’t right.')).toHaveAccessibleName('Password');
   });
 });

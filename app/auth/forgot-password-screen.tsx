@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AuthFormScreen } from '@/components/auth/auth-form-screen';
+import { MulliganScene } from '@/components/auth/auth-scenes';
 import { EmailField } from '@/components/auth/credential-fields';
-import { Button } from '@/components/ui/button';
+import { SubmitButton } from '@/components/auth/submit-button';
 import { useAuthActions } from '@/lib/data/auth';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';
 import type { AuthScreenProps } from '@/lib/navigation/auth-routes';
@@ -19,24 +20,23 @@ export function ForgotPasswordScreen({
     resolver: zodResolver(passwordResetRequestSchema),
     defaultValues: { email: route.params.email },
   });
-  const { submit, isSubmitting, formError } = useRequestSubmit(form, async ({ email }) => {
+  const submission = useRequestSubmit(form, async ({ email }) => {
     await requestResetCode({ email });
     navigation.navigate('ResetPassword', { email });
   });
 
   return (
     <AuthFormScreen
-      title="Reset password"
+      scene={<MulliganScene />}
       headline="Take a mulligan"
-      message="We’ll email you a code to choose a new password. Your log stays just as it is."
-      formError={formError}
-      submitButton={<Button label="Email me a code" loading={isSubmitting} onPress={submit} />}
+      message="Forgot your password? We’ll email you a code to choose a new one. Your log stays just as it is."
+      footer={<SubmitButton label="Email me a code" submission={submission} />}
     >
       <EmailField
         control={form.control}
         name="email"
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
     </AuthFormScreen>
   );

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordResetConfirmationSchema, RESET_CODE_LENGTH } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AuthFormScreen } from '@/components/auth/auth-form-screen';
+import { EnvelopeScene } from '@/components/auth/auth-scenes';
 import { PasswordField } from '@/components/auth/credential-fields';
-import { Button } from '@/components/ui/button';
-import { FormTextField } from '@/components/ui/form-text-field';
+import { LabelButton } from '@/components/auth/label-button';
+import { ResetCodeField } from '@/components/auth/reset-code-field';
+import { SubmitButton } from '@/components/auth/submit-button';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { useAuthActions } from '@/lib/data/auth';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';
@@ -16,16 +18,18 @@ import { showToast } from '@/lib/toast';
 export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
   const { requestResetCode, resetPassword } = useAuthActions();
+  const [isResending, setIsResending] = useState(false);
   const form = useForm({
     resolver: zodResolver(passwordResetConfirmationSchema),
     defaultValues: { email, code: '', password: '' },
   });
-  const { submit, isSubmitting, formError } = useRequestSubmit(form, resetPassword, {
+  const submission = useRequestSubmit(form, resetPassword, {
     code: 'invalid_reset_code',
     field: 'code',
   });
 
   async function resendCode(): Promise<void> {
+    setIsResending(true);
     try {
       await requestResetCode({ email });
       form.resetField('code');
@@ -33,34 +37,30 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
     } catch (error) {
       showToast(getErrorMessage(error), { tone: 'error' });
     }
+    setIsResending(false);
   }
 
   return (
     <AuthFormScreen
-      title="Reset password"
+      scene={<EnvelopeScene />}
       headline="Check your email"
       message={`If ${email} has an account, we’ve sent it a ${RESET_CODE_LENGTH}-digit code.`}
-      formError={formError}
-      submitButton={<Button label="Save and sign in" loading={isSubmitting} onPress={submit} />}
+      footer={<SubmitButton label="Save and sign in" submission={submission} />}
     >
-      <FormTextField
+      <ResetCodeField
         control={form.control}
-        name="code"
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        labelAction={
+          <LabelButton label="Send a new code" loading={isResending} onPress={resendCode} />
+        }
+        onComplete={() => form.setFocus('password')}
       />
       <PasswordField
         isNew
         control={form.control}
         name="password"
         label="New password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <Button variant="text" label="Send a new code" onPress={resendCode} />
     </AuthFormScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInRequestSchema } from '@niblick/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
+import { LabelButton } from '@/components/auth/label-button';
+import { SubmitButton } from '@/components/auth/submit-button';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ContourPanel } from '@/components/ui/contour-panel';
@@ -22,7 +22,6 @@ const MIN_HERO_HEIGHT = 208;
 const LARGE_WORDMARK_MIN_WINDOW_HEIGHT = 660;
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
-  const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const wordmarkVariant = height < LARGE_WORDMARK_MIN_WINDOW_HEIGHT ? 'title' : 'display';
   const signOutNotice = useSignOutNotice();
@@ -31,7 +30,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     resolver: zodResolver(signInRequestSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { submit, isSubmitting, formError } = useRequestSubmit(form, signIn);
+  const submission = useRequestSubmit(form, signIn, {
+    code: 'invalid_credentials',
+    field: 'password',
+  });
 
   function openScreen(name: 'SignUp' | 'ForgotPassword'): void {
     navigation.navigate(name, { email: form.getValues('email') });
@@ -39,7 +41,6 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 
   return (
     <Screen padded={false} safeTop={false}>
-      {isFocused && <StatusBar style="light" />}
       <ContourPanel variant="hero" style={styles.hero}>
         <AppText role="heading" variant={wordmarkVariant} color="onBrand" allowFontScaling={false}>
           Niblick
@@ -62,19 +63,13 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           name="password"
           label="Password"
           labelAction={
-            <Button
-              variant="text"
-              label="Forgot it?"
-              onPress={() => openScreen('ForgotPassword')}
-              style={styles.forgotButton}
-            />
+            <LabelButton label="Forgot it?" onPress={() => openScreen('ForgotPassword')} />
           }
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
-        {formError !== undefined && <Notice tone="error" message={formError} />}
       </View>
       <View style={styles.buttons}>
-        <Button label="Sign in" loading={isSubmitting} onPress={submit} />
+        <SubmitButton label="Sign in" submission={submission} />
         <Button
           variant="secondary"
           label="Create an account"
@@ -88,7 +83,5 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 const styles = StyleSheet.create({
   hero: { flexGrow: 6, minHeight: MIN_HERO_HEIGHT },
   fields: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.gutter, paddingTop: SPACING.xl },
-  // Keeps a full touch target without making the label's line taller.
-  forgotButton: { marginTop: -SPACING.lg, marginBottom: -SPACING.sm },
   buttons: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
 });

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AuthFormScreen } from '@/components/auth/auth-form-screen';
+import { TeeScene } from '@/components/auth/auth-scenes';
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
-import { Button } from '@/components/ui/button';
+import { SubmitButton } from '@/components/auth/submit-button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useAuthActions } from '@/lib/data/auth';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';
@@ -17,18 +18,17 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactElement
     resolver: zodResolver(signUpRequestSchema),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
   });
-  const { submit, isSubmitting, formError } = useRequestSubmit(form, signUp, {
+  const submission = useRequestSubmit(form, signUp, {
     code: 'email_taken',
     field: 'email',
   });
 
   return (
     <AuthFormScreen
-      title="New account"
+      scene={<TeeScene />}
       headline="Start your log"
       message="Your rounds stay private unless you choose to share them."
-      formError={formError}
-      submitButton={<Button label="Create account" loading={isSubmitting} onPress={submit} />}
+      footer={<SubmitButton label="Create account" submission={submission} />}
     >
       <FormTextField
         control={form.control}
@@ -53,7 +53,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactElement
         control={form.control}
         name="password"
         label="Password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
     </AuthFormScreen>
   );

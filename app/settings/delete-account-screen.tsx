@@ -1,56 +1,64 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { deleteAccountRequestSchema, type DeleteAccountRequest } from '@niblick/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { AuthFormScreen } from '@/components/auth/auth-form-screen';
 import { PasswordField } from '@/components/auth/credential-fields';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { SubmitButton } from '@/components/auth/submit-button';
+import {
+  DELETION_WARNING,
+  useAccountDeletionForm,
+} from '@/components/auth/use-account-deletion-form';
+import { ExportRow } from '@/components/settings/export-row';
+import { AppText } from '@/components/ui/app-text';
+import { Metric, MetricRow } from '@/components/ui/metric';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { StackHeader } from '@/components/ui/stack-header';
+import { SPACING } from '@/constants/theme';
 import { useAccountActions } from '@/lib/data/account';
-import { useRequestSubmit } from '@/lib/forms/use-request-submit';
-import { showToast } from '@/lib/toast';
+import { useProfile } from '@/lib/data/profile';
+import { useRecordCounts } from '@/lib/data/record-counts';
+import { formatInteger } from '@/lib/format/text';
 
 export function DeleteAccountScreen(): ReactElement {
+  const { points } = useProfile();
+  const { data: counts } = useRecordCounts();
   const { deleteAccount } = useAccountActions();
-  const form = useForm({
-    resolver: zodResolver(deleteAccountRequestSchema),
-    defaultValues: { password: '' },
-  });
-
-  async function handleDelete(request: DeleteAccountRequest): Promise<void> {
-    await deleteAccount(request);
-    showToast('Your account has been deleted');
-  }
-
-  const { submit, isSubmitting, formError } = useRequestSubmit(form, handleDelete, {
-    code: 'invalid_credentials',
-    field: 'password',
-  });
+  const { control, submission } = useAccountDeletionForm(deleteAccount);
 
   return (
-    <AuthFormScreen
-      title="Delete account"
-      headline="This is final"
-      message="Your rounds, practice, clubs, issues, points, guides and messages will be erased from Niblick and from this phone."
-      formError={formError}
-      submitButton={
-        <Button
-          variant="destructive"
-          label="Delete my account"
-          loading={isSubmitting}
-          onPress={submit}
-        />
+    <Screen
+      header={<StackHeader title="Delete account" />}
+      footer={
+        <SubmitButton variant="destructive" label="Delete my account" submission={submission} />
       }
     >
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="title">
+          This is final
+        </AppText>
+        <AppText color="secondaryText">{DELETION_WARNING}</AppText>
+      </View>
       <PasswordField
-        control={form.control}
+        control={control}
         name="password"
         label="Password"
         hint="Enter it to confirm that this is you"
         enterKeyHint="done"
       />
-      <Notice message="To keep a copy of your log, go back and choose Export first." />
-    </AuthFormScreen>
+      <SectionHeader title="What you’ll lose" />
+      {counts !== undefined && (
+        <MetricRow style={styles.metrics}>
+          <Metric label="Rounds" value={formatInteger(counts.round)} />
+          <Metric label="Sessions" value={formatInteger(counts.practice)} />
+          <Metric label="Points" value={formatInteger(points)} color="highlight" />
+        </MetricRow>
+      )}
+      <ExportRow title="Export a copy first" />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
+  metrics: { paddingBottom: SPACING.sm },
+});

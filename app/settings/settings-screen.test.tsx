@@ -101,7 +101,7 @@ describe('a rejected change', () => {
     ];
     server.setRoute('POST /sync', () => ({
       status: 200,
-      body: { cursor: 1, hasMore: false, changes: [], rejected, points: 250 },
+      body: { cursor: 1, accountVersion: 1, hasMore: false, changes: [], rejected, points: 250 },
     }));
     await pressControl('checkbox', 'Glove');
     await navigateTo('Settings');
@@ -189,6 +189,6 @@ it('erases the database file when the account is deleted', async () => {
 
   await pressButton('Delete my account');
 
-  await screen.findByText('Your account has been deleted');
+  await screen.findByText('The account alex@example.com has been deleted.');
   expect(services.databaseFiles.databasesByFileName.size).toBe(0);
 });

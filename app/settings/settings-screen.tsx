@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <SectionHeader title="Your log" />
       <SyncStatusRow />
       <RemindersRow />
-      <ExportRow />
+      <ExportRow title="Export" />
 
       <SectionHeader title="Your account" />
       <ListRow title="Blocked golfers" onPress={() => navigation.navigate('BlockedProfiles')} />

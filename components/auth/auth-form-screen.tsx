@@ -1,53 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/app-text';
-import { Notice } from '@/components/ui/notice';
+import { AuthHero, type AuthHeroProps } from '@/components/auth/auth-hero';
 import { Screen } from '@/components/ui/screen';
-import { StackHeader } from '@/components/ui/stack-header';
 import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/lib/theme';
 
-type AuthFormScreenProps = {
-  title: string;
-  headline: string;
-  message: string;
-  formError: string | undefined;
-  submitButton: ReactNode;
-  children: ReactNode;
-};
+type AuthFormScreenProps = AuthHeroProps & { footer: ReactNode; children: ReactNode };
 
-/** The layout of a form that asks for credentials: an introduction, fields and a pinned button. */
+/** A hero and fields that scroll together, so that the keyboard pushes the hero out of view. */
 export function AuthFormScreen({
-  title,
-  headline,
-  message,
-  formError,
-  submitButton,
+  footer,
   children,
+  ...heroProps
 }: AuthFormScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
   return (
     <Screen
-      header={<StackHeader title={title} />}
-      footer={
-        <>
-          {formError !== undefined && <Notice tone="error" message={formError} />}
-          {submitButton}
-        </>
-      }
+      padded={false}
+      safeTop={false}
+      header={<View style={[styles.statusBarBackground, { height: insets.top }]} />}
+      footer={footer}
       contentStyle={styles.content}
     >
-      <View style={styles.introduction}>
-        <AppText role="heading" variant="title">
-          {headline}
-        </AppText>
-        <AppText color="secondaryText">{message}</AppText>
-      </View>
-      {children}
+      <AuthHero {...heroProps} />
+      <View style={styles.fields}>{children}</View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: SPACING.lg },
-  introduction: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  statusBarBackground: { backgroundColor: colors.brand },
+  content: { paddingBottom: SPACING.sm },
+  fields: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gutter },
+}));

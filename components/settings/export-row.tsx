@@ -14,7 +14,7 @@ const EXPORT_OPTIONS: Record<RecordType, { label: string; description: string }>
   issue: { label: 'Issues', description: 'Found, in practice and overcome' },
 };
 
-export function ExportRow(): ReactElement {
+export function ExportRow({ title }: { title: string }): ReactElement {
   const { sharing } = useDeviceServices();
   const exportRecords = useExportRecords();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -37,8 +37,8 @@ export function ExportRow(): ReactElement {
   return (
     <>
       <ListRow
-        title="Export"
-        subtitle="CSV files that open in any spreadsheet"
+        title={title}
+        subtitle="Files that open in any spreadsheet"
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet

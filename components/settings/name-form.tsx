@@ -3,9 +3,8 @@ import { updateProfileRequestSchema } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
+import { SubmitButton } from '@/components/auth/submit-button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Notice } from '@/components/ui/notice';
 import { useAccountActions } from '@/lib/data/account';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';
 
@@ -17,7 +16,7 @@ export function NameForm({ displayName, onSaved }: NameFormProps): ReactElement 
     resolver: zodResolver(updateProfileRequestSchema),
     defaultValues: { displayName },
   });
-  const { submit, isSubmitting, formError } = useRequestSubmit(form, async (request) => {
+  const submission = useRequestSubmit(form, async (request) => {
     await updateProfile(request);
     onSaved();
   });
@@ -33,10 +32,9 @@ export function NameForm({ displayName, onSaved }: NameFormProps): ReactElement 
         autoCorrect={false}
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {formError !== undefined && <Notice tone="error" message={formError} />}
-      <Button label="Save" loading={isSubmitting} onPress={submit} />
+      <SubmitButton label="Save" submission={submission} />
     </>
   );
 }

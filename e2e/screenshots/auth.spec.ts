@@ -1,5 +1,14 @@
-import { captureScreen, createTestUser, expect, setOffline, test } from '../support';
 import {
+  callApi,
+  captureScreen,
+  captureState,
+  createTestUser,
+  expect,
+  setOffline,
+  test,
+} from '../support';
+import {
+  createSuspendedUser,
   requestResetCode,
   submitNewPassword,
   submitSignIn,
@@ -49,4 +58,17 @@ test('reset code', async ({ openApp }) => {
   await submitNewPassword(page, '123');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'auth-reset-password-invalid');
+});
+
+test('suspended account', async ({ openApp }) => {
+  const page = await openApp(null);
+  await submitSignIn(page, await createSuspendedUser());
+  await captureState(page, 'Account suspended', 'auth-suspended');
+});
+
+test('deleted account', async ({ openApp }) => {
+  const user = await createTestUser();
+  const page = await openApp(user);
+  await callApi(user, 'DELETE', '/me', { password: user.password });
+  await captureState(page, /has been deleted/, 'auth-account-deleted');
 });

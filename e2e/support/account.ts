@@ -2,12 +2,22 @@ import type { Round } from '@niblick/domain';
 import { buildRound } from '@niblick/domain/test/builders';
 import { expect, type Page } from '@playwright/test';
 import { addDays } from 'date-fns';
+import { Client } from 'pg';
 
 import { CREDENTIALS_KEY } from '../../lib/auth/stored-credentials';
-import { callApi } from './api';
+import { callApi, createTestUser, type TestUser } from './api';
 
 export function buildUpcomingRound(): Round {
   return buildRound({ teeTime: addDays(new Date(), 10).toISOString() });
+}
+
+export async function createSuspendedUser(): Promise<TestUser> {
+  const user = await createTestUser();
+  const database = new Client(process.env.E2E_DATABASE_URL);
+  await database.connect();
+  await database.query('update users set suspended_at = now() where id = $1', [user.profile.id]);
+  await database.end();
+  return user;
 }
 
 export async function openSettings(page: Page): Promise<void> {

@@ -20,7 +20,7 @@ export function createAuthorizedApiClient(
     try {
       return await sendWithToken(config, accessToken);
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized') && !hasErrorCode(error, 'account_suspended')) {
+      if (!hasErrorCode(error, 'unauthorized')) {
         throw error;
       }
       return sendWithToken(config, await tokens.replaceAccessToken(accessToken));

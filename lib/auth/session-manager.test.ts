@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { createPublicApiClient } from '@/lib/api/api-client';
 import { createSessionManager } from '@/lib/auth/session-manager';
 import { loadCredentials } from '@/lib/auth/stored-credentials';
+import { openUnsentTextStore } from '@/lib/data/unsent-text-store';
 import { addClub } from '@/lib/db/club-edits';
 import { listClubs } from '@/lib/db/club-queries';
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
@@ -14,7 +17,8 @@ let server: FakeServer;
 let services;
 let sessionManager;
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   server = new FakeServer();
   services = createFakeServices();
   sessionManager = createSessionManager(createPublicApiClient(services.apiUrl), services);
@@ -143,13 +147,13 @@ describe('after a sign-out with a queued change', () => {
 });
 
 it('deletes the database file of an erased account', async () => {
-  await sessionManager.eraseAccount(await signIn());
+  await sessionManager.eraseAccount((await signIn()).initialProfile);
 
   expect(services.databaseFiles.databasesByFileName.size).toBe(0);
 });
 
 it('deletes the cached files of an erased account', async () => {
-  await sessionManager.eraseAccount(await signIn());
+  await sessionManager.eraseAccount((await signIn()).initialProfile);
 
   expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1);
 });
@@ -157,7 +161,63 @@ it('deletes the cached files of an erased account', async () => {
 it('deletes the database file of an erased account when the cached files cannot be deleted', async () => {
   services.deleteCachedFiles.mockRejectedValue(new Error('file is locked'));
 
-  await sessionManager.eraseAccount(await signIn());
+  await sessionManager.eraseAccount((await signIn()).initialProfile);
 
   expect(services.databaseFiles.databasesByFileName.size).toBe(0);
+});
+
+describe('when the account may have been deleted on another device', () => {
+  const DELETED_RESPONSE = { status: 200, body: { isDeleted: true } };
+
+  async function refuseTokens(session, deletionStatusResponse) {
+    server.expireAccessTokens();
+    server.setRoute('POST /auth/refresh', () => buildErrorResponse(401, 'invalid_refresh_token'));
+    server.setRoute('POST /auth/deletion-status', () => deletionStatusResponse);
+    await session.sync.syncNow();
+    await waitForDeletionCheck();
+  }
+
+  async function waitForDeletionCheck() {
+    await waitFor(() => expect(server.getRequests('POST /auth/deletion-status')).toHaveLength(1));
+    // The fakes use no timers, so the response is handled within this turn of the event loop.
+    await setImmediate();
+  }
+
+  it('deletes the database file once the server confirms it', async () => {
+    await refuseTokens(await signIn(), DELETED_RESPONSE);
+
+    expect(services.databaseFiles.databasesByFileName.size).toBe(0);
+  });
+
+  it('erases the drafts once the server confirms it', async () => {
+    const session = await signIn();
+    session.unsentText.setDraft('thread', 'See you at 8:40');
+
+    await refuseTokens(session, DELETED_RESPONSE);
+
+    const { state } = await openUnsentTextStore(session.initialProfile.id);
+    expect(state.getState().drafts).toEqual({});
+  });
+
+  it('deletes the database file of a signed-out account at the next start', async () => {
+    await sessionManager.signOut(await signIn());
+    server.setRoute('POST /auth/deletion-status', () => DELETED_RESPONSE);
+
+    await sessionManager.restoreSession();
+    await waitForDeletionCheck();
+
+    expect(services.databaseFiles.databasesByFileName.size).toBe(0);
+  });
+
+  it.each([
+    ['a denial', { status: 200, body: { isDeleted: false } }],
+    ['the page of a captive portal', { status: 200, body: '<html></html>' }],
+    ['a 401', buildErrorResponse(401, 'unauthorized')],
+    ['a 404', buildErrorResponse(404, 'not_found')],
+    ['a 500', buildErrorResponse(500, 'internal_error')],
+  ])('keeps the database file after %s', async (_title, response) => {
+    await refuseTokens(await signIn(), response);
+
+    expect(services.databaseFiles.databasesByFileName.size).toBe(1);
+  });
 });

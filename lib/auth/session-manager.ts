@@ -1,18 +1,25 @@
-import type { AuthResponse } from '@niblick/domain';
+import type { AccountKey, AuthResponse, DeletionStatus } from '@niblick/domain';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { getDatabaseFileName, openSession, type Session } from '@/lib/auth/session';
+import {
+  addStoredAccount,
+  hasStoredAccount,
+  listStoredAccounts,
+  removeStoredAccount,
+} from '@/lib/auth/stored-accounts';
 import { deleteCredentials, loadCredentials, saveCredentials } from '@/lib/auth/stored-credentials';
+import { eraseUnsentText } from '@/lib/data/unsent-text-store';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { hideToast } from '@/lib/toast';
 
 export type SessionState =
   | { status: 'loading' }
   | { status: 'failed' }
-  /** `notice` is the server's reason when it ended the sign-in. */
+  /** `notice` says why the sign-in ended, unless the user signed out. */
   | { status: 'signed_out'; notice: string | null }
   | { status: 'signed_in'; session: Session };
 
@@ -26,8 +33,8 @@ export type SessionManager = {
   startSession(credentials: AuthResponse): Promise<void>;
   /** Keeps the account's database file, so that unsynced changes upload at its next sign-in. */
   signOut(session: Session): Promise<void>;
-  /** Signs out and deletes the account's database file. Call it after the server deleted the account. */
-  eraseAccount(session: Session): Promise<void>;
+  /** Signs `account` out and erases its data here. Call it only after the server has deleted it. */
+  eraseAccount(account: AccountKey): Promise<void>;
 };
 
 export function createSessionManager(
@@ -38,17 +45,22 @@ export function createSessionManager(
   // Serializes sign-in, sign-out and token writes, so that a late refresh cannot undo a sign-out.
   const mutex = new Mutex();
 
+  function getCurrentSession(): Session | null {
+    const currentState = state.getState();
+    return currentState.status === 'signed_in' ? currentState.session : null;
+  }
+
   /** Runs `operation` only if `session` is still the current session when its turn comes. */
   function runIfCurrent(session: Session, operation: () => Promise<void>): Promise<void> {
     return mutex.runExclusive(async () => {
-      const currentState = state.getState();
-      if (currentState.status === 'signed_in' && currentState.session === session) {
+      if (getCurrentSession() === session) {
         await operation();
       }
     });
   }
 
   async function activateSession(credentials: AuthResponse): Promise<void> {
+    await addStoredAccount(credentials.profile);
     const session: Session = await openSession({
       credentials,
       publicApi,
@@ -56,8 +68,10 @@ export function createSessionManager(
       tokenListeners: {
         onRefreshed: (refreshed) =>
           runIfCurrent(session, () => saveCredentials(secureStore, refreshed)),
-        onRefreshRefused: (error) =>
-          runIfCurrent(session, () => endSession(session, getErrorMessage(error))),
+        onRefreshRefused: async (error) => {
+          await runIfCurrent(session, () => endSession(session, getErrorMessage(error)));
+          await eraseDeletedAccounts();
+        },
       },
     });
     state.setState({ status: 'signed_in', session }, true);
@@ -82,6 +96,7 @@ export function createSessionManager(
       } else {
         await activateSession(credentials);
       }
+      void eraseDeletedAccounts();
     } catch (error) {
       console.error('restoreSession failed', error);
       state.setState({ status: 'failed' }, true);
@@ -89,11 +104,9 @@ export function createSessionManager(
   }
 
   async function closeSession(): Promise<void> {
-    const currentState = state.getState();
+    const session = getCurrentSession();
     state.setState({ status: 'loading' }, true);
-    if (currentState.status === 'signed_in') {
-      await currentState.session.close();
-    }
+    await session?.close();
   }
 
   async function startSession(credentials: AuthResponse): Promise<void> {
@@ -109,11 +122,36 @@ export function createSessionManager(
       .catch(() => undefined);
   }
 
-  async function eraseAccount(session: Session): Promise<void> {
-    // The deletion may already have ended the session, through a refused refresh.
-    await runIfCurrent(session, () => endSession(session, null));
-    await session.unsentText.erase();
-    await databaseFiles.delete(getDatabaseFileName(session.initialProfile.id));
+  async function eraseAccount({ id, email }: AccountKey): Promise<void> {
+    const session = getCurrentSession();
+    if (session?.initialProfile.id === id) {
+      await endSession(session, null);
+    }
+    // The deleting device can learn of the deletion twice: from its request and from a refresh.
+    if (await hasStoredAccount(id)) {
+      await eraseUnsentText(id);
+      await databaseFiles.delete(getDatabaseFileName(id));
+      await removeStoredAccount(id);
+    }
+    if (state.getState().status === 'signed_out') {
+      const notice = `The account ${email} has been deleted.`;
+      state.setState({ status: 'signed_out', notice }, true);
+    }
+  }
+
+  /** Erases each signed-out account whose deletion the server confirms. Never rejects. */
+  async function eraseDeletedAccounts(): Promise<void> {
+    try {
+      for (const account of await listStoredAccounts()) {
+        if (account.id === getCurrentSession()?.initialProfile.id) continue;
+        const status = await publicApi.post<DeletionStatus>('/auth/deletion-status', account);
+        if (status.isDeleted) {
+          await mutex.runExclusive(() => eraseAccount(account));
+        }
+      }
+    } catch {
+      // The data stays, and the next start asks again.
+    }
   }
 
   return {
@@ -123,6 +161,6 @@ export function createSessionManager(
     closeSession: () => mutex.runExclusive(closeSession),
     startSession: (credentials) => mutex.runExclusive(() => startSession(credentials)),
     signOut: (session) => runIfCurrent(session, () => signOut(session)),
-    eraseAccount,
+    eraseAccount: (account) => mutex.runExclusive(() => eraseAccount(account)),
   };
 }

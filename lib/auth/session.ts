@@ -98,6 +98,7 @@ export async function openSession({
 
   async function closeSession(): Promise<void> {
     sync.stop();
+    unsentText.close();
     for (const unsubscribe of unsubscribeFunctions) {
       unsubscribe();
     }

@@ -33,10 +33,7 @@ export function createTokenManager(
       credentials = newCredentials;
       return credentials.accessToken;
     } catch (error) {
-      if (
-        hasErrorCode(error, 'invalid_refresh_token') ||
-        hasErrorCode(error, 'account_suspended')
-      ) {
+      if (hasErrorCode(error, 'invalid_refresh_token')) {
         listeners.onRefreshRefused(error);
       }
       throw error;

@@ -43,7 +43,7 @@ export function useAccountActions(): AccountActions {
 
     async deleteAccount(request) {
       await api.delete('/me', request);
-      await sessionManager.eraseAccount(session);
+      await sessionManager.eraseAccount(session.initialProfile);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { openUnsentTextStore } from '@/lib/data/unsent-text-store';
+import { eraseUnsentText, openUnsentTextStore } from '@/lib/data/unsent-text-store';
 
 async function openStoreWithDraft(profileId: string) {
   const store = await openUnsentTextStore(profileId);
@@ -45,9 +45,18 @@ it('shows one account nothing of another’s', async () => {
 });
 
 it('restores nothing after it is erased', async () => {
-  const store = await openStoreWithDraft('dana');
+  await openStoreWithDraft('dana');
 
-  await store.erase();
+  await eraseUnsentText('dana');
 
   expect((await readStoredState('dana')).drafts).toEqual({});
+});
+
+it('writes nothing after it is closed', async () => {
+  const store = await openUnsentTextStore('lee');
+  store.close();
+
+  store.setDraft('thread', 'See you at 8:40');
+
+  expect((await readStoredState('lee')).drafts).toEqual({});
 });

@@ -21,19 +21,31 @@ export type UnsentTextStore = {
   queueDraft(threadId: string): Promise<boolean>;
   setMessageStatus(messageId: string, status: UnsentMessage['status']): void;
   removeMessages(messageIds: string[]): void;
-  erase(): Promise<void>;
+  /** Stops writing, so that a request that ends later cannot bring erased text back. */
+  close(): void;
 };
+
+function getStorageKey(profileId: string): string {
+  return `unsent-text:${profileId}`;
+}
+
+export function eraseUnsentText(profileId: string): Promise<void> {
+  return AsyncStorage.removeItem(getStorageKey(profileId));
+}
 
 /**
  * Opens the account's drafts and unconfirmed messages. They exist only on this device, so unlike
  * the query cache they are written at every change, never expire and survive a sign-out.
  */
 export async function openUnsentTextStore(profileId: string): Promise<UnsentTextStore> {
-  const storageKey = `unsent-text:${profileId}`;
+  let isOpen = true;
   const state = createStore(
     persist((): UnsentText => ({ drafts: {}, messages: [] }), {
-      name: storageKey,
-      storage: createJSONStorage(() => AsyncStorage),
+      name: getStorageKey(profileId),
+      storage: createJSONStorage(() => ({
+        ...AsyncStorage,
+        setItem: (key, json) => (isOpen ? AsyncStorage.setItem(key, json) : undefined),
+      })),
       skipHydration: true,
     }),
   );
@@ -86,10 +98,8 @@ export async function openUnsentTextStore(profileId: string): Promise<UnsentText
       if (otherMessages.length < messages.length) void saveChanges({ messages: otherMessages });
     },
 
-    async erase() {
-      // A request that ends later would otherwise write the text in memory back.
-      await saveChanges(state.getInitialState());
-      await AsyncStorage.removeItem(storageKey);
+    close() {
+      isOpen = false;
     },
   };
 }

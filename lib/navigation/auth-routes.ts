@@ -6,6 +6,7 @@ export type AuthParamList = {
   SignUp: { email: string };
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
+  SuspendedAccount: { email: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthParamList> = NativeStackScreenProps<

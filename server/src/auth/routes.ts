@@ -5,6 +5,7 @@ import {
   refreshRequestSchema,
   signInRequestSchema,
   signUpRequestSchema,
+  type AccountKey,
   type AuthResponse,
   type DeletionStatus,
 } from '@niblick/domain';
@@ -82,7 +83,8 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
   routes.post('/auth/delete-account', validateInput('json', signInRequestSchema), async (c) => {
     const user = await getUserByCredentials(c, dependencies, c.req.valid('json'));
     await deleteAccount(dependencies, user);
-    return c.body(null, 204);
+    const account: AccountKey = { id: user.id, email: user.email };
+    return c.json(account);
   });
 
   routes.post('/auth/deletion-status', validateInput('json', accountKeySchema), async (c) => {
