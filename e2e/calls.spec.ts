@@ -49,7 +49,7 @@ test('a call from a thread appears in that thread when it ends', async ({ openAp
 
   await pressButton(alexPage, 'End');
 
-  await expect(getVisibleText(alexPage, /^Video call · \d+ sec$/)).toBeVisible();
+  await expect(getVisibleText(alexPage, /^Video call · \d+ (sec|min)$/)).toBeVisible();
 });
 
 test('a call about a round names it to the callee', async ({ browser, openApp }) => {

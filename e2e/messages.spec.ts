@@ -86,7 +86,7 @@ test('the open thread becomes read-only after an unfollow', async ({ openApp }) 
 
   await callApi(robin, 'DELETE', `/follows/${alex.profile.id}`);
 
-  await expect(page.getByText('This conversation is read-only')).toBeVisible();
+  await expect(page.getByText('You can write again once you follow each other')).toBeVisible();
   await expect(page.getByRole('textbox')).toBeHidden();
 });
 
@@ -96,7 +96,7 @@ test('a reply removes the thread from Awaiting reply', async ({ openApp }) => {
   const page = await openApp(alex);
   await openSocialTab(page);
   await page.getByRole('checkbox', { name: 'Awaiting reply' }).click();
-  await page.getByRole('button', { name: 'Robin Shaw' }).click();
+  await page.getByRole('button', { name: 'Robin Shaw · ' }).click();
 
   await submitMessage(page, 'Seven iron');
   await page.getByRole('button', { name: 'Back' }).click();

@@ -6,17 +6,18 @@ import { PagedList } from '@/components/social/paged-list';
 import { ProfileHeader } from '@/components/social/profile/profile-header';
 import { ProfileMenuButton } from '@/components/social/profile/profile-menu-button';
 import { SocialFallbackScreen } from '@/components/social/query-states';
+import { NoticeBoardEmblem } from '@/components/ui/emblems';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { StackHeader } from '@/components/ui/stack-header';
-import { StateIcon, StateLayout } from '@/components/ui/state-layout';
 import { SIZE, SPACING } from '@/constants/theme';
 import { useFeed } from '@/lib/data/shared-records';
 import { useSocialProfile } from '@/lib/data/social-profiles';
 import type { StackScreenProps } from '@/lib/navigation/routes';
 
-const PANEL_SKELETON_HEIGHT = 112;
+const PANEL_SKELETON_HEIGHT = 200;
 
 export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElement {
   const { profileId } = route.params;
@@ -37,12 +38,7 @@ export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElem
   return (
     <Screen
       key={profileId}
-      header={
-        <StackHeader
-          title="Profile"
-          action={<ProfileMenuButton profile={profile} hasProfileLink={false} />}
-        />
-      }
+      header={<StackHeader title="Profile" action={<ProfileMenuButton profile={profile} />} />}
       scroll={false}
       padded={false}
     >
@@ -56,10 +52,10 @@ export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElem
         }
         renderItem={(record) => <FeedRow record={record} showsOwner={false} />}
         emptyState={
-          <StateLayout
-            illustration={<StateIcon name="flag-triangle-right" />}
+          <EmptyState
+            emblem={<NoticeBoardEmblem />}
             title="Nothing shared yet"
-            message="Published golf will appear here."
+            message="Published rounds and practice will appear here."
           />
         }
         skeleton={<FeedSkeleton />}
@@ -72,7 +68,6 @@ function ProfileSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={PANEL_SKELETON_HEIGHT} radius="lg" />
-      <Skeleton width="55%" height={SPACING.xxxl} />
       <Skeleton height={SIZE.button} radius="md" />
     </SkeletonGroup>
   );

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { formatInvitation } from '@/lib/format/invitation';
 import { navigateTo, renderApp } from '@/test/render-app';
 import { MUTUAL_PROFILE, setListResponse } from '@/test/social';
 
@@ -17,6 +18,12 @@ it('ignores the case, spaces and hyphens of an ID', async () => {
   await screen.findByText('Robin');
 
   expect(server.getRequests('GET /profiles')).toMatchObject([{ query: { friendId: 'RBN42ABC' } }]);
+});
+
+it('finds the ID in a pasted invitation', async () => {
+  await searchFriendId(formatInvitation('RBN42ABC'));
+
+  expect(screen.getByDisplayValue('RBN4 2ABC')).toBeOnTheScreen();
 });
 
 it('explains why a submitted ID is too short', async () => {

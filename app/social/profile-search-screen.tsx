@@ -10,14 +10,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { FriendIdCard } from '@/components/settings/friend-id-card';
 import { PagedList } from '@/components/social/paged-list';
 import { ProfileRow } from '@/components/social/profile/profile-row';
+import { MagnifierEmblem } from '@/components/ui/emblems';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { StackHeader } from '@/components/ui/stack-header';
-import { StateIcon, StateLayout } from '@/components/ui/state-layout';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { useProfile } from '@/lib/data/profile';
 import { useProfileSearch } from '@/lib/data/social-profiles';
+import { stripInvitation } from '@/lib/format/invitation';
 
 /** Searches as soon as the text is a whole friend ID. */
 export function ProfileSearchScreen(): ReactElement {
@@ -27,7 +29,7 @@ export function ProfileSearchScreen(): ReactElement {
   const shouldShowError = isSubmitted || normalizeFriendId(text).length >= FRIEND_ID_LENGTH;
 
   function handleChangeText(newText: string): void {
-    setText(newText);
+    setText(stripInvitation(newText));
     setIsSubmitted(false);
   }
 
@@ -46,6 +48,7 @@ export function ProfileSearchScreen(): ReactElement {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        keyboardType="ascii-capable"
         enterKeyHint="search"
         containerStyle={styles.section}
       />
@@ -62,8 +65,8 @@ function SearchResult({ friendId }: { friendId: string }): ReactElement {
       query={query}
       renderItem={(profile) => <ProfileRow profile={profile} />}
       emptyState={
-        <StateLayout
-          illustration={<StateIcon name="user-search" />}
+        <EmptyState
+          emblem={<MagnifierEmblem />}
           title="No golfer with that ID"
           message={`Check ${formatFriendId(friendId)} with your friend, then try again.`}
         />

@@ -2,7 +2,7 @@ import type { SharedRecordType } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CallAboutButton } from '@/components/calls/call-buttons';
+import { CallAboutButton } from '@/components/calls/call-about-button';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
 import { Board } from '@/components/social/board/board';
 import { PostComposer } from '@/components/social/board/post-composer';

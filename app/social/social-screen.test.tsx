@@ -7,6 +7,7 @@ import {
   buildSharedPractice,
   buildThread,
   emitServerEvent,
+  MUTUAL_PROFILE,
   setListResponse,
   setResponse,
   THREAD_ID,
@@ -44,6 +45,35 @@ it('loads the threads on Try again after an error', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('Good game')).toBeOnTheScreen();
+});
+
+it('starts the first thread from a mutual follower in the empty list', async () => {
+  const { server } = await renderApp();
+  setListResponse(server, 'GET /threads', []);
+  setListResponse(server, 'GET /follows', [MUTUAL_PROFILE]);
+  setResponse(server, 'POST /threads', buildThread({ lastMessage: null }));
+  setResponse(server, `GET /threads/${THREAD_ID}`, buildThread({ lastMessage: null }));
+  setListResponse(server, `GET /threads/${THREAD_ID}/messages`, []);
+  await openSocialTab();
+
+  fireEvent.press(await screen.findByLabelText('Message Robin'));
+
+  expect(await screen.findByText('Say hello')).toBeOnTheScreen();
+});
+
+it('opens a cached thread from a mutual follower while offline', async () => {
+  const { server } = await renderApp();
+  setListResponse(server, 'GET /threads', [buildThread()]);
+  setListResponse(server, 'GET /follows', [MUTUAL_PROFILE]);
+  await openSocialTab();
+  await screen.findByText('Good game');
+  fireEvent.press(screen.getByText('Friends'));
+  const messageButton = await screen.findByLabelText('Message Robin');
+  server.isReachable = false;
+
+  fireEvent.press(messageButton);
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
 });
 
 it('opens the thread of a pressed push', async () => {

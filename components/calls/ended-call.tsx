@@ -8,15 +8,11 @@ import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useCallController, useStartCall } from '@/lib/calls/call-context';
 import { useOpenThread } from '@/lib/data/threads';
 import { describeCallEnd } from '@/lib/format/call';
-import { useStackNavigation } from '@/lib/navigation/routes';
 
 export function EndedCall({ call }: { call: Call }): ReactElement {
-  const navigation = useStackNavigation();
   const { dispatch } = useCallController();
   const startCall = useStartCall();
-  const openThread = useOpenThread((threadId) =>
-    navigation.navigate('Thread', { threadId }, { pop: true }),
-  );
+  const openThread = useOpenThread();
   const { title, message } = describeCallEnd(call);
   const canMessage = call.endReason !== 'offline' && call.endReason !== 'refused';
 

@@ -32,7 +32,7 @@ export function LiveCall({ call, media }: LiveCallProps): ReactElement {
     <CallSurface background={<CallBackdrop call={call} media={media} />}>
       <View style={styles.header}>
         <View style={styles.peer}>
-          {!hasConnected && <ProfileAvatar profile={call.peer} />}
+          {!hasConnected && <ProfileAvatar profile={call.peer} isOnBrand />}
           <View style={styles.shrink}>
             <AppText role="heading" variant="headline" color="onMedia" numberOfLines={1}>
               {call.peer.displayName}

@@ -1,13 +1,11 @@
 import type { Call } from '@niblick/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import type { IconName } from '@/components/ui/icon';
+import { VideoCameraEmblem } from '@/components/ui/emblems';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
-import { StateIcon, StateLayout } from '@/components/ui/state-layout';
-import { SPACING } from '@/constants/theme';
 import { useCallController } from '@/lib/calls/call-context';
 import { useDeviceServices } from '@/lib/device/device-services';
 
@@ -17,7 +15,6 @@ export function PermissionExplanation({ call }: { call: Call }): ReactElement {
 
   return (
     <PermissionLayout
-      icons={['video', 'mic']}
       title="Be seen and heard"
       message={`Your phone will ask for the camera and microphone, so that ${call.peer.displayName} can see and hear you. Niblick never records a call.`}
     >
@@ -34,9 +31,9 @@ export function PermissionDenied({ call }: { call: Call }): ReactElement {
 
   return (
     <PermissionLayout
-      icons={deniedDevices.map((device) => (device === 'camera' ? 'video-off' : 'mic-off'))}
+      isDenied
       title={`Calls need your ${deviceNames}`}
-      message={`Allow Niblick to use the ${deviceNames} in Settings, then try again.`}
+      message={`Allow Niblick to use the ${deviceNames} in your phone’s Settings, then try again.`}
     >
       <Button label="Open Settings" icon="settings" onPress={webRtc.openPermissionSettings} />
       <Button
@@ -49,31 +46,21 @@ export function PermissionDenied({ call }: { call: Call }): ReactElement {
 }
 
 type PermissionLayoutProps = {
-  icons: IconName[];
+  isDenied?: boolean;
   title: string;
   message: string;
   children: ReactNode;
 };
 
 function PermissionLayout({
-  icons,
+  isDenied,
   title,
   message,
   children,
 }: PermissionLayoutProps): ReactElement {
-  const illustration = (
-    <View style={styles.icons}>
-      {icons.map((name) => (
-        <StateIcon key={name} name={name} />
-      ))}
-    </View>
-  );
-
   return (
     <Screen header={<StackHeader title="Video call" leading="close" />} footer={children}>
-      <StateLayout illustration={illustration} title={title} message={message} />
+      <EmptyState emblem={<VideoCameraEmblem isOff={isDenied} />} title={title} message={message} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ icons: { flexDirection: 'row', gap: SPACING.md } });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CallControlRow } from '@/components/calls/call-control';
 import { CallSurface } from '@/components/calls/call-surface';
 import { PeerPortrait } from '@/components/calls/peer-portrait';
+import { getTitleVariant } from '@/components/social/title-variant';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
@@ -44,7 +45,13 @@ export function PortraitLayout({
         >
           {kicker}
         </AppText>
-        <AppText role="heading" variant="title" color="onBrand" align="center" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={getTitleVariant(title)}
+          color="onBrand"
+          align="center"
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {detail}

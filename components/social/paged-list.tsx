@@ -75,6 +75,7 @@ export function PagedList<Item extends { id: string }>({
         // The default would keep a new first item above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onScroll={onScroll}

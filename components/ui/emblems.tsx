@@ -229,3 +229,40 @@ export function EmptyTeeEmblem(): ReactElement {
     </OutlinedGroup>
   );
 }
+
+export function VideoCameraEmblem({ isOff = false }: { isOff?: boolean }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <OutlinedGroup>
+      <Path d="M0 -32L-22 12M0 -32L22 12M0 -32V20" stroke={colors.primary} strokeWidth={2} />
+      <Rect x={-7} y={-38} width={14} height={8} rx={2} />
+      <Path d="M22 -60L42 -70V-40L22 -50Z" fill={colors.flag} />
+      <Rect x={-32} y={-73} width={56} height={36} rx={7} fill={colors.barFront} />
+      <Circle cx={-4} cy={-55} r={11} />
+      {isOff ? (
+        <Path d="M-8.5 -59.5l9 9M0.5 -59.5l-9 9" strokeWidth={2} />
+      ) : (
+        <Circle cx={-4} cy={-55} r={5} fill={colors.flag} />
+      )}
+    </OutlinedGroup>
+  );
+}
+
+/** The white stakes that mark out of bounds. */
+export function BoundaryStakesEmblem(): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <OutlinedGroup>
+      <Path d="M-44 -26Q-22 2 0 -14Q22 2 44 -26" fill="none" stroke={colors.primary} />
+      {['-44 4', '0 16', '44 4'].map((position) => (
+        <G key={position} transform={`translate(${position})`}>
+          <Ellipse rx={9} ry={3} fill={colors.brandShadow} stroke="none" />
+          <Path d="M-5 0V-48H5V0Z" />
+          <Path d="M-5 -48V-56L0 -62L5 -56V-48Z" fill={colors.flag} />
+        </G>
+      ))}
+    </OutlinedGroup>
+  );
+}

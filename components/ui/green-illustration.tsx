@@ -7,7 +7,9 @@ import { buildContourPath } from '@/lib/contour';
 import { useTheme } from '@/lib/theme';
 
 const MAX_HEIGHT = 184;
-const WINDOW_HEIGHT_FRACTION = 0.22;
+/** Left for the headers, text and button around the illustration, which takes a share of the rest. */
+const RESERVED_HEIGHT = 300;
+const FREE_HEIGHT_FRACTION = 0.36;
 const EMBLEM_SCALE = 1.4;
 const GREEN_PATH = buildContourPath(104);
 
@@ -15,7 +17,10 @@ const GREEN_PATH = buildContourPath(104);
 export function GreenIllustration({ emblem }: { emblem: ReactElement }): ReactElement {
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, windowHeight * WINDOW_HEIGHT_FRACTION);
+  const height = Math.min(
+    MAX_HEIGHT,
+    Math.max(0, windowHeight - RESERVED_HEIGHT) * FREE_HEIGHT_FRACTION,
+  );
 
   return (
     <Svg aria-hidden width="100%" height={height} viewBox="-150 -110 300 184">

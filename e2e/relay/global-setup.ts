@@ -9,7 +9,10 @@ export default async function startRelayAndServers(): Promise<() => Promise<void
     ICE_TRANSPORT_POLICY: 'relay',
     E2E_RELAY_PID: relay.pid,
   });
-  const stopServers = await startServers();
+  const stopServers = await startServers().catch(async (error: unknown) => {
+    await relay.stop();
+    throw error;
+  });
 
   return async function stopRelayAndServers() {
     await stopServers();

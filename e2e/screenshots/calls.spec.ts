@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ClientEvent, ServerEvent } from '@niblick/domain';
 
 import {
+  captureScreen,
   captureState,
   createMutualFollowers,
   createSharedRound,
@@ -11,14 +12,13 @@ import {
   type OpenApp,
   openProfile,
   openSharedRecord,
-  openThread,
   pressButton,
-  sendMessage,
   setOffline,
   test,
 } from '../support';
 import { acceptCall, callFromProfile, waitForDecodedMedia, openFriendApps } from '../support/calls';
 import { setCameraScene } from './fake-camera';
+import { applyFontScale } from './font-scale';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -42,17 +42,6 @@ async function openScriptedApp(
   await setCameraScene(page, 'evening');
   return { page, robin };
 }
-
-test('buttons', async ({ openApp }) => {
-  const { alex, robin } = await createMutualFollowers();
-  await sendMessage(robin, alex, 'That birdie on the 6th! What club?');
-  const page = await openApp(alex);
-  await openThread(page, robin);
-  await captureState(page, 'What club?', 'call-button-thread');
-  await pressButton(page, 'Back');
-  await openProfile(page, robin);
-  await captureState(page, 'Nothing shared yet', 'call-button-profile');
-});
 
 test('call about a stranger’s round', async ({ browser, openApp }) => {
   const robin = await createTestUser({ displayName: 'Robin Shaw' });
@@ -112,6 +101,8 @@ test('outgoing', async ({ openApp }) => {
   await callFromProfile(page, robin);
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 540);
   await captureState(page, 'Calling…', 'call-outgoing');
+  await applyFontScale(page, 2);
+  await captureScreen(page, 'large-text-call');
 });
 
 test('connecting', async ({ openApp }) => {
@@ -155,6 +146,8 @@ test('camera unavailable', async ({ openApp }) => {
   });
   await callFromProfile(page, robin);
   await captureState(page, 'Your camera didn’t start', 'call-camera-unavailable');
+  await applyFontScale(page, 2);
+  await captureScreen(page, 'large-text-call-ended');
 });
 
 test('offline', async ({ openApp }) => {
@@ -173,7 +166,6 @@ test('a whole call', async ({ browser, openApp }) => {
   await setCameraScene(robinPage, 'sunny');
   await createSharedRound(browser, robin);
   await openSharedRecord(alexPage, robin, 'Heron Marsh');
-  await captureState(alexPage, 'Call about this', 'call-button-record');
 
   await pressButton(alexPage, 'Call about this');
   await acceptCall(robinPage, alexPage);

@@ -50,7 +50,7 @@ export async function openSocialTab(page: Page): Promise<void> {
 /** Starts on a tab. The thread must have a message. */
 export async function openThread(page: Page, { profile }: TestUser): Promise<void> {
   await openSocialTab(page);
-  await page.getByRole('button', { name: profile.displayName }).click();
+  await page.getByRole('button', { name: `${profile.displayName} · ` }).click();
 }
 
 /** Starts on a tab. */

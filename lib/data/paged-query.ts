@@ -47,14 +47,14 @@ export function usePagedQuery<PageType extends Page<unknown>>(
 }
 
 /** Searches every cached list whose key starts with `queryKey`. */
-export function findCachedItem<Item extends { id: string }>(
+export function findCachedItem<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  id: string,
+  isMatch: (item: Item) => boolean,
 ): Item | undefined {
   const lists = queryClient.getQueriesData<InfiniteData<Page<Item>>>({ queryKey });
   const pages = lists.flatMap(([, data]) => data?.pages ?? []);
-  return pages.flatMap((page) => page.items).find((item) => item.id === id);
+  return pages.flatMap((page) => page.items).find(isMatch);
 }
 
 /** Applies `update` to each page of every cached list whose key starts with `queryKey`. */

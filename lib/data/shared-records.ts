@@ -24,6 +24,7 @@ export function useSharedRecord({
       if (record === null) evictRecords(queryClient, (cachedRecord) => cachedRecord.id === id);
       return record;
     },
-    initialData: () => findCachedItem<SharedRecord>(queryClient, SOCIAL_KEYS.feeds, id),
+    initialData: () =>
+      findCachedItem<SharedRecord>(queryClient, SOCIAL_KEYS.feeds, (record) => record.id === id),
   });
 }

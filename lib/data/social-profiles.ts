@@ -37,7 +37,11 @@ export function useSocialProfile(profileId: string): UseQueryResult<SocialProfil
     queryKey: [...SOCIAL_KEYS.profile, profileId],
     queryFn: () => fetchSocialProfile(session, profileId),
     initialData: () =>
-      findCachedItem<SocialProfile>(session.queryClient, SOCIAL_KEYS.follows, profileId),
+      findCachedItem<SocialProfile>(
+        session.queryClient,
+        SOCIAL_KEYS.follows,
+        ({ id }) => id === profileId,
+      ),
   });
 }
 

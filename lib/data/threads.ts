@@ -5,6 +5,7 @@ import { useSession } from '@/lib/auth/session-context';
 import { findCachedItem, type PagedQuery, usePagedQuery } from '@/lib/data/paged-query';
 import { catchNotFound, evictProfile, SOCIAL_KEYS } from '@/lib/data/social-cache';
 import { useSocialWrite } from '@/lib/data/social-requests';
+import { useStackNavigation } from '@/lib/navigation/routes';
 
 const NO_UNREAD_TOTALS: UnreadTotals = { messageCount: 0, threadCount: 0 };
 
@@ -36,20 +37,34 @@ export function useThread(threadId: string): UseQueryResult<Thread | null> {
       if (thread === null && cachedThread) evictProfile(queryClient, cachedThread.profile.id);
       return thread;
     },
-    initialData: () => findCachedItem<Thread>(queryClient, SOCIAL_KEYS.threads, threadId),
+    initialData: () =>
+      findCachedItem<Thread>(queryClient, SOCIAL_KEYS.threads, ({ id }) => id === threadId),
   });
 }
 
-/** Finds or creates the thread with a profile, and passes its ID to `onOpen`. */
-export function useOpenThread(
-  onOpen: (threadId: string) => void,
-): (profileId: string) => Promise<boolean> {
+/** Shows the thread with a profile. One that is not cached is found or created by the server. */
+export function useOpenThread(): (profileId: string) => Promise<void> {
   const { api, queryClient } = useSession();
+  const navigation = useStackNavigation();
   const runWrite = useSocialWrite();
-  return (profileId) =>
-    runWrite(async () => {
+
+  function showThread(thread: Thread): void {
+    // The user may have left the screen during the request.
+    if (navigation.isFocused())
+      navigation.navigate('Thread', { threadId: thread.id }, { pop: true });
+  }
+
+  return async (profileId) => {
+    const cachedThread = findCachedItem<Thread>(
+      queryClient,
+      SOCIAL_KEYS.threads,
+      ({ profile }) => profile.id === profileId,
+    );
+    if (cachedThread) return showThread(cachedThread);
+    await runWrite(async () => {
       const thread = await api.post<Thread>('/threads', { profileId });
       queryClient.setQueryData([...SOCIAL_KEYS.thread, thread.id], thread);
-      onOpen(thread.id);
+      showThread(thread);
     });
+  };
 }

@@ -1,7 +1,9 @@
 import type { Call, CallTopic } from '@niblick/domain';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import { formatRecordDate } from '@/lib/format/dates';
+import { formatCallLength } from '@/lib/format/social';
 import { joinDetails } from '@/lib/format/text';
 
 /** Returns "0:07", "12:30" or "1:02:03". */
@@ -23,7 +25,7 @@ export function describeCallEnd(call: Call): { title: string; message?: string }
   const duration =
     connectedAt === undefined || endedAt === undefined
       ? undefined
-      : formatElapsedTime(endedAt - connectedAt);
+      : formatCallLength(differenceInSeconds(endedAt, connectedAt));
 
   switch (call.endReason) {
     case 'declined':

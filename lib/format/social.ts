@@ -43,7 +43,7 @@ export function describeRelationship(relationship: Relationship): string | undef
   return relationship.isFollowing ? 'You follow them' : undefined;
 }
 
-function formatCallLength(seconds: number): string {
+export function formatCallLength(seconds: number): string {
   return seconds < secondsInMinute
     ? `${seconds} sec`
     : formatMinutes(Math.round(seconds / secondsInMinute));

@@ -40,14 +40,7 @@ export function FeedRow({ record, showsOwner = true }: FeedRowProps): ReactEleme
           <AppText variant="detailStrong" numberOfLines={1} style={styles.fill}>
             {owner.displayName}
           </AppText>
-          {postCount > 0 && (
-            <View style={styles.postCount}>
-              <Icon name="message-circle" size="sm" color="secondaryText" />
-              <AppText variant="detail" color="secondaryText">
-                {formatCount(postCount, 'post')}
-              </AppText>
-            </View>
-          )}
+          <PostCount count={postCount} />
         </View>
       )}
       {record.type === 'round' ? (
@@ -55,7 +48,22 @@ export function FeedRow({ record, showsOwner = true }: FeedRowProps): ReactEleme
       ) : (
         <PracticeSummary practice={record.content} />
       )}
+      {!showsOwner && <PostCount count={postCount} />}
     </AppPressable>
+  );
+}
+
+function PostCount({ count }: { count: number }): ReactElement | null {
+  const styles = useStyles();
+
+  if (count === 0) return null;
+  return (
+    <View style={styles.postCount}>
+      <Icon name="message-circle" size="sm" color="secondaryText" />
+      <AppText variant="detail" color="secondaryText">
+        {formatCount(count, 'post')}
+      </AppText>
+    </View>
   );
 }
 

@@ -6,10 +6,15 @@ import { FilterRow } from '@/components/social/filter-row';
 import { PagedList } from '@/components/social/paged-list';
 import { FindFriendButton } from '@/components/social/profile/find-friend-button';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { NoticeBoardEmblem } from '@/components/ui/emblems';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useFeed } from '@/lib/data/shared-records';
 import { useStackNavigation } from '@/lib/navigation/routes';
+
+const SCOPE_OPTIONS = [
+  { value: 'everyone', label: 'Everyone' },
+  { value: 'following', label: 'Following' },
+] as const;
 
 export function FeedTab(): ReactElement {
   const [scope, setScope] = useState<FeedScope>('everyone');
@@ -17,18 +22,7 @@ export function FeedTab(): ReactElement {
 
   return (
     <>
-      <FilterRow>
-        <Chip
-          label="Everyone"
-          selected={scope === 'everyone'}
-          onPress={() => setScope('everyone')}
-        />
-        <Chip
-          label="Following"
-          selected={scope === 'following'}
-          onPress={() => setScope('following')}
-        />
-      </FilterRow>
+      <FilterRow options={SCOPE_OPTIONS} selectedValue={scope} onPress={setScope} />
       <PagedList
         key={scope}
         query={query}
@@ -46,7 +40,8 @@ function EmptyFeed({ scope }: { scope: FeedScope }): ReactElement {
   if (scope === 'following') {
     return (
       <EmptyState
-        title="Nothing from friends yet"
+        emblem={<NoticeBoardEmblem />}
+        title="No cards in yet"
         message="Rounds and practice from golfers you follow will appear here."
       >
         <FindFriendButton />
@@ -55,6 +50,7 @@ function EmptyFeed({ scope }: { scope: FeedScope }): ReactElement {
   }
   return (
     <EmptyState
+      emblem={<NoticeBoardEmblem />}
       title="Nothing shared yet"
       message="Be first on the tee: open a round in your log and publish it."
     >

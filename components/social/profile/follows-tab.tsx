@@ -6,13 +6,19 @@ import { PagedList } from '@/components/social/paged-list';
 import { FindFriendButton } from '@/components/social/profile/find-friend-button';
 import { ProfileRow } from '@/components/social/profile/profile-row';
 import { ShareIdButton } from '@/components/social/profile/share-id-button';
-import { Chip } from '@/components/ui/chip';
+import { GolfCartEmblem } from '@/components/ui/emblems';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useFollows } from '@/lib/data/social-profiles';
+
+const DIRECTION_OPTIONS = [
+  { value: 'following', label: 'Following' },
+  { value: 'followers', label: 'Followers' },
+] as const;
 
 const EMPTY_STATES: Record<FollowDirection, ReactElement> = {
   following: (
     <EmptyState
+      emblem={<GolfCartEmblem />}
       title="Find your fourball"
       message="Ask a friend for their eight-character ID, then follow them."
     >
@@ -21,6 +27,7 @@ const EMPTY_STATES: Record<FollowDirection, ReactElement> = {
   ),
   followers: (
     <EmptyState
+      emblem={<GolfCartEmblem />}
       title="No followers yet"
       message="Send your ID to the people you play with, so they can find you."
     >
@@ -35,18 +42,7 @@ export function FollowsTab(): ReactElement {
 
   return (
     <>
-      <FilterRow>
-        <Chip
-          label="Following"
-          selected={direction === 'following'}
-          onPress={() => setDirection('following')}
-        />
-        <Chip
-          label="Followers"
-          selected={direction === 'followers'}
-          onPress={() => setDirection('followers')}
-        />
-      </FilterRow>
+      <FilterRow options={DIRECTION_OPTIONS} selectedValue={direction} onPress={setDirection} />
       <PagedList
         key={direction}
         query={query}

@@ -4,49 +4,53 @@ import { StyleSheet, View } from 'react-native';
 
 import { FollowButton } from '@/components/social/profile/follow-button';
 import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
+import { getTitleVariant } from '@/components/social/title-variant';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { ContourPanel } from '@/components/ui/contour-panel';
+import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
 import { SPACING } from '@/constants/theme';
 import { useStartCall } from '@/lib/calls/call-context';
 import { useOwnProfileId, useSetFollowing } from '@/lib/data/social-profiles';
 import { useOpenThread } from '@/lib/data/threads';
 import { describeRelationship } from '@/lib/format/social';
-import { joinDetails } from '@/lib/format/text';
-import { useStackNavigation } from '@/lib/navigation/routes';
-
-/** A longer name takes smaller type, so that its words do not break on a small phone. */
-const MAX_TITLE_LENGTH = 16;
 
 export function ProfileHeader({ profile }: { profile: SocialProfile }): ReactElement {
   const isOwn = useOwnProfileId() === profile.id;
   const relationship = isOwn ? 'This is how others see you' : describeRelationship(profile);
-  const isLongName = profile.displayName.length > MAX_TITLE_LENGTH;
 
   return (
     <View style={styles.header}>
-      <ContourPanel>
-        <ProfileAvatar profile={profile} size="lg" isOnBrand />
+      <ContourPanel style={styles.card}>
+        <View style={styles.identity}>
+          <ProfileAvatar profile={profile} size="lg" isOnBrand />
+          <AppText
+            role="heading"
+            variant={getTitleVariant(profile.displayName)}
+            color="onBrand"
+            style={styles.name}
+          >
+            {profile.displayName}
+          </AppText>
+        </View>
+        <View style={styles.details}>
+          <AppText variant="label" color="flag">
+            ID {formatFriendId(profile.friendId)}
+          </AppText>
+          <AppText variant="listTitle" color="onBrand">
+            {relationship ?? 'You don’t follow them yet'}
+          </AppText>
+        </View>
       </ContourPanel>
-      <View>
-        <AppText role="heading" variant={isLongName ? 'headline' : 'title'}>
-          {profile.displayName}
-        </AppText>
-        <AppText variant="detail" color="secondaryText">
-          {joinDetails(`ID ${formatFriendId(profile.friendId)}`, relationship)}
-        </AppText>
-      </View>
       {!isOwn && <ProfileActions profile={profile} />}
     </View>
   );
 }
 
 function ProfileActions({ profile }: { profile: SocialProfile }): ReactElement {
-  const navigation = useStackNavigation();
   const setFollowing = useSetFollowing();
   const startCall = useStartCall();
-  const openThread = useOpenThread((threadId) => navigation.navigate('Thread', { threadId }));
+  const openThread = useOpenThread();
 
   if (isMutualFollow(profile)) {
     return (
@@ -84,4 +88,9 @@ function ProfileActions({ profile }: { profile: SocialProfile }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.xs },
+  card: { gap: SPACING.xl },
+  // A name that does not fit beside the avatar moves below it.
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  name: { flexShrink: 1 },
+  details: { gap: SPACING.xs, marginTop: SPACING.xl, marginRight: FLAG_CLEARANCE },
 });

@@ -7,13 +7,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useOwnProfileId, useSetFollowing } from '@/lib/data/social-profiles';
 import { useStackNavigation } from '@/lib/navigation/routes';
 
-type ProfileMenuButtonProps = { profile: SocialProfile; hasProfileLink?: boolean };
-
 /** The header menu of a screen that belongs to another user. Blocking them leaves the screen. */
-export function ProfileMenuButton({
-  profile,
-  hasProfileLink = true,
-}: ProfileMenuButtonProps): ReactElement | null {
+export function ProfileMenuButton({ profile }: { profile: SocialProfile }): ReactElement | null {
   const navigation = useStackNavigation();
   const ownProfileId = useOwnProfileId();
   const setFollowing = useSetFollowing();
@@ -21,13 +16,6 @@ export function ProfileMenuButton({
 
   function openMenu(): void {
     const actions: SheetAction[] = [];
-    if (hasProfileLink) {
-      actions.push({
-        label: 'View profile',
-        icon: 'user',
-        onPress: () => navigation.navigate('Profile', { profileId: profile.id }),
-      });
-    }
     if (profile.isFollowing) {
       actions.push({
         label: 'Unfollow',

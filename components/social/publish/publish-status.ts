@@ -47,7 +47,7 @@ export function getPublishStatus(
       return {
         tone: 'error',
         icon: 'circle-alert',
-        message: `Not approved: ${reviewReason}\nTo try again, edit it or publish it afresh.`,
+        message: `Not approved: ${reviewReason}\nTo try again, edit it, or switch publishing off and on.`,
       };
   }
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { QuotedText } from '@/components/social/safety/quoted-text';
 import { ReportSheet, type ReportTarget } from '@/components/social/safety/report-sheet';
@@ -26,6 +27,8 @@ export function useContentMenu(): ContentMenuState {
   const [isOpen, setIsOpen] = useState(false);
 
   function openMenu(newContent: MenuContent): void {
+    // A composer that kept its focus would bring the keyboard back between the menu and the report.
+    Keyboard.dismiss();
     setContent(newContent);
     setIsOpen(true);
   }

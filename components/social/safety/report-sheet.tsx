@@ -61,7 +61,7 @@ export function ReportSheet({ visible, target, onClose }: ReportSheetProps): Rea
         control={control}
         name="note"
         label="Note (optional)"
-        hint={`${target.author.displayName} won’t be told who sent this report.`}
+        hint="They won’t be told who reported them."
         multiline
       />
       {createReport.isError && (

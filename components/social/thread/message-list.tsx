@@ -4,7 +4,7 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { loadNextPage, NextPageButton } from '@/components/social/paged-list';
-import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
+import { AvatarPair } from '@/components/social/profile/avatar-pair';
 import { SocialFallback, StaleDataNotice } from '@/components/social/query-states';
 import { ContentMenu, useContentMenu } from '@/components/social/safety/content-menu';
 import { SentMessageRow } from '@/components/social/thread/sent-message-row';
@@ -31,6 +31,7 @@ export function MessageList({ thread, ref }: MessageListProps): ReactElement {
   const now = useNow();
   const messages = query.data?.items ?? [];
   const items = buildTimeline(messages, unsentMessages);
+  const hasWholeHistory = query.data !== undefined && !query.hasNextPage;
   useReadMarks(messages, useIsFocused());
 
   function renderItem(item: TimelineItem): ReactElement {
@@ -46,7 +47,7 @@ export function MessageList({ thread, ref }: MessageListProps): ReactElement {
       <ScrollView contentContainerStyle={[styles.gutter, styles.fill]}>
         {query.data ? (
           <StateLayout
-            illustration={<ProfileAvatar profile={thread.profile} size="lg" />}
+            illustration={<AvatarPair profile={thread.profile} />}
             title="Say hello"
             message={`This is the start of your conversation with ${thread.profile.displayName}.`}
           />
@@ -69,7 +70,14 @@ export function MessageList({ thread, ref }: MessageListProps): ReactElement {
         data={items}
         keyExtractor={(item) => item.message.id}
         renderItem={({ item }) => renderItem(item)}
-        ListFooterComponent={<NextPageButton query={query} label="Show earlier messages" />}
+        ListFooterComponent={
+          hasWholeHistory ? (
+            <AvatarPair profile={thread.profile} />
+          ) : (
+            <NextPageButton query={query} label="Show earlier messages" />
+          )
+        }
+        ListFooterComponentStyle={styles.historyStart}
         onEndReached={() => loadNextPage(query)}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
@@ -77,7 +85,7 @@ export function MessageList({ thread, ref }: MessageListProps): ReactElement {
         }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.gutter}
+        contentContainerStyle={[styles.gutter, styles.fill]}
       />
       <ContentMenu menu={menu} onBlocked={() => navigation.popTo('Tabs')} />
     </>
@@ -97,6 +105,7 @@ export function MessagesSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACING.gutter },
   fill: { flexGrow: 1 },
+  historyStart: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
   skeleton: { justifyContent: 'flex-end', gap: SPACING.md },
   ownSkeleton: { alignSelf: 'flex-end' },
 });

@@ -21,10 +21,7 @@ export function ThreadFooter({ thread, onSend }: ThreadFooterProps): ReactElemen
   if (!isMutualFollow(profile)) {
     return (
       <>
-        <Notice
-          icon="lock"
-          message="This conversation is read-only until you follow each other again."
-        />
+        <Notice icon="lock" message="You can write again once you follow each other." />
         {!profile.isFollowing && <FollowButton profile={profile} icon="user-plus" />}
       </>
     );

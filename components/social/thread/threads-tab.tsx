@@ -1,22 +1,21 @@
-import { createThreadsQuery, type ThreadFilter } from '@niblick/domain';
+import { createThreadsQuery, isMutualFollow, type ThreadFilter } from '@niblick/domain';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { FilterRow } from '@/components/social/filter-row';
 import { PagedList } from '@/components/social/paged-list';
 import { FindFriendButton } from '@/components/social/profile/find-friend-button';
+import { ProfileRow } from '@/components/social/profile/profile-row';
 import { ThreadRow } from '@/components/social/thread/thread-row';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { SpeechBubblesEmblem } from '@/components/ui/emblems';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useFollows } from '@/lib/data/social-profiles';
 import { useThreads, useUnreadTotals } from '@/lib/data/threads';
 import { formatInteger, joinDetails } from '@/lib/format/text';
 import { useNow } from '@/lib/use-now';
 
-const EMPTY_TEXTS: Record<ThreadFilter, { title: string; message: string }> = {
-  all: {
-    title: 'No conversations yet',
-    message: 'Friends who follow each other can message and call.',
-  },
+const EMPTY_TEXTS: Record<Exclude<ThreadFilter, 'all'>, { title: string; message: string }> = {
   unread: { title: 'All caught up', message: 'You’ve read every message.' },
   awaiting_reply: {
     title: 'Nobody’s waiting on you',
@@ -41,35 +40,58 @@ export function ThreadsTab(): ReactElement {
 
   return (
     <>
-      <FilterRow>
-        {filterOptions.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="checkbox"
-            label={label}
-            selected={filter === value}
-            onPress={() => setFilter(filter === value ? 'all' : value)}
-          />
-        ))}
-      </FilterRow>
+      <FilterRow
+        options={filterOptions}
+        selectedValue={filter}
+        chipRole="checkbox"
+        onPress={(value) => setFilter(filter === value ? 'all' : value)}
+      />
       <PagedList
         key={filter}
         query={query}
         renderItem={(thread) => <ThreadRow thread={thread} now={now} />}
         emptyState={
-          <EmptyState {...EMPTY_TEXTS[filter]}>
-            {filter === 'all' ? (
-              <FindFriendButton />
-            ) : (
+          filter === 'all' ? (
+            <NoThreadsState />
+          ) : (
+            <EmptyState emblem={<SpeechBubblesEmblem />} {...EMPTY_TEXTS[filter]}>
               <Button
                 label="Show all conversations"
                 variant="secondary"
                 onPress={() => setFilter('all')}
               />
-            )}
-          </EmptyState>
+            </EmptyState>
+          )
         }
       />
     </>
+  );
+}
+
+/** Lists the mutual followers, so that a first message is one press away. */
+function NoThreadsState(): ReactElement {
+  const mutualProfiles = useFollows('following').data?.items.filter(isMutualFollow) ?? [];
+  const canMessage = mutualProfiles.length > 0;
+
+  return (
+    <EmptyState
+      emblem={<SpeechBubblesEmblem />}
+      title="No conversations yet"
+      message={
+        canMessage
+          ? 'Pick a friend and say hello.'
+          : 'Friends who follow each other can message and call.'
+      }
+    >
+      {canMessage ? (
+        <View>
+          {mutualProfiles.map((profile) => (
+            <ProfileRow key={profile.id} profile={profile} />
+          ))}
+        </View>
+      ) : (
+        <FindFriendButton />
+      )}
+    </EmptyState>
   );
 }

@@ -160,6 +160,7 @@ button {
     background: var(--card);
     color: inherit;
     font: inherit;
+    outline-offset: -1px;
   }
 
   input[aria-invalid] {
@@ -184,7 +185,27 @@ button {
     flex: none;
     width: 22px;
     height: 22px;
-    accent-color: var(--primary);
+    border: 1px solid var(--outline);
+    border-radius: 6px;
+    background: var(--card);
+    appearance: none;
+  }
+
+  input:checked {
+    border-color: var(--primary);
+    background: var(--primary);
+  }
+
+  /* The tick is two sides of a rotated box. */
+  input:checked::after {
+    content: '';
+    display: block;
+    width: 5px;
+    height: 10px;
+    margin: 3px auto;
+    border: solid var(--on-primary);
+    border-width: 0 2px 2px 0;
+    rotate: 45deg;
   }
 }
 

@@ -15,7 +15,7 @@ export const friendIdSchema = z
   .length(FRIEND_ID_LENGTH, `A friend ID has ${FRIEND_ID_LENGTH} characters`)
   .regex(
     new RegExp(`^[${FRIEND_ID_ALPHABET}]*$`),
-    'A friend ID has only letters and digits, and never I, O, 0 or 1',
+    'Use only letters and digits, with no I, O, 0 or 1',
   );
 
 /** Returns `friendId` in two groups, for example "K7RM 4XQ2". */

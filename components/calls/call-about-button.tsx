@@ -6,20 +6,13 @@ import {
 } from '@niblick/domain';
 import { type ReactElement, useState } from 'react';
 
+import { AvatarPair } from '@/components/social/profile/avatar-pair';
 import { FollowButton } from '@/components/social/profile/follow-button';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { useStartCall } from '@/lib/calls/call-context';
 import { useOwnProfileId } from '@/lib/data/social-profiles';
-
-/** For a header. Renders nothing without a mutual follow. */
-export function CallIconButton({ profile }: { profile: SocialProfile }): ReactElement | null {
-  const startCall = useStartCall();
-  if (!isMutualFollow(profile)) return null;
-  return <IconButton icon="video" label="Video call" onPress={() => startCall(profile)} />;
-}
 
 function describeCallRequirement(owner: SocialProfile): string {
   if (isMutualFollow(owner)) {
@@ -52,9 +45,8 @@ export function CallAboutButton({ record }: { record: SharedRecord }): ReactElem
 
   function renderSheetAction(): ReactElement {
     if (canCall) return <Button label="Call now" icon="video" onPress={callOwner} />;
-    if (owner.isFollowing)
-      return <Button label="Got it" variant="secondary" onPress={closeSheet} />;
-    return <FollowButton profile={owner} icon="user-plus" />;
+    if (!owner.isFollowing) return <FollowButton profile={owner} icon="user-plus" />;
+    return <Button label="Got it" variant="secondary" onPress={closeSheet} />;
   }
 
   if (owner.id === ownProfileId) return null;
@@ -71,7 +63,10 @@ export function CallAboutButton({ record }: { record: SharedRecord }): ReactElem
         title={canCall ? 'Ready to call' : 'Follow each other to call'}
         onClose={closeSheet}
       >
-        <AppText color="secondaryText">{describeCallRequirement(owner)}</AppText>
+        <AvatarPair profile={owner} />
+        <AppText color="secondaryText" align="center">
+          {describeCallRequirement(owner)}
+        </AppText>
         {renderSheetAction()}
       </Sheet>
     </>

@@ -1,0 +1,47 @@
+import type { ProfileSummary } from '@niblick/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
+import { FlagEmblem } from '@/components/ui/emblems';
+import { GreenIllustration } from '@/components/ui/green-illustration';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useProfile } from '@/lib/data/profile';
+import { createThemedStyles } from '@/lib/theme';
+
+/** The user and `profile`, as two ball markers on a green. */
+export function AvatarPair({ profile }: { profile: ProfileSummary }): ReactElement {
+  const styles = useStyles();
+  const ownProfile = useProfile();
+
+  return (
+    <View style={styles.illustration}>
+      <GreenIllustration emblem={<FlagEmblem />} />
+      <View style={[StyleSheet.absoluteFill, styles.avatars]}>
+        {[ownProfile, profile].map((member) => (
+          <View key={member.id} style={styles.ring}>
+            <ProfileAvatar profile={member} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  illustration: { alignSelf: 'stretch' },
+  avatars: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxxl,
+    paddingTop: SPACING.gutter,
+  },
+  ring: {
+    padding: SPACING.xs,
+    borderRadius: RADIUS.full,
+    borderWidth: SIZE.border,
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
+  },
+}));
