@@ -7,7 +7,7 @@ import { FakeWebSocket } from '@/test/fake-web-socket';
 import { FakeWebRtc } from '@/test/fake-webrtc';
 import { MUTUAL_PROFILE } from '@/test/social';
 
-const START = {
+const START_INPUT = {
   type: 'start',
   callId: CALL_ID,
   peer: MUTUAL_PROFILE,
@@ -41,7 +41,7 @@ function startController() {
 
 async function startOutgoingCall() {
   const context = startController();
-  context.dispatch(START);
+  context.dispatch(START_INPUT);
   await flushPromises();
   return context;
 }
@@ -93,7 +93,7 @@ it('releases a camera that opens after the user has left', async () => {
     return webRtc.localMedia;
   });
 
-  dispatch(START);
+  dispatch(START_INPUT);
   await flushPromises();
 
   expect(webRtc.localMedia.release).toHaveBeenCalledTimes(1);
@@ -103,6 +103,25 @@ it('plays the ringtone for an incoming call', () => {
   const { socket, callAudio } = startController();
 
   socket.emitEvent(RING_EVENT);
+
+  expect(callAudio.setMode).toHaveBeenLastCalledWith('ringtone');
+});
+
+it('plays no ringtone in the background', () => {
+  const { socket, callAudio } = startController();
+  focusManager.setFocused(false);
+
+  socket.emitEvent(RING_EVENT);
+
+  expect(callAudio.setMode).not.toHaveBeenCalledWith('ringtone');
+});
+
+it('starts the ringtone when the app returns to a ringing call', () => {
+  const { socket, callAudio } = startController();
+  focusManager.setFocused(false);
+  socket.emitEvent(RING_EVENT);
+
+  focusManager.setFocused(true);
 
   expect(callAudio.setMode).toHaveBeenLastCalledWith('ringtone');
 });

@@ -11,6 +11,7 @@ import {
   reduceCall,
   type ServerEvent,
 } from '@niblick/domain';
+import { focusManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { CallMedia } from '@/lib/calls/call-media';
@@ -74,7 +75,14 @@ export function createCallController(
     if (phase === 'reconnecting') {
       realtime.checkConnection();
     }
-    callAudio.setMode(AUDIO_MODES[phase] ?? 'off');
+    updateAudioMode();
+  }
+
+  /** Android delivers a ring in the background, where the user would have no way to silence it. */
+  function updateAudioMode(): void {
+    const mode = AUDIO_MODES[state.getState().call?.phase ?? 'ended'] ?? 'off';
+    const isSilenced = mode === 'ringtone' && !focusManager.isFocused();
+    callAudio.setMode(isSilenced ? 'off' : mode);
   }
 
   function runEffect(effect: CallEffect): void {
@@ -129,10 +137,12 @@ export function createCallController(
     const unsubscribeFromState = realtime.state.subscribe(({ connectionId }) => {
       if (connectionId === null) dispatchInput({ type: 'socket_closed' });
     });
+    const unsubscribeFromFocus = focusManager.subscribe(updateAudioMode);
     return function stopController() {
       dispatchInput({ type: 'leave' });
       unsubscribeFromEvents();
       unsubscribeFromState();
+      unsubscribeFromFocus();
     };
   }
 
