@@ -1,6 +1,7 @@
 import type { SharedRecordType } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { CallAboutButton } from '@/components/calls/call-about-button';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
@@ -27,6 +28,7 @@ export function SharedRecordScreen({ route }: StackScreenProps<'SharedRecord'>):
   const recordKey = route.params;
   const query = useSharedRecord(recordKey);
   const refreshSocial = useRefreshSocial();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const title = TITLES[recordKey.type];
   const record = query.data;
 
@@ -44,7 +46,10 @@ export function SharedRecordScreen({ route }: StackScreenProps<'SharedRecord'>):
     <Screen
       key={record.id}
       header={<StackHeader title={title} action={<ProfileMenuButton profile={record.owner} />} />}
-      footer={<PostComposer recordKey={recordKey} />}
+      footer={
+        <PostComposer recordKey={recordKey} onPosted={() => scrollViewRef.current?.scrollToEnd()} />
+      }
+      scrollViewRef={scrollViewRef}
       onRefresh={refreshSocial}
     >
       <View style={styles.record}>

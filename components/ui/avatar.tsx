@@ -22,11 +22,15 @@ type AvatarProps = {
   isOnBrand?: boolean;
 };
 
+/** Prefers the first cased letter, because one code point of a flag emoji is not a character. */
+function getInitial(name: string): string | undefined {
+  const codePoints = Array.from(name.trim().toUpperCase());
+  return codePoints.find((codePoint) => codePoint !== codePoint.toLowerCase()) ?? codePoints[0];
+}
+
 export function Avatar({ name, uri, size = 'md', isOnBrand = false }: AvatarProps): ReactElement {
   const styles = useStyles();
   const { diameter, textVariant } = AVATAR_SIZES[size];
-  // Array.from splits by code point, so a surrogate pair stays whole.
-  const initial = Array.from(name.trim())[0]?.toUpperCase();
 
   return (
     <View
@@ -38,7 +42,7 @@ export function Avatar({ name, uri, size = 'md', isOnBrand = false }: AvatarProp
         color={isOnBrand ? 'brand' : 'primary'}
         allowFontScaling={false}
       >
-        {initial}
+        {getInitial(name)}
       </AppText>
       {typeof uri === 'string' && (
         <Image

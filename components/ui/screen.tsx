@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,6 +31,7 @@ type ScreenProps = {
   safeTop?: boolean;
   /** Enables pull to refresh on a scrolling screen. A list uses useRefreshControl instead. */
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -41,6 +43,7 @@ export function Screen({
   padded = true,
   safeTop = true,
   onRefresh,
+  scrollViewRef,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -85,6 +88,7 @@ export function Screen({
       {header}
       <ScrollEdge isVisible={isScrolled} />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={(hasFooter ? footerHeight : 0) + FOCUSED_INPUT_MARGIN}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { createPostRequestSchema, type SharedRecordKey } from '@niblick/domain';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Composer } from '@/components/social/composer';
 import { getErrorMessage } from '@/lib/api/api-error';
@@ -9,20 +9,27 @@ import { useCreatePost } from '@/lib/data/board-posts';
 import { useDraft } from '@/lib/data/drafts';
 import { showToast } from '@/lib/toast';
 
-export function PostComposer({ recordKey }: { recordKey: SharedRecordKey }): ReactElement {
+type PostComposerProps = {
+  recordKey: SharedRecordKey;
+  /** Called once the post is on the board and the keyboard has closed. */
+  onPosted?: () => void;
+};
+
+export function PostComposer({ recordKey, onPosted }: PostComposerProps): ReactElement {
   const [draft, setDraft] = useDraft(recordKey.id);
   const createPost = useCreatePost(recordKey);
 
-  function handleSuccess(): void {
-    Keyboard.dismiss();
+  async function handleSuccess(): Promise<void> {
     showToast('Posted to the board', { tone: 'success' });
+    await KeyboardController.dismiss();
+    requestAnimationFrame(() => onPosted?.());
   }
 
   function handleSubmit(text: string): void {
     // A failed request may have been stored, so the same text is retried with the same ID.
     const isRetry = createPost.isError && createPost.variables.text === text;
     const request = isRetry ? createPost.variables : { id: randomUUID(), text };
-    createPost.mutate(request, { onSuccess: handleSuccess });
+    createPost.mutate(request, { onSuccess: () => void handleSuccess() });
   }
 
   return (
