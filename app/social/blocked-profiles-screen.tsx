@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PagedList } from '@/components/social/paged-list';
 import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
 import { Button } from '@/components/ui/button';
-import { BoundaryStakesEmblem } from '@/components/ui/emblems';
+import { BoundaryFenceEmblem } from '@/components/ui/emblems';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -32,7 +32,7 @@ export function BlockedProfilesScreen(): ReactElement {
         renderItem={(profile) => <BlockedProfileRow profile={profile} />}
         emptyState={
           <EmptyState
-            emblem={<BoundaryStakesEmblem />}
+            emblem={<BoundaryFenceEmblem />}
             title="You haven’t blocked anyone"
             message="You can block a golfer from their profile, or from any of their posts or messages."
           />

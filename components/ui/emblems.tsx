@@ -26,7 +26,7 @@ function OutlinedGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function FlagEmblem(): ReactElement {
+export function FlagEmblem({ hasBall = true }: { hasBall?: boolean }): ReactElement {
   const { colors } = useTheme();
 
   return (
@@ -34,7 +34,7 @@ export function FlagEmblem(): ReactElement {
       <Ellipse rx={5} ry={2} fill={colors.brandShadow} stroke="none" />
       <Path d="M0 -73L33 -62.5L0 -52Z" fill={colors.flag} />
       <Path d="M0 0V-75" stroke={colors.primary} strokeWidth={2} />
-      <Circle cx={-24} cy={8} r={4.5} />
+      {hasBall && <Circle cx={-24} cy={8} r={4.5} />}
     </OutlinedGroup>
   );
 }
@@ -249,20 +249,21 @@ export function VideoCameraEmblem({ isOff = false }: { isOff?: boolean }): React
   );
 }
 
-/** The white stakes that mark out of bounds. */
-export function BoundaryStakesEmblem(): ReactElement {
+/** A fence with an out-of-bounds sign. */
+export function BoundaryFenceEmblem(): ReactElement {
   const { colors } = useTheme();
 
   return (
     <OutlinedGroup>
-      <Path d="M-44 -26Q-22 2 0 -14Q22 2 44 -26" fill="none" stroke={colors.primary} />
-      {['-44 4', '0 16', '44 4'].map((position) => (
-        <G key={position} transform={`translate(${position})`}>
-          <Ellipse rx={9} ry={3} fill={colors.brandShadow} stroke="none" />
-          <Path d="M-5 0V-48H5V0Z" />
-          <Path d="M-5 -48V-56L0 -62L5 -56V-48Z" fill={colors.flag} />
-        </G>
-      ))}
+      <Path d="M-56 -24H56V-17H-56ZM-56 -8H56V-1H-56Z" />
+      <Path d="M-49 12V-32H-40V12ZM-4.5 12V-40H4.5V12ZM40 12V-32H49V12Z" />
+      <Rect x={-24} y={-68} width={48} height={32} rx={5} fill={colors.flag} />
+      <Ellipse cx={-8} cy={-52} rx={6} ry={8} fill="none" strokeWidth={2.2} />
+      <Path
+        d="M4 -52H9C15 -52 15 -60 9 -60H4V-44H10C16 -44 16 -52 9 -52"
+        fill="none"
+        strokeWidth={2.2}
+      />
     </OutlinedGroup>
   );
 }

@@ -16,7 +16,7 @@ export function AvatarPair({ profile }: { profile: ProfileSummary }): ReactEleme
 
   return (
     <View style={styles.illustration}>
-      <GreenIllustration emblem={<FlagEmblem />} />
+      <GreenIllustration emblem={<FlagEmblem hasBall={false} />} />
       <View style={[StyleSheet.absoluteFill, styles.avatars]}>
         {[ownProfile, profile].map((member) => (
           <View key={member.id} style={styles.ring}>

@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACING.gutter },
   fill: { flexGrow: 1 },
   historyStart: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
-  skeleton: { justifyContent: 'flex-end', gap: SPACING.md },
+  skeleton: { justifyContent: 'flex-end', gap: SPACING.md, paddingBottom: SPACING.lg },
   ownSkeleton: { alignSelf: 'flex-end' },
 });
