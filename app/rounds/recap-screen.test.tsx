@@ -110,6 +110,7 @@ describe('proposal', () => {
     await openRecap(buildPlayedRound({ totalPutts: 37 }));
 
     await pressButton('Correct');
+    await pressButton(/^Hole 1,/);
     await pressButton('Decrease putts');
     await pressButton('Done');
 
@@ -131,6 +132,7 @@ describe('review', () => {
 describe('after a reviewed 90 is corrected to 88', () => {
   async function correctReviewedRound() {
     const app = await openRecap(buildPlayedRound({ totalStrokes: 90, stage: 'reviewed' }));
+    await pressButton('Correct');
     await pressButton(/^Hole 7,/);
     await pressButton('Decrease strokes');
     await pressButton('Decrease strokes');

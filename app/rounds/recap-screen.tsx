@@ -12,9 +12,11 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { IssueGuidesSection } from '@/components/guides/issue-guides-section';
 import { IssueProgressRecap } from '@/components/issues/issue-progress-recap';
+import { CorrectScoreButton } from '@/components/rounds/correct-score-button';
 import { ActiveIssueNotice } from '@/components/rounds/recap/active-issue-notice';
 import {
   IssueProposalCard,
@@ -22,15 +24,17 @@ import {
 } from '@/components/rounds/recap/issue-proposal-card';
 import { StrokeLossesSection } from '@/components/rounds/recap/stroke-losses-section';
 import { RoundIssuesSection } from '@/components/rounds/round-issues-section';
-import { RoundScoreSection } from '@/components/rounds/round-score-section';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
+import { RoundTotalsSection } from '@/components/rounds/round-totals-section';
+import { ScorecardTable } from '@/components/rounds/scorecard-table';
 import { DerivedStatsSections } from '@/components/stats/derived-stats-sections';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Notice } from '@/components/ui/notice';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
-import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
+import { SectionHeader } from '@/components/ui/section-header';
+import { StackHeader } from '@/components/ui/stack-header';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useClubs } from '@/lib/data/clubs';
 import { useIsOffline } from '@/lib/data/connectivity';
@@ -43,6 +47,9 @@ import { updateRound } from '@/lib/db/round-edits';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
 import { showToast } from '@/lib/toast';
+
+/** In a shorter window the card follows the proposal, so that Create issue shows what it creates. */
+const MIN_CARD_FIRST_WINDOW_HEIGHT = 800;
 
 export function RecapScreen({ route }: StackScreenProps<'Recap'>): ReactElement {
   const roundQuery = useRound(route.params.roundId);
@@ -70,6 +77,7 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
   const navigation = useStackNavigation();
   const applyEdit = useApplyEdit();
   const isOffline = useIsOffline();
+  const isCardFirst = useWindowDimensions().height >= MIN_CARD_FIRST_WINDOW_HEIGHT;
   // Read once, so that the footer does not change while the screen closes after Mark reviewed.
   const [wasReviewed] = useState(round.stage === 'reviewed');
   const [isProposalClosed, setIsProposalClosed] = useState(wasReviewed);
@@ -142,22 +150,14 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
     );
   }
 
+  const card = <ScorecardTable holes={round.holes} firstHoleNumber={round.firstHoleNumber} />;
   return (
     <Screen
-      header={
-        <StackHeader
-          title="Recap"
-          action={
-            <HeaderTextButton
-              label="Correct"
-              onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
-            />
-          }
-        />
-      }
+      header={<StackHeader title="Recap" action={<CorrectScoreButton round={round} />} />}
       footer={renderFooter()}
     >
-      <RoundScoreSection round={round} />
+      <RoundTotalsSection round={round} />
+      {isCardFirst && card}
       <StrokeLossesSection
         round={round}
         losses={calculateStrokeLosses(round.holes, clubs)}
@@ -165,6 +165,12 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
       />
       {isProposing && <IssueProposalCard form={form} proposedCategory={category} />}
       <RoundIssuesSection issueSummaries={roundIssues} />
+      {!isCardFirst && (
+        <>
+          <SectionHeader title="Scorecard" />
+          {card}
+        </>
+      )}
       {roundIssues[0] && <IssueGuidesSection issue={roundIssues[0].issue} />}
       <IssueProgressRecap roundId={round.id} />
       <DerivedStatsSections rounds={[round]} />

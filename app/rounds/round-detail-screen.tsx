@@ -9,13 +9,15 @@ import {
 import type { ReactElement } from 'react';
 
 import { confirmRoundDeletion } from '@/components/rounds/confirm-round-deletion';
+import { CorrectScoreButton } from '@/components/rounds/correct-score-button';
 import { RoundMainButton } from '@/components/rounds/detail/round-main-button';
 import { UnfinishedRoundSection } from '@/components/rounds/detail/unfinished-round-section';
 import { toRatingInput } from '@/components/rounds/form/booking-form';
 import { RatingRow } from '@/components/rounds/rating-row';
 import { RoundIssuesSection } from '@/components/rounds/round-issues-section';
-import { RoundScoreSection } from '@/components/rounds/round-score-section';
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
+import { RoundTotalsSection } from '@/components/rounds/round-totals-section';
+import { ScorecardTable } from '@/components/rounds/scorecard-table';
 import { RoundSocialSections } from '@/components/social/publish/own-record-sections';
 import { DeleteRow } from '@/components/ui/delete-row';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
@@ -45,7 +47,15 @@ export function RoundDetailScreen({ route }: StackScreenProps<'RoundDetail'>): R
       />
     );
   }
-  return <RoundDetail round={round} issueSummaries={issuesQuery.data} editRound={editRound} />;
+  // A pressed reminder can change `roundId`, and the key then discards the previous round's input.
+  return (
+    <RoundDetail
+      key={round.id}
+      round={round}
+      issueSummaries={issuesQuery.data}
+      editRound={editRound}
+    />
+  );
 }
 
 type RoundDetailProps = { round: Round; issueSummaries: IssueSummary[]; editRound: EditRound };
@@ -74,10 +84,7 @@ function RoundDetail({ round, issueSummaries, editRound }: RoundDetailProps): Re
   }
 
   const headerAction = isPlayed(round) ? (
-    <HeaderTextButton
-      label="Correct"
-      onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
-    />
+    <CorrectScoreButton round={round} />
   ) : (
     <HeaderTextButton
       label="Edit"
@@ -92,7 +99,10 @@ function RoundDetail({ round, issueSummaries, editRound }: RoundDetailProps): Re
       onRefresh={syncNow}
     >
       {isPlayed(round) ? (
-        <RoundScoreSection round={round} />
+        <>
+          <RoundTotalsSection round={round} />
+          <ScorecardTable holes={round.holes} firstHoleNumber={round.firstHoleNumber} />
+        </>
       ) : (
         <UnfinishedRoundSection round={round} editRound={editRound} />
       )}

@@ -20,72 +20,115 @@ const SCORE_ROW_HEIGHT = 28;
 type ScorecardTableProps = {
   holes: HoleResult[];
   firstHoleNumber?: number;
-  /** Makes each hole's column a button. */
+  /** Makes each hole a button. Holes are then rows, because nine columns are too narrow to tap. */
   onHolePress?: (holeNumber: number) => void;
 };
 
 /** The whole card, one table per nine. */
-export function ScorecardTable({ holes, ...nineProps }: ScorecardTableProps): ReactElement {
-  const hasPutts = holes.some((hole) => hole.putts !== null);
+export function ScorecardTable({ holes, ...tableProps }: ScorecardTableProps): ReactElement {
+  const horizontalStyles = useHorizontalStyles();
+  const verticalStyles = useVerticalStyles();
+  const styles = tableProps.onHolePress ? verticalStyles : horizontalStyles;
+  const nineProps = { ...tableProps, styles, hasPutts: holes.some((hole) => hole.putts !== null) };
 
   return (
-    <View>
-      <NineTable holes={holes.slice(0, HOLES_PER_NINE)} hasPutts={hasPutts} {...nineProps} />
+    <View style={styles.card}>
+      <NineTable holes={holes.slice(0, HOLES_PER_NINE)} {...nineProps} />
       {holes.length > HOLES_PER_NINE && (
-        <NineTable holes={holes.slice(HOLES_PER_NINE)} hasPutts={hasPutts} {...nineProps} />
+        <NineTable holes={holes.slice(HOLES_PER_NINE)} {...nineProps} />
       )}
     </View>
   );
 }
 
+type NineTableProps = ScorecardTableProps & {
+  hasPutts: boolean;
+  styles: ReturnType<typeof useHorizontalStyles | typeof useVerticalStyles>;
+};
+
 function NineTable({
   holes,
   firstHoleNumber = 1,
   hasPutts,
+  styles,
   onHolePress,
-}: ScorecardTableProps & { hasPutts: boolean }): ReactElement {
-  const styles = useStyles();
+}: NineTableProps): ReactElement {
   const { totalStrokes, totalPutts, scoredHoleCount } = calculateRoundTotals(holes);
   const totalPar = holes.reduce((sum, hole) => sum + hole.par, 0);
   const isFrontNine = holes.some(
     (hole) => getDisplayHoleNumber(hole.number, firstHoleNumber) === 1,
   );
   const totalLabel = isFrontNine ? 'Out' : 'In';
+  // The four headings of a vertical table fill its width at the default text size.
+  const canScaleHeadings = onHolePress === undefined;
+
+  function renderHole(hole: HoleResult): ReactElement {
+    const displayNumber = getDisplayHoleNumber(hole.number, firstHoleNumber);
+    const holeProps = { 'aria-label': describeHole(hole, displayNumber), style: styles.hole };
+    const cells = (
+      <>
+        <Cell style={styles.cell}>{displayNumber}</Cell>
+        <Cell variant="detail" style={styles.cell}>
+          {hole.par}
+        </Cell>
+        <View style={styles.markCell}>
+          <ScoreMark strokes={hole.strokes} par={hole.par} />
+        </View>
+        {hasPutts && (
+          <Cell variant="chip" color="secondaryText" style={styles.cell}>
+            {hole.putts ?? '·'}
+          </Cell>
+        )}
+      </>
+    );
+
+    return onHolePress ? (
+      <AppPressable key={hole.number} onPress={() => onHolePress(hole.number)} {...holeProps}>
+        {cells}
+      </AppPressable>
+    ) : (
+      <View key={hole.number} accessible role="group" {...holeProps}>
+        {cells}
+      </View>
+    );
+  }
 
   return (
-    <View style={styles.table}>
-      <View aria-hidden style={styles.labelColumn}>
-        <Cell>Hole</Cell>
-        <Cell>Par</Cell>
+    <View style={styles.nine}>
+      <View aria-hidden style={styles.headings}>
+        <Cell allowFontScaling={canScaleHeadings} style={styles.cell}>
+          Hole
+        </Cell>
+        <Cell allowFontScaling={canScaleHeadings} style={styles.cell}>
+          Par
+        </Cell>
         <View style={styles.scoreCell}>
-          <Cell>Score</Cell>
+          <Cell allowFontScaling={canScaleHeadings}>Score</Cell>
         </View>
-        {hasPutts && <Cell>Putts</Cell>}
+        {hasPutts && (
+          <Cell allowFontScaling={canScaleHeadings} style={styles.cell}>
+            Putts
+          </Cell>
+        )}
       </View>
-      {holes.map((hole) => (
-        <ScorecardColumn
-          key={hole.number}
-          hole={hole}
-          displayNumber={getDisplayHoleNumber(hole.number, firstHoleNumber)}
-          hasPutts={hasPutts}
-          onPress={onHolePress}
-        />
-      ))}
+      {holes.map(renderHole)}
       <View
         accessible
         role="group"
         aria-label={`${totalLabel}: ${scoredHoleCount > 0 ? totalStrokes : 'not scored'}`}
-        style={styles.totalColumn}
+        style={styles.totals}
       >
-        <Cell>{totalLabel}</Cell>
-        <Cell variant="detail">{totalPar}</Cell>
+        <Cell style={styles.cell}>{totalLabel}</Cell>
+        <Cell variant="detail" style={styles.cell}>
+          {totalPar}
+        </Cell>
         <View style={styles.scoreCell}>
           <Cell variant="numeral" color="text">
             {scoredHoleCount > 0 ? totalStrokes : '–'}
           </Cell>
         </View>
         {hasPutts && (
-          <Cell variant="chip" color="secondaryText">
+          <Cell variant="chip" color="secondaryText" style={styles.cell}>
             {totalPutts ?? '–'}
           </Cell>
         )}
@@ -94,76 +137,56 @@ function NineTable({
   );
 }
 
-type ScorecardColumnProps = {
-  hole: HoleResult;
-  displayNumber: number;
-  hasPutts: boolean;
-  onPress?: (holeNumber: number) => void;
-};
-
-function ScorecardColumn({
-  hole,
-  displayNumber,
-  hasPutts,
-  onPress,
-}: ScorecardColumnProps): ReactElement {
-  const styles = useStyles();
-  const label = describeHole(hole, displayNumber);
-  const cells = (
-    <>
-      <Cell>{displayNumber}</Cell>
-      <Cell variant="detail">{hole.par}</Cell>
-      <View style={[styles.scoreCell, styles.markCell]}>
-        <ScoreMark strokes={hole.strokes} par={hole.par} />
-      </View>
-      {hasPutts && (
-        <Cell variant="chip" color="secondaryText">
-          {hole.putts ?? '·'}
-        </Cell>
-      )}
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible role="group" aria-label={label} style={styles.holeColumn}>
-        {cells}
-      </View>
-    );
-  }
-  return (
-    <AppPressable aria-label={label} onPress={() => onPress(hole.number)} style={styles.holeColumn}>
-      {cells}
-    </AppPressable>
-  );
-}
-
 function Cell(textProps: AppTextProps): ReactElement {
-  const styles = useStyles();
-
   return (
-    <View style={styles.cell}>
-      <AppText
-        variant="caption"
-        color="tertiaryText"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-        {...textProps}
-      />
-    </View>
+    <AppText
+      variant="caption"
+      color="tertiaryText"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      {...textProps}
+    />
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  table: {
+const useHorizontalStyles = createThemedStyles((colors) => ({
+  card: {},
+  nine: {
     flexDirection: 'row',
     paddingVertical: SPACING.xs,
     borderBottomWidth: SIZE.border,
     borderBottomColor: colors.divider,
   },
-  labelColumn: { paddingRight: SPACING.xs },
-  holeColumn: { flex: 1, alignItems: 'center' },
-  totalColumn: { minWidth: SPACING.xl, alignItems: 'flex-end' },
-  cell: { height: ROW_HEIGHT, justifyContent: 'center' },
+  headings: { paddingRight: SPACING.xs },
+  hole: { flex: 1, alignItems: 'center' },
+  totals: { minWidth: SPACING.xl, alignItems: 'flex-end' },
+  cell: { lineHeight: ROW_HEIGHT },
   scoreCell: { height: SCORE_ROW_HEIGHT, justifyContent: 'center' },
-  markCell: { alignSelf: 'stretch', alignItems: 'center' },
+  markCell: {
+    height: SCORE_ROW_HEIGHT,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
+
+const useVerticalStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', gap: SPACING.md },
+  nine: { flex: 1 },
+  headings: {
+    flexDirection: 'row',
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: SIZE.border,
+    borderBottomColor: colors.text,
+  },
+  hole: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: SIZE.border,
+    borderBottomColor: colors.divider,
+  },
+  totals: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.md },
+  cell: { flex: 1, textAlign: 'center' },
+  scoreCell: { flex: 1, alignItems: 'center' },
+  markCell: { flex: 1, alignItems: 'center' },
 }));

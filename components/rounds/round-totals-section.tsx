@@ -10,18 +10,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScoreHeadline } from '@/components/rounds/score-headline';
-import { ScorecardTable } from '@/components/rounds/scorecard-table';
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
 import { formatRecordDate } from '@/lib/format/dates';
 import { formatScoredHoles } from '@/lib/format/round';
 import { formatOneDecimal, joinDetails } from '@/lib/format/text';
-import { useStackNavigation } from '@/lib/navigation/routes';
 
-/** The totals and the whole card of one of the user's rounds. A hole opens on the scorecard. */
-export function RoundScoreSection({ round }: { round: Round }): ReactElement {
-  const navigation = useStackNavigation();
+/** The total, putts and par averages of a played round. */
+export function RoundTotalsSection({ round }: { round: Round }): ReactElement {
   const { totalPutts, scoredHoleCount } = calculateRoundTotals(round.holes);
   const parAverages = calculateParAverages(calculateParTotals(round.holes));
   const date = formatRecordDate(getRoundDate(round), 'shortDate');
@@ -41,16 +38,9 @@ export function RoundScoreSection({ round }: { round: Round }): ReactElement {
           })}
         </View>
       </ScoreHeadline>
-      <ScorecardTable
-        holes={round.holes}
-        firstHoleNumber={round.firstHoleNumber}
-        onHolePress={(holeNumber) =>
-          navigation.navigate('Scorecard', { roundId: round.id, holeNumber })
-        }
-      />
       {scoredHoleCount < round.holeCount && (
         <Notice
-          message={`${formatScoredHoles(scoredHoleCount, round.holeCount)} played. This round is left out of your average and best score.`}
+          message={`${formatScoredHoles(scoredHoleCount, round.holeCount)} played, so it’s left out of your average and best.`}
           style={styles.notice}
         />
       )}
@@ -71,5 +61,5 @@ function SmallMetric({ label, value }: { label: string; value: string }): ReactE
 
 const styles = StyleSheet.create({
   metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  notice: { marginTop: SPACING.md },
+  notice: { marginBottom: SPACING.sm },
 });
