@@ -80,6 +80,15 @@ describe('remembered courses', () => {
     expect(await screen.findByLabelText('Hole 1, par 3')).toBeOnTheScreen();
   });
 
+  it('books a course typed in lower case under its known spelling', async () => {
+    await openNewForm('book', [buildOakHollowRound()]);
+
+    await enterText('Course', ' oak hollow ');
+    await pressButton('Book round');
+
+    expect(await screen.findByRole('button', { name: /1 day/ })).toHaveTextContent(/Oak Hollow/);
+  });
+
   it('fills the rating and slope of a chosen course', async () => {
     await openNewForm('book', [buildOakHollowRound()]);
 
@@ -150,6 +159,16 @@ describe('packing list', () => {
     await pressButton('Done');
 
     expect(screen.getByText('Balls, Glove, Tees, Rain gear, Towel')).toBeOnTheScreen();
+  });
+
+  it('adds each new item of a list typed with commas', async () => {
+    await openNewForm('book');
+    await pressButton(/^Packing list/);
+
+    await enterText('New item', 'Towel, rain  gear,flask, towel,');
+    await pressButton('Add');
+
+    expect(screen.getByText('Balls, Glove, Tees, Rain gear, Towel, Flask')).toBeOnTheScreen();
   });
 
   it('removes an item', async () => {

@@ -5,12 +5,13 @@ import {
   bookingFormSchema,
   FULL_ROUND_HOLE_COUNT,
   isPlayed,
+  resolveCourseName,
   type Round,
   updateBooking,
 } from '@niblick/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { BookingFields } from '@/components/rounds/form/booking-fields';
 import {
@@ -19,6 +20,7 @@ import {
   toBookingInput,
 } from '@/components/rounds/form/booking-form';
 import { Button } from '@/components/ui/button';
+import { ScorecardEmblem } from '@/components/ui/emblems';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
@@ -67,6 +69,7 @@ export function RoundFormScreen({
     return (
       <Screen header={<StackHeader title={title} leading="close" />}>
         <EmptyState
+          emblem={<ScorecardEmblem />}
           title="This round is finished"
           message="Its booking can’t change now, but its scores can."
         >
@@ -102,16 +105,16 @@ function RoundForm({ mode, round, initialValues, courseNames }: RoundFormProps):
   // One ID per form, so that a repeated submission cannot add a second round.
   const [roundId] = useState(() => round?.id ?? randomUUID());
   const form = useForm({ resolver: zodResolver(bookingFormSchema), defaultValues: initialValues });
-  const { isDirty } = useFormState({ control: form.control });
-  const allowRemove = useDiscardGuard(isDirty);
+  const allowRemove = useDiscardGuard(form.formState.isDirty);
   const { title, submitLabel } = MODE_LABELS[mode];
 
   async function saveRound(values: Booking): Promise<void> {
+    const booking = { ...values, course: resolveCourseName(values.course, courseNames) };
     // The form hides the rating and slope for nine holes, where they do not apply.
-    const booking =
-      values.holeCount === FULL_ROUND_HOLE_COUNT
-        ? values
-        : { ...values, courseRating: null, slopeRating: null };
+    if (booking.holeCount !== FULL_ROUND_HOLE_COUNT) {
+      booking.courseRating = null;
+      booking.slopeRating = null;
+    }
     const edit = round
       ? updateRound(roundId, (storedRound, now) => updateBooking(storedRound, booking, now))
       : addRound(roundId, booking);

@@ -3,7 +3,7 @@ import {
   type BookingFormInput,
   createTeeTime,
   FULL_ROUND_HOLE_COUNT,
-  getCoursePars,
+  getBooking,
   getDeviceDate,
   getDeviceInstant,
   type PackItem,
@@ -56,16 +56,5 @@ export function toRatingInput({ courseRating, slopeRating }: RatingFields): Rati
 }
 
 export function toBookingInput(round: Round): BookingFormInput {
-  const { course, teeTime, timeZone, holeCount, firstHoleNumber, packing } = round;
-  const pars = getCoursePars(round, firstHoleNumber);
-  return {
-    course,
-    teeTime,
-    timeZone,
-    holeCount,
-    firstHoleNumber,
-    pars,
-    packing,
-    ...toRatingInput(round),
-  };
+  return { ...getBooking(round), ...toRatingInput(round) };
 }

@@ -1,4 +1,4 @@
-import { type PackItem, packingSchema } from '@niblick/domain';
+import { addPackItems, type PackItem, packingSchema } from '@niblick/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -12,33 +12,33 @@ type PackingEditorProps = { items: PackItem[]; onChange: (items: PackItem[]) => 
 /** A summary row that opens a sheet for adding and removing packing items. */
 export function PackingEditor({ items, onChange }: PackingEditorProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [newLabel, setNewLabel] = useState('');
+  const [inputText, setInputText] = useState('');
   const [error, setError] = useState<string>();
 
-  /** Returns false, and shows why, when `newLabel` cannot be added. */
-  function addItem(): boolean {
-    const label = newLabel.trim();
-    if (items.some((item) => item.label.toLowerCase() === label.toLowerCase())) {
-      setError('That’s already on the list');
+  /** Returns false, and shows why, when `inputText` adds nothing to the list. */
+  function addItems(): boolean {
+    const newItems = addPackItems(items, inputText);
+    if (newItems.length === items.length) {
+      setError(inputText.trim() === '' ? 'Name the item' : 'That’s already on the list');
       return false;
     }
-    const result = packingSchema.safeParse([...items, { label, done: false }]);
+    const result = packingSchema.safeParse(newItems);
     if (!result.success) {
       setError(result.error.issues[0]?.message);
       return false;
     }
     onChange(result.data);
-    setNewLabel('');
+    setInputText('');
     return true;
   }
 
-  function handleLabelChange(text: string): void {
-    setNewLabel(text);
+  function handleTextChange(text: string): void {
+    setInputText(text);
     setError(undefined);
   }
 
   function handleDone(): void {
-    if (newLabel.trim() === '' || addItem()) setIsSheetVisible(false);
+    if (inputText.trim() === '' || addItems()) setIsSheetVisible(false);
   }
 
   return (
@@ -63,14 +63,14 @@ export function PackingEditor({ items, onChange }: PackingEditorProps): ReactEle
         </ChipRow>
         <TextField
           label="New item"
-          placeholder="e.g. Sunscreen"
-          value={newLabel}
+          placeholder="e.g. Towel, sunscreen"
+          value={inputText}
           error={error}
           returnKeyType="next"
           submitBehavior="submit"
-          onChangeText={handleLabelChange}
-          onSubmitEditing={addItem}
-          trailing={<Button label="Add" variant="text" onPress={addItem} />}
+          onChangeText={handleTextChange}
+          onSubmitEditing={addItems}
+          trailing={<Button label="Add" variant="text" onPress={addItems} />}
         />
         <Button label="Done" onPress={handleDone} />
       </Sheet>

@@ -3,8 +3,10 @@ import { BUILD_TIMESTAMP, buildPlayedRound, buildRound } from '../../test/builde
 import {
   type Booking,
   createRound,
+  getBooking,
   getCourseKey,
   ratingFormSchema,
+  resolveCourseName,
   updateBooking,
 } from './booking';
 import { createPackingList } from './packing';
@@ -13,28 +15,7 @@ import { roundRecordSchema } from './round-schema';
 const NOW = new Date('2027-01-10T12:00:00.000Z');
 
 function buildBooking(overrides: Partial<Booking> = {}): Booking {
-  const {
-    course,
-    teeTime,
-    timeZone,
-    holeCount,
-    firstHoleNumber,
-    packing,
-    courseRating,
-    slopeRating,
-  } = buildRound();
-  return {
-    course,
-    teeTime,
-    timeZone,
-    holeCount,
-    firstHoleNumber,
-    packing,
-    courseRating,
-    slopeRating,
-    pars: [],
-    ...overrides,
-  };
+  return { ...getBooking(buildRound()), pars: [], ...overrides };
 }
 
 it('gives a hole par 4 unless the booking sets it', () => {
@@ -73,6 +54,15 @@ describe('updateBooking', () => {
 
 it('matches a course whatever its case and spaces', () => {
   expect(getCourseKey('  HERON  Marsh ')).toBe('heron marsh');
+});
+
+it.each([
+  ['heron marsh gc', 'Heron Marsh Gc'],
+  ['HERON MARSH GC', 'Heron Marsh Gc'],
+  ['Heron Marsh GC', 'Heron Marsh GC'],
+  ['saltings', 'saltings'],
+])('spells the course "%s" as "%s" when "Heron Marsh Gc" is known', (course, expected) => {
+  expect(resolveCourseName(course, ['Heron Marsh Gc'])).toBe(expected);
 });
 
 describe('createPackingList', () => {

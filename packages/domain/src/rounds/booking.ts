@@ -3,6 +3,7 @@ import { createDecimalInputSchema, createIntegerInputSchema } from '../field-sch
 import { INITIAL_PUBLICATION } from '../records/publication';
 import { updateFields } from '../records/update-fields';
 import { EPOCH_TIMESTAMP, timestampSchema, timeZoneSchema } from '../time';
+import { getCoursePars } from './course-pars';
 import {
   COURSE_RATING_MESSAGE,
   courseRatingSchema,
@@ -48,6 +49,15 @@ export function getCourseKey(course: string): string {
   return course.trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
+/** Returns the spelling in `knownNames` of a `course` that was typed all in one case, or else `course`. */
+export function resolveCourseName(course: string, knownNames: string[]): string {
+  const isMixedCase = course !== course.toLowerCase() && course !== course.toUpperCase();
+  if (isMixedCase) {
+    return course;
+  }
+  return knownNames.find((name) => getCourseKey(name) === getCourseKey(course)) ?? course;
+}
+
 function createHoles({ holeCount, pars }: Booking): HoleScore[] {
   return Array.from({ length: holeCount }, (_, index) => ({
     number: index + 1,
@@ -70,6 +80,21 @@ export function createRound(id: string, booking: Booking, now: Date): Round {
     ...INITIAL_PUBLICATION,
     holes: createHoles(booking),
     removedHoles: [],
+  };
+}
+
+/** Returns the editable fields of `round`, with the pars of all 18 holes. */
+export function getBooking(round: Round): Booking {
+  return {
+    course: round.course,
+    teeTime: round.teeTime,
+    timeZone: round.timeZone,
+    holeCount: round.holeCount,
+    firstHoleNumber: round.firstHoleNumber,
+    pars: getCoursePars(round, round.firstHoleNumber),
+    packing: round.packing,
+    courseRating: round.courseRating,
+    slopeRating: round.slopeRating,
   };
 }
 
