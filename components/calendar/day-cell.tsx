@@ -9,7 +9,10 @@ import type { RoundSummary } from '@/lib/db/round-summary';
 import { formatCalendarDate } from '@/lib/format/dates';
 import { createThemedStyles } from '@/lib/theme';
 
+/** Just under a seventh, so that rounding never wraps the last column. */
+export const DAY_CELL_WIDTH = '14.28%';
 const DAY_DIAMETER = 38;
+const DOT_ROW_HEIGHT = 13;
 
 type DayCellProps = {
   date: string;
@@ -58,19 +61,21 @@ export function DayCell({
           color={isSelected ? 'background' : 'text'}
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         >
-          {formatCalendarDate(date, 'day')}
+          {Number(date.slice('YYYY-MM-'.length))}
         </AppText>
       </View>
-      <View style={styles.dots}>
-        {hasBookedRound && <RoundDot isPlayed={false} />}
-        {hasPlayedRound && <RoundDot isPlayed />}
-      </View>
+      {rounds.length > 0 && (
+        <View style={styles.dots}>
+          {hasBookedRound && <RoundDot isPlayed={false} />}
+          {hasPlayedRound && <RoundDot isPlayed />}
+        </View>
+      )}
     </AppPressable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { alignItems: 'center', paddingBottom: SPACING.xxs },
+  cell: { width: DAY_CELL_WIDTH, height: DAY_DIAMETER + DOT_ROW_HEIGHT, alignItems: 'center' },
   day: {
     width: DAY_DIAMETER,
     height: DAY_DIAMETER,
@@ -84,5 +89,5 @@ const useStyles = createThemedStyles((colors) => ({
   played: { backgroundColor: colors.primaryContainer },
   today: { borderColor: colors.text },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
-  dots: { height: SPACING.lg, flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  dots: { height: DOT_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundRow } from '@/components/log/round-row';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/theme';
 import type { RoundSummary } from '@/lib/db/round-summary';
@@ -39,22 +40,22 @@ export function DaySection({ date, rounds, now }: DaySectionProps): ReactElement
       ))}
       <View style={styles.actions}>
         {rounds.length === 0 && <AppText color="secondaryText">No rounds on this day.</AppText>}
-        {dayOffset >= 0 && (
-          <Button
-            label={`Book ${roundText}`}
-            variant="secondary"
-            icon="plus"
-            onPress={() => navigation.navigate('RoundForm', { mode: 'book', date })}
-          />
-        )}
-        {dayOffset <= 0 && (
-          <Button
-            label={`Log ${roundText}`}
-            variant="secondary"
-            icon="notebook-text"
-            onPress={() => navigation.navigate('RoundForm', { mode: 'past', date })}
-          />
-        )}
+        <ButtonRow>
+          {dayOffset >= 0 && (
+            <Button
+              label={`Book ${roundText}`}
+              variant={rounds.length === 0 ? 'primary' : 'secondary'}
+              onPress={() => navigation.navigate('RoundForm', { mode: 'book', date })}
+            />
+          )}
+          {dayOffset <= 0 && (
+            <Button
+              label={`Log ${roundText}`}
+              variant="secondary"
+              onPress={() => navigation.navigate('RoundForm', { mode: 'past', date })}
+            />
+          )}
+        </ButtonRow>
       </View>
     </>
   );

@@ -3,10 +3,10 @@ import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DayCell } from '@/components/calendar/day-cell';
+import { DAY_CELL_WIDTH, DayCell } from '@/components/calendar/day-cell';
 import { RoundDot } from '@/components/calendar/round-dot';
 import { AppText } from '@/components/ui/app-text';
-import { SPACING } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 import type { RoundSummary } from '@/lib/db/round-summary';
 import { formatCalendarDate } from '@/lib/format/dates';
 
@@ -27,7 +27,7 @@ export function MonthGrid({
 }: MonthGridProps): ReactElement {
   return (
     <>
-      <View aria-hidden style={styles.weekdays}>
+      <View aria-hidden style={[styles.grid, styles.weekdays]}>
         {days.slice(0, daysInWeek).map(({ date }) => (
           <AppText
             key={date}
@@ -41,19 +41,20 @@ export function MonthGrid({
         ))}
       </View>
       <View role="radiogroup" aria-label="Day" style={styles.grid}>
-        {days.map(({ date, isInMonth }) => (
-          <View key={date} style={styles.column}>
-            {isInMonth && (
-              <DayCell
-                date={date}
-                rounds={rounds.filter((round) => round.date === date)}
-                isToday={date === today}
-                isSelected={date === selectedDate}
-                onPress={() => onSelectDate(date)}
-              />
-            )}
-          </View>
-        ))}
+        {days.map(({ date, isInMonth }) =>
+          isInMonth ? (
+            <DayCell
+              key={date}
+              date={date}
+              rounds={rounds.filter((round) => round.date === date)}
+              isToday={date === today}
+              isSelected={date === selectedDate}
+              onPress={() => onSelectDate(date)}
+            />
+          ) : (
+            <View key={date} style={styles.column} />
+          ),
+        )}
       </View>
       <View style={styles.legend}>
         <RoundDot isPlayed={false} />
@@ -70,10 +71,16 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', paddingVertical: SPACING.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Just under a seventh, so that rounding never wraps the last column.
-  column: { width: '14.28%' },
+  // On a narrow phone the grid extends into the page gutter, to keep each day a full touch target.
+  grid: {
+    width: '100%',
+    minWidth: daysInWeek * SIZE.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  weekdays: { paddingVertical: SPACING.sm },
+  column: { width: DAY_CELL_WIDTH },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   legendLabel: { marginRight: SPACING.sm },
 });
