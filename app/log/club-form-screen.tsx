@@ -1,7 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Club, CLUB_TYPES, clubFormSchema } from '@niblick/domain';
-import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import {
+  type Club,
+  CLUB_TYPES,
+  clubFormSchema,
+  type ClubType,
+  inferClubType,
+} from '@niblick/domain';
+import { type ReactElement, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ClubMedallion } from '@/components/clubs/club-artwork';
@@ -14,6 +19,8 @@ import { useClub, useClubs } from '@/lib/data/clubs';
 import { addClub, updateClub } from '@/lib/db/club-edits';
 import { CLUB_TYPE_LABELS } from '@/lib/format/club';
 import type { StackScreenProps } from '@/lib/navigation/routes';
+
+const DEFAULT_TYPE: ClubType = 'iron';
 
 const TYPE_OPTIONS = CLUB_TYPES.map((type) => ({
   value: type,
@@ -38,26 +45,37 @@ function ClubForm({ club }: { club: Club | null }): ReactElement {
     resolver: zodResolver(clubFormSchema),
     defaultValues: {
       name: club?.name ?? '',
-      type: club?.type ?? 'iron',
+      type: club?.type ?? DEFAULT_TYPE,
       loft: String(club?.loft ?? ''),
     },
   });
+
+  const inferredTypeRef = useRef(DEFAULT_TYPE);
+
+  /** The type follows the name until the user picks another one. */
+  function selectTypeFromName(name: string): void {
+    if (form.getValues('type') !== inferredTypeRef.current) return;
+    inferredTypeRef.current = inferClubType(name) ?? DEFAULT_TYPE;
+    form.setValue('type', inferredTypeRef.current);
+  }
 
   return (
     <RecordFormScreen
       title={club === null ? 'Add a club' : 'Edit club'}
       submitLabel="Save club"
       form={form}
-      createEdit={(fields) =>
-        club === null ? addClub(randomUUID(), fields) : updateClub(club.id, fields)
+      createEdit={(fields, newId) =>
+        club === null ? addClub(newId, fields) : updateClub(club.id, fields)
       }
     >
       <FormTextField
         control={form.control}
         name="name"
         label="Name"
-        placeholder="7 iron"
+        placeholder="e.g. 7 iron"
+        autoCorrect={false}
         returnKeyType="done"
+        onChangeText={club === null ? selectTypeFromName : undefined}
       />
       <FormTileField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
       <FormTextField

@@ -17,12 +17,10 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
 import { SPACING } from '@/constants/theme';
-import { useIssue } from '@/lib/data/issues';
+import { useIssue, useIssueSourceRound } from '@/lib/data/issues';
 import { useIssuePracticeSessions } from '@/lib/data/practice';
-import { useRound } from '@/lib/data/rounds';
 import { useSyncNow } from '@/lib/data/sync-status';
 import { deleteIssue } from '@/lib/db/issue-edits';
-import { summarizeRound } from '@/lib/db/round-summary';
 import { formatRecordDate } from '@/lib/format/dates';
 import { ISSUE_CATEGORY_LABELS } from '@/lib/format/issue';
 import type { StackScreenProps } from '@/lib/navigation/routes';
@@ -36,8 +34,8 @@ export function IssueDetailScreen({
   const confirmDeletion = useConfirmedDeletion();
   const issueQuery = useIssue(issueId);
   const sessions = useIssuePracticeSessions(issueId);
+  const sourceRound = useIssueSourceRound(issueId).data;
   const issue = issueQuery.data;
-  const sourceRound = useRound(issue?.sourceRoundId ?? null).data;
 
   if (!issue || !sessions.data) {
     return <RecordFallbackScreen title="Issue" subject="issue" queries={[issueQuery, sessions]} />;
@@ -75,7 +73,7 @@ export function IssueDetailScreen({
       {sourceRound && (
         <>
           <SectionHeader title="Came from" />
-          <RoundRow round={summarizeRound(sourceRound)} />
+          <RoundRow round={sourceRound} />
         </>
       )}
       <IssuePracticeSection sessions={sessions.data} />

@@ -7,7 +7,6 @@ import {
   type IssueFields,
   updateFields,
 } from '@niblick/domain';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -61,9 +60,9 @@ function IssueForm({ issue }: { issue: Issue | null }): ReactElement {
     defaultValues: { title: issue?.title ?? '', category: issue?.category ?? 'other' },
   });
 
-  function createEdit(fields: IssueFields): RecordEdit {
+  function createEdit(fields: IssueFields, newId: string): RecordEdit {
     if (issue === null) {
-      return addIssue(randomUUID(), { ...fields, sourceRoundId: null });
+      return addIssue(newId, { ...fields, sourceRoundId: null });
     }
     return updateIssue(issue.id, (storedIssue, now) => updateFields(storedIssue, fields, now));
   }
@@ -79,7 +78,7 @@ function IssueForm({ issue }: { issue: Issue | null }): ReactElement {
         control={form.control}
         name="title"
         label="What do you want to beat?"
-        placeholder="Thin chips from tight lies"
+        placeholder="e.g. Thin chips from tight lies"
         returnKeyType="done"
       />
       <FormTileField

@@ -8,7 +8,6 @@ import {
   toCalendarDate,
   updateFields,
 } from '@niblick/domain';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -75,9 +74,9 @@ function PracticeForm({
 }: PracticeFormProps): ReactElement {
   const form = useForm({ resolver: zodResolver(practiceFormSchema), defaultValues });
 
-  function createEdit(fields: PracticeFields): RecordEdit {
+  function createEdit(fields: PracticeFields, newId: string): RecordEdit {
     if (sessionId === null) {
-      return addPracticeSession(randomUUID(), fields);
+      return addPracticeSession(newId, fields);
     }
     return updatePracticeSession(sessionId, (session, now) => updateFields(session, fields, now));
   }

@@ -3,19 +3,18 @@ import {
   type Issue,
   type IssueCategory,
   type IssueProgress,
-  type ProgressPeriod,
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MiniBarChart, type MiniBar } from '@/components/stats/mini-bar-chart';
+import { IssueProgressChart } from '@/components/issues/issue-progress-chart';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonList } from '@/components/ui/skeleton';
-import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useIssueProgress } from '@/lib/data/issue-progress';
 import {
   describeIssueProgress,
@@ -23,10 +22,6 @@ import {
   ISSUE_MEASURE_LABELS,
 } from '@/lib/format/issue-progress';
 import { formatCount } from '@/lib/format/text';
-import { useTheme } from '@/lib/theme';
-
-const MAX_BAR_HEIGHT = 84;
-const MAX_BAR_WIDTH = 56;
 
 type ProgressProps = { category: IssueCategory; progress: IssueProgress };
 
@@ -56,11 +51,7 @@ function ProgressContent({ issue }: { issue: Issue }): ReactElement {
   return (
     <>
       <ProgressFigures category={category} progress={progress} baseline={baseline} />
-      <ProgressChart category={category} progress={progress} />
-      <View aria-hidden style={styles.legend}>
-        <LegendItem label="Before practice" color="primaryMuted" />
-        {progress.since.measurements.length > 0 && <LegendItem label="Since" color="primary" />}
-      </View>
+      <IssueProgressChart category={category} progress={progress} />
       <AppText variant="prose" style={styles.summary}>
         {summary}
       </AppText>
@@ -121,53 +112,9 @@ function ProgressFigures({
   );
 }
 
-function buildBars(category: IssueCategory, period: ProgressPeriod, color: ColorName): MiniBar[] {
-  return period.measurements.map(({ round, value }) => ({
-    key: round.id,
-    value,
-    color,
-    valueLabel: formatIssueMeasure(category, value),
-  }));
-}
-
-function ProgressChart({ category, progress: { before, since } }: ProgressProps): ReactElement {
-  const bars = [
-    ...buildBars(category, before, 'primaryMuted'),
-    ...buildBars(category, since, 'primary'),
-  ];
-  const listValues = ({ measurements }: ProgressPeriod): string =>
-    measurements.map(({ value }) => formatIssueMeasure(category, value)).join(', ') || 'none';
-
-  return (
-    <MiniBarChart
-      bars={bars}
-      aria-label={`Rounds before practice: ${listValues(before)}. Rounds since: ${listValues(since)}.`}
-      maxBarHeight={MAX_BAR_HEIGHT}
-      style={[styles.chart, { maxWidth: bars.length * MAX_BAR_WIDTH }]}
-    />
-  );
-}
-
-function LegendItem({ label, color }: { label: string; color: ColorName }): ReactElement {
-  const { colors } = useTheme();
-
-  return (
-    <View style={styles.legendItem}>
-      <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-      <AppText variant="detail" color="secondaryText">
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   figureColumn: { marginTop: SPACING.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  chart: { marginTop: SPACING.lg },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: SPACING.sm },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full },
   summary: { marginTop: SPACING.md },
   notice: { marginTop: SPACING.md },
 });

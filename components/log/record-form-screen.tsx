@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +16,8 @@ type RecordFormScreenProps<Input extends FieldValues, Fields> = {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Input, unknown, Fields>;
-  createEdit: (fields: Fields) => RecordEdit;
+  /** `newId` is the ID for a new record. It is constant, so a repeated submission adds only one. */
+  createEdit: (fields: Fields, newId: string) => RecordEdit;
   children: ReactNode;
 };
 
@@ -29,10 +31,11 @@ export function RecordFormScreen<Input extends FieldValues, Fields>({
 }: RecordFormScreenProps<Input, Fields>): ReactElement {
   const navigation = useStackNavigation();
   const applyEdit = useApplyEdit();
+  const [newId] = useState(randomUUID);
   const allowRemove = useDiscardGuard(form.formState.isDirty);
 
   async function saveRecord(fields: Fields): Promise<void> {
-    if (await applyEdit(createEdit(fields))) {
+    if (await applyEdit(createEdit(fields, newId))) {
       allowRemove();
       navigation.goBack();
     }

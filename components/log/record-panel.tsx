@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ContourPanel, FLAG_CLEARANCE } from '@/components/ui/contour-panel';
-import { MetricRow } from '@/components/ui/metric';
 import { SPACING } from '@/constants/theme';
 
 type RecordPanelProps = {
   kicker: string;
   title: string;
   emblem: ReactElement;
-  /** Metrics in the `onBrand` colour. */
+  /** A Metric in the `onBrand` colour. */
   children: ReactNode;
 };
 
@@ -24,13 +23,13 @@ export function RecordPanel({ kicker, title, emblem, children }: RecordPanelProp
       <AppText role="heading" variant="headline" color="onBrand" style={styles.title}>
         {title}
       </AppText>
-      <MetricRow style={styles.metrics}>{children}</MetricRow>
+      <View style={styles.metric}>{children}</View>
     </ContourPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { marginVertical: SPACING.xs },
-  title: { marginTop: SPACING.xs, marginBottom: SPACING.xxl },
-  metrics: { marginRight: FLAG_CLEARANCE + SPACING.lg },
+  title: { marginTop: SPACING.xs, marginBottom: SPACING.xxl, marginRight: SPACING.lg },
+  metric: { marginTop: SPACING.md, marginRight: FLAG_CLEARANCE + SPACING.xxl },
 });

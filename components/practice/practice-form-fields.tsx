@@ -7,13 +7,18 @@ import {
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { CurrencyButton } from '@/components/practice/currency-button';
+import { PresetNumberField } from '@/components/practice/preset-number-field';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormChipField } from '@/components/ui/form-chip-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SPACING } from '@/constants/theme';
 import { useNow } from '@/lib/use-now';
+
+const MINUTE_PRESETS = ['30', '45', '60'];
+const BALL_PRESETS = ['25', '50', '100'];
 
 type PracticeFormFieldsProps = {
   control: Control<PracticeFormInput, unknown, PracticeFields>;
@@ -24,6 +29,7 @@ type PracticeFormFieldsProps = {
 export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps): ReactElement {
   const now = useNow();
   const date = useController({ control, name: 'date' });
+  const currency = useController({ control, name: 'currency' });
   const issueId = useWatch({ control, name: 'issueId' });
   const isFoundIssueSelected = issues.some(
     (issue) => issue.id === issueId && issue.stage === 'found',
@@ -39,42 +45,23 @@ export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps)
         error={date.fieldState.error?.message}
         onChange={(value) => date.field.onChange(toCalendarDate(value))}
       />
-      <View style={styles.row}>
-        <FormTextField
-          control={control}
-          name="minutes"
-          label="Minutes"
-          inputMode="numeric"
-          containerStyle={styles.column}
-        />
-        <FormTextField
-          control={control}
-          name="balls"
-          label="Balls hit"
-          placeholder="0"
-          inputMode="numeric"
-          containerStyle={styles.column}
-        />
-      </View>
-      <View style={styles.row}>
-        <FormTextField
-          control={control}
-          name="cost"
-          label="Cost"
-          placeholder="0.00"
-          inputMode="decimal"
-          containerStyle={styles.column}
-        />
-        <FormTextField
-          control={control}
-          name="currency"
-          label="Currency"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          selectTextOnFocus
-          containerStyle={styles.column}
-        />
-      </View>
+      <PresetNumberField
+        control={control}
+        name="minutes"
+        label="Minutes"
+        presets={MINUTE_PRESETS}
+      />
+      <PresetNumberField control={control} name="balls" label="Balls hit" presets={BALL_PRESETS} />
+      <FormTextField
+        control={control}
+        name="cost"
+        label="Cost"
+        placeholder="0.00"
+        inputMode="decimal"
+        trailing={
+          <CurrencyButton currency={currency.field.value} onChange={currency.field.onChange} />
+        }
+      />
       {issues.length > 0 && (
         <FormChipField
           control={control}
@@ -99,8 +86,4 @@ export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps)
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1 },
-  notes: { minHeight: 2 * SPACING.xxxl },
-});
+const styles = StyleSheet.create({ notes: { minHeight: 2 * SPACING.xxxl } });

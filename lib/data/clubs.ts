@@ -6,10 +6,12 @@ import { useLiveQuery, useRecordQuery } from '@/lib/data/local-queries';
 import { useApplyEdit } from '@/lib/data/use-apply-edit';
 import { addStandardClubs } from '@/lib/db/club-edits';
 import {
+  type ClubUsage,
   type ClubWithRoundCount,
   findClub,
   listClubs,
   listClubsWithRoundCounts,
+  readClubUsage,
 } from '@/lib/db/club-queries';
 
 export function useClub(clubId: string | null): UseQueryResult<Club | null> {
@@ -26,6 +28,14 @@ export function useClubsWithRoundCounts(): UseQueryResult<ClubWithRoundCount[]> 
     key: ['clubs-with-round-counts'],
     sources: ['club', 'round'],
     read: listClubsWithRoundCounts,
+  });
+}
+
+export function useClubUsage(clubId: string): UseQueryResult<ClubUsage> {
+  return useLiveQuery({
+    key: ['club-usage', clubId],
+    sources: ['round'],
+    read: (db) => readClubUsage(db, clubId),
   });
 }
 

@@ -4,14 +4,24 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLiveQuery, useRecordQuery } from '@/lib/data/local-queries';
 import {
   findIssue,
+  findIssueSourceRound,
   type IssueSummary,
   listActiveIssueSummaries,
   listIssueSummaries,
   listRoundIssueSummaries,
 } from '@/lib/db/issue-queries';
+import type { RoundSummary } from '@/lib/db/round-summary';
 
 export function useIssue(issueId: string | null): UseQueryResult<Issue | null> {
   return useRecordQuery(issueId, findIssue);
+}
+
+export function useIssueSourceRound(issueId: string): UseQueryResult<RoundSummary | null> {
+  return useLiveQuery({
+    key: ['issue-source-round', issueId],
+    sources: ['issue', 'round'],
+    read: (db) => findIssueSourceRound(db, issueId),
+  });
 }
 
 export function useIssues(): UseQueryResult<IssueSummary[]> {

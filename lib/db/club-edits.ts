@@ -8,7 +8,7 @@ import {
   updateFields,
 } from '@niblick/domain';
 
-import { countRoundsByClub, findClub, listClubs } from '@/lib/db/club-queries';
+import { countClubRounds, findClub, listClubs } from '@/lib/db/club-queries';
 import { assertRecordExists } from '@/lib/db/missing-record-error';
 import type { RecordEdit } from '@/lib/db/record-store';
 
@@ -43,8 +43,7 @@ export function deleteClub(clubId: string): RecordEdit {
   return async (db, now) => {
     const club = await findClub(db, clubId);
     assertRecordExists(club, clubId);
-    const roundCounts = await countRoundsByClub(db);
-    if (roundCounts.has(clubId)) {
+    if ((await countClubRounds(db, clubId)) > 0) {
       return [toClubChange(updateFields(club, { active: false }, now))];
     }
     return [createDeletion(toClubChange(club), now)];

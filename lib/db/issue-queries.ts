@@ -1,15 +1,31 @@
 import type { Issue } from '@niblick/domain';
-import { count, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { count, desc, eq, inArray, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/local-database';
 import { toEntity } from '@/lib/db/record-rows';
-import { issues, practiceSessions } from '@/lib/db/schema';
+import type { RoundSummary } from '@/lib/db/round-summary';
+import { issues, practiceSessions, roundSummaries } from '@/lib/db/schema';
 
 export type IssueSummary = { issue: Issue; sessionCount: number };
 
 export async function findIssue(db: Database, issueId: string): Promise<Issue | null> {
   const [row] = await db.select().from(issues).where(eq(issues.id, issueId));
   return row === undefined ? null : toEntity(row);
+}
+
+export async function findIssueSourceRound(
+  db: Database,
+  issueId: string,
+): Promise<RoundSummary | null> {
+  const sourceRoundId = db
+    .select({ id: issues.sourceRoundId })
+    .from(issues)
+    .where(eq(issues.id, issueId));
+  const [round] = await db
+    .select()
+    .from(roundSummaries)
+    .where(inArray(roundSummaries.id, sourceRoundId));
+  return round ?? null;
 }
 
 /** Returns the issues that match `where`, newest first. */

@@ -1,12 +1,17 @@
+import { parseClubNumber } from './club-name';
 import { CLUB_TYPES, type ClubFields } from './club-schema';
 
-const MISSING_LOFT_RANK = Number.MAX_SAFE_INTEGER;
+/** Orders numbers ascending, with null last. */
+function compareNullable(first: number | null, second: number | null): number {
+  return (first ?? Number.MAX_SAFE_INTEGER) - (second ?? Number.MAX_SAFE_INTEGER);
+}
 
-/** Orders clubs from longest to shortest: by type, then loft, then name. */
+/** Orders clubs from longest to shortest: by type, then the number in the name, loft and name. */
 export function compareClubs(first: ClubFields, second: ClubFields): number {
   return (
     CLUB_TYPES.indexOf(first.type) - CLUB_TYPES.indexOf(second.type) ||
-    (first.loft ?? MISSING_LOFT_RANK) - (second.loft ?? MISSING_LOFT_RANK) ||
+    compareNullable(parseClubNumber(first.name), parseClubNumber(second.name)) ||
+    compareNullable(first.loft, second.loft) ||
     first.name.localeCompare(second.name)
   );
 }

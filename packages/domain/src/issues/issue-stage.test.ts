@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 import { buildIssue } from '../../test/builders';
-import { markIssueOvercome, reopenIssue, startIssuePractice } from './issue-stage';
+import {
+  markIssueOvercome,
+  reopenIssue,
+  revertIssuePractice,
+  startIssuePractice,
+} from './issue-stage';
 
 const NOW = new Date('2027-01-10T12:00:00.000Z');
 
@@ -10,6 +15,13 @@ it.each([
   ['overcome', 'overcome'],
 ] as const)('practice takes an issue from %s to %s', (stage, expected) => {
   expect(startIssuePractice(buildIssue({ stage }), NOW).stage).toBe(expected);
+});
+
+it.each([
+  ['in_practice', 'found'],
+  ['overcome', 'overcome'],
+] as const)('losing its practice takes an issue from %s to %s', (stage, expected) => {
+  expect(revertIssuePractice(buildIssue({ stage }), NOW).stage).toBe(expected);
 });
 
 it('records when an issue was overcome', () => {

@@ -22,6 +22,11 @@ export function startIssuePractice(issue: Issue, now: Date): Issue {
   return issue.stage === 'found' ? updateFields(issue, { stage: 'in_practice' }, now) : issue;
 }
 
+/** Moves an issue in practice back to found. Any other stage is unchanged. */
+export function revertIssuePractice(issue: Issue, now: Date): Issue {
+  return issue.stage === 'in_practice' ? updateFields(issue, { stage: 'found' }, now) : issue;
+}
+
 export function markIssueOvercome(issue: Issue, now: Date): Issue {
   return updateFields(issue, { stage: 'overcome', overcomeAt: now.toISOString() }, now);
 }
