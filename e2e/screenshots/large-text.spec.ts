@@ -79,6 +79,31 @@ test('round', async ({ openApp }) => {
   await captureLargeText(page, 'See recap', 'round');
 });
 
+test('recap', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await openLog(page, 'Rounds');
+  await pressButton(page, /Your best/);
+  await pressButton(page, 'See recap');
+
+  await captureLargeText(page, 'Where the strokes went', 'recap');
+});
+
+test('calendar', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await openLog(page, 'Rounds');
+  await pressButton(page, 'Calendar');
+
+  await captureLargeText(page, 'No rounds on this day.', 'calendar');
+});
+
+test('club', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await openLog(page, 'Clubs');
+  await pressButton(page, /^Driver/);
+
+  await captureLargeText(page, 'Retire club', 'club');
+});
+
 test('round form', async ({ openApp }) => {
   const page = await openApp(await createTestUser());
   await pressButton(page, 'Book your first round');

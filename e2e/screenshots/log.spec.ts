@@ -1,9 +1,11 @@
-import { buildClub } from '@niblick/domain/test/builders';
+import { buildClub, buildIssue } from '@niblick/domain/test/builders';
 
 import {
   captureScreen,
+  captureState,
   createTestUser,
   expect,
+  pressButton,
   pushRecords,
   signInSeededUser,
   test,
@@ -63,6 +65,9 @@ test('practice detail and form', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByRole('textbox', { name: 'Minutes' })).toBeVisible();
   await captureScreen(page, 'practice-form');
+  await pressButton(page, /^Currency/);
+  await captureState(page, 'Another currency', 'practice-form-currency');
+  await pressButton(page, 'Dismiss');
   await page.getByRole('textbox', { name: 'Minutes' }).fill('601');
   await page.getByRole('textbox', { name: 'Cost' }).fill('-4');
   await page.getByRole('button', { name: 'Save practice' }).click();
@@ -94,6 +99,28 @@ test('a bag over the limit', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: /^46° wedge/ }).click();
   await captureScreen(page, 'club-detail-unused');
+  await pressButton(page, 'Delete');
+  await captureState(page, 'Delete this club?', 'club-delete');
+});
+
+test('long names', async ({ openApp }) => {
+  const user = await createTestUser();
+  await pushRecords(user, {
+    clubs: [buildClub({ name: 'Grandfather’s persimmon driver of 1962', active: false })],
+    issues: [
+      buildIssue({
+        title: 'Leaving every downhill left-to-right putt short when the greens are quick',
+      }),
+    ],
+  });
+  const page = await openApp(user);
+  await pressButton(page, /^Leaving/);
+  await captureState(page, 'Is it working?', 'issue-detail-long-title');
+  await pressButton(page, 'Back');
+
+  await openLog(page, 'Clubs');
+  await pressButton(page, /^Grandfather/);
+  await captureState(page, 'Put back in the bag', 'club-detail-long-name');
 });
 
 test('an issue in practice', async ({ openApp }) => {

@@ -5,6 +5,7 @@ import { addDays } from 'date-fns';
 
 import {
   captureScreen,
+  captureState,
   createTestUser,
   expect,
   type OpenApp,
@@ -12,6 +13,7 @@ import {
   pushRecords,
   test,
 } from '../support';
+import { openLog } from '../support/log';
 import { startRound } from '../support/scorecard';
 
 const PARS: Par[] = [4, 5, 3, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4];
@@ -67,6 +69,10 @@ test('round form', async ({ openApp }) => {
   await expect(page.getByText('From your last round here')).toBeVisible();
   await captureScreen(page, 'round-form');
 
+  await pressButton(page, /^Date: /);
+  await captureScreen(page, 'round-form-date');
+  await pressButton(page, 'Done');
+
   await pressButton(page, /^Packing list/);
   await captureScreen(page, 'round-form-packing');
   await pressButton(page, 'Done');
@@ -110,7 +116,7 @@ test('scorecard', async ({ openApp }) => {
   await captureScreen(page, 'recap-ended-early');
 });
 
-test('recap and played round', async ({ openApp }) => {
+test('recap', async ({ openApp }) => {
   const page = await openAppWithRounds(openApp, [buildScoredRound(18)]);
   await pressButton(page, /^In play/);
   await pressButton(page, 'Resume round');
@@ -127,7 +133,22 @@ test('recap and played round', async ({ openApp }) => {
 
   await pressButton(page, 'Mark reviewed');
   await expect(page.getByRole('button', { name: 'See recap' })).toBeVisible();
-  await captureScreen(page, 'round-played');
+  await captureScreen(page, 'round-reviewed');
+});
+
+test('played round', async ({ openApp }) => {
+  const round = buildScoredRound(18, { stage: 'played' });
+  const page = await openAppWithRounds(openApp, [round], [buildIssue({ sourceRoundId: round.id })]);
+  await openLog(page, 'Rounds');
+  await pressButton(page, /40 putts/);
+  await captureState(page, 'Review round', 'round-played');
+
+  await pressButton(page, 'Correct');
+  await captureState(page, 'Correct which hole?', 'round-correct');
+  await pressButton(page, 'Dismiss');
+
+  await pressButton(page, 'Delete round');
+  await captureState(page, 'Delete, keep issue', 'round-delete-with-issue');
 });
 
 test('recap with an open issue', async ({ openApp }) => {
@@ -145,4 +166,7 @@ test('booked round', async ({ openApp }) => {
   await pressButton(page, /^Next round/);
   await expect(page.getByRole('button', { name: 'Start round' })).toBeVisible();
   await captureScreen(page, 'round-booked');
+
+  await pressButton(page, 'Start round');
+  await captureState(page, 'Playing today?', 'round-start-early');
 });
