@@ -1,21 +1,23 @@
-import type { Page } from '@playwright/test';
+import type { OpenApp } from '../support';
 
 /** A request from expo-sqlite to its web worker. `source` is the SQL of a statement. */
 type WorkerRequest = { data?: { source?: string } };
 
-/** Makes each later SQLite statement that starts with `keyword` fail, or never settle. */
-export async function injectDatabaseFault(
-  page: Page,
-  fault: { keyword: 'select' | 'insert'; effect: 'fail' | 'hang' },
-): Promise<void> {
-  await page.evaluate(({ keyword, effect }) => {
-    const postMessage = Reflect.get(Worker.prototype, 'postMessage');
-    Worker.prototype.postMessage = function (request: WorkerRequest): void {
-      if (request.data?.source?.toLowerCase().startsWith(keyword)) {
-        if (effect === 'hang') return;
-        request.data.source = 'invalid statement';
-      }
-      postMessage.call(this, request);
-    };
-  }, fault);
+/** `sqlPattern` is a regular expression. */
+type DatabaseFault = { sqlPattern: string; effect: 'fail' | 'hang' };
+
+function installFault({ sqlPattern, effect }: DatabaseFault): void {
+  const postMessage = Reflect.get(Worker.prototype, 'postMessage');
+  Worker.prototype.postMessage = function (request: WorkerRequest): void {
+    if (request.data?.source?.match(sqlPattern)) {
+      if (effect === 'hang') return;
+      request.data.source = 'invalid statement';
+    }
+    postMessage.call(this, request);
+  };
+}
+
+/** Wraps `openApp`, so that each matching SQLite statement fails or never settles. */
+export function addDatabaseFault(openApp: OpenApp, fault: DatabaseFault): OpenApp {
+  return (user) => openApp(user, { beforeLoad: (page) => page.addInitScript(installFault, fault) });
 }

@@ -17,7 +17,7 @@ import {
 } from '../support';
 import { submitSignIn } from '../support/account';
 import { openLog } from '../support/log';
-import { injectDatabaseFault } from './database-faults';
+import { addDatabaseFault } from './database-faults';
 
 async function createUserWithRound(): Promise<TestUser> {
   const user = await createTestUser();
@@ -49,8 +49,11 @@ async function openFilledClubForm(openApp: OpenApp): Promise<Page> {
 
 for (const tabName of ['Log', 'Stats']) {
   test(`${tabName}, loading`, async ({ openApp }) => {
-    const page = await openHome(openApp, await createUserWithRound());
-    await injectDatabaseFault(page, { keyword: 'select', effect: 'hang' });
+    const openHangingApp = addDatabaseFault(openApp, {
+      sqlPattern: 'from "round_summaries"',
+      effect: 'hang',
+    });
+    const page = await openHangingApp(await createTestUser());
     await page.getByRole('tab', { name: tabName }).click();
 
     await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
@@ -59,16 +62,22 @@ for (const tabName of ['Log', 'Stats']) {
 }
 
 test('a failed read', async ({ openApp }) => {
-  const page = await openHome(openApp, await createUserWithRound());
-  await injectDatabaseFault(page, { keyword: 'select', effect: 'fail' });
+  const openFailingApp = addDatabaseFault(openApp, {
+    sqlPattern: 'from "practice_sessions"',
+    effect: 'fail',
+  });
+  const page = await openFailingApp(await createUserWithRound());
   await openLog(page, 'Practice');
 
   await captureState(page, 'That didn’t load', 'state-error');
 });
 
 test('a failed save', async ({ openApp }) => {
-  const page = await openFilledClubForm(openApp);
-  await injectDatabaseFault(page, { keyword: 'insert', effect: 'fail' });
+  const openFailingApp = addDatabaseFault(openApp, {
+    sqlPattern: 'insert into "clubs"',
+    effect: 'fail',
+  });
+  const page = await openFilledClubForm(openFailingApp);
   // A paused clock would also stop animation frames, so only the toast's timeout is disabled.
   await page.evaluate(() => {
     const startTimeout = window.setTimeout.bind(window);

@@ -3,9 +3,10 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { nativeDatabaseFiles } from '@/lib/device/native-database-files';
 
 const mockStatement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+const mockPrepareAsync = jest.fn(async () => mockStatement);
 
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => ({ prepareAsync: async () => mockStatement }),
+  openDatabaseAsync: async () => ({ prepareAsync: mockPrepareAsync }),
   deleteDatabaseAsync: jest.fn(),
 }));
 
@@ -16,6 +17,25 @@ it('returns the rows of a query as arrays', async () => {
   const connection = await nativeDatabaseFiles.open('a.db');
 
   expect(await connection.query('SELECT ?', [7])).toEqual([[7]]);
+});
+
+it('prepares a repeated query once', async () => {
+  mockStatement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [] });
+  const connection = await nativeDatabaseFiles.open('a.db');
+
+  await connection.query('SELECT ?', [1]);
+  await connection.query('SELECT ?', [2]);
+
+  expect(mockPrepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('finalizes a batch statement', async () => {
+  mockStatement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [] });
+  const connection = await nativeDatabaseFiles.open('a.db');
+
+  await connection.query('INSERT', new Array(41).fill(null));
+
+  expect(mockStatement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
 it('finalizes a statement that fails', async () => {

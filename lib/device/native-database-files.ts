@@ -1,17 +1,27 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { DatabaseFiles, SqlConnection, SqlValue } from '@/lib/device/database-files';
 
+/** A statement with more parameters is a batch, whose SQL differs with its row count. */
+const MAX_CACHED_PARAMETER_COUNT = 40;
+
 async function openConnection(fileName: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(fileName);
+  // Reusing a statement saves two native calls. expo-sqlite finalizes these when the file closes.
+  const idleStatementsBySql = new Map<string, SQLiteStatement>();
 
   async function runQuery(sql: string, parameters: SqlValue[]): Promise<unknown[][]> {
-    const statement = await database.prepareAsync(sql);
+    const statement = idleStatementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+    idleStatementsBySql.delete(sql);
+    let isReusable = false;
     try {
       const result = await statement.executeForRawResultAsync(parameters);
-      return await result.getAllAsync();
+      const rows = await result.getAllAsync();
+      isReusable = parameters.length <= MAX_CACHED_PARAMETER_COUNT;
+      return rows;
     } finally {
-      await statement.finalizeAsync();
+      if (isReusable) idleStatementsBySql.set(sql, statement);
+      else await statement.finalizeAsync();
     }
   }
 
