@@ -74,6 +74,16 @@ describe('suggestions', () => {
 
     expect(await findHoleTab('Hole 1, par 4, score 4, putts 2')).toBeOnTheScreen();
   });
+
+  it('records only one hole on a double tap of Save', async () => {
+    await openScorecard(buildNine());
+    const button = screen.getByRole('button', { name: 'Save 4, 2 putts' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    expect(await findHoleTab('Hole 2, par 4, not scored')).toBeSelected();
+  });
 });
 
 describe('steppers', () => {

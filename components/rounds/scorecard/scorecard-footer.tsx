@@ -7,7 +7,7 @@ import {
   stepPutts,
   stepStrokes,
 } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
@@ -17,6 +17,9 @@ import { SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
 import { formatCount } from '@/lib/format/text';
 import { playLightHaptic } from '@/lib/haptics';
+
+/** After Save the button acts on the next hole, so it ignores the second half of a double tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 type ScorecardFooterProps = {
   holeNumber: number;
@@ -44,9 +47,17 @@ export function ScorecardFooter({
     isPlayed(round) && round.holes.every((roundHole) => roundHole.putts === null);
   const isMissingPutts = hole.putts === null && isCountingPutts && !wasPlayedWithoutPutts;
   const isHoleRecorded = hole.strokes !== null && !isMissingPutts;
+  const [isIgnoringTaps, setIsIgnoringTaps] = useState(false);
+
+  useEffect(() => {
+    if (!isIgnoringTaps) return undefined;
+    const timer = setTimeout(() => setIsIgnoringTaps(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isIgnoringTaps]);
 
   function handleSave(): void {
     playLightHaptic();
+    setIsIgnoringTaps(true);
     const target = { holeNumber, typicalScoreToPar };
     const stepScore = isCountingPutts ? stepPutts : stepStrokes;
     // A step of 0 records the values as shown.
@@ -74,7 +85,9 @@ export function ScorecardFooter({
         disabled={holeNumber === 1}
         onPress={() => onSelectHole(holeNumber - 1)}
       />
-      <Button {...getMainAction()} style={styles.mainButton} />
+      <View pointerEvents={isIgnoringTaps ? 'none' : 'auto'} style={styles.mainButton}>
+        <Button {...getMainAction()} />
+      </View>
     </View>
   );
 }
