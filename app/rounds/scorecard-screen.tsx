@@ -119,7 +119,6 @@ const Scorecard = memo(function Scorecard({
       footer={
         <ScorecardFooter
           {...entryProps}
-
           onSelectHole={selectHole}
           onFinish={finishRound}
           onDone={navigation.goBack}
@@ -134,7 +133,6 @@ const Scorecard = memo(function Scorecard({
       <TeeClubPicker
         clubs={clubs}
         holeNumber={holeNumber}
-
         isCompact={isCompact}
         editRound={editRound}
       />
@@ -143,14 +141,12 @@ const Scorecard = memo(function Scorecard({
       </HoleSwipeArea>
       <WholeCardSheet
         visible={visibleSheet === 'card'}
-
         onSelectHole={selectHole}
         onFinish={finishRound}
         onClose={() => setVisibleSheet(null)}
       />
       <ScorecardMenu
         visible={visibleSheet === 'menu'}
-
         isCountingPutts={isCountingPutts}
         onEditBooking={() => navigation.navigate('RoundForm', { mode: 'edit', roundId })}
         onFinish={finishRound}

@@ -18,7 +18,6 @@ type HoleStripProps = {
 
 /** Every hole's score in one scrolling line, centred on the selected hole. */
 export function HoleStrip({ selectedHoleNumber, onSelect }: HoleStripProps): ReactElement {
-  const { holes, firstHoleNumber } = useScorecardRound();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -43,19 +42,36 @@ export function HoleStrip({ selectedHoleNumber, onSelect }: HoleStripProps): Rea
       onContentSizeChange={scrollToSelectedHole}
       style={styles.strip}
     >
-      <View role="tablist" style={styles.cells}>
-        {holes.map((hole) => (
-          <HoleCell
-            key={hole.number}
-            hole={hole}
-            width={cellWidth}
-            displayNumber={getDisplayHoleNumber(hole.number, firstHoleNumber)}
-            isSelected={hole.number === selectedHoleNumber}
-            onSelect={onSelect}
-          />
-        ))}
-      </View>
+      <HoleCells
+        selectedHoleNumber={selectedHoleNumber}
+        cellWidth={cellWidth}
+        onSelect={onSelect}
+      />
     </ScrollView>
+  );
+}
+
+function HoleCells({
+  selectedHoleNumber,
+  cellWidth,
+  onSelect,
+}: HoleStripProps & { cellWidth: number }): ReactElement {
+  const { holes, firstHoleNumber } = useScorecardRound();
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" style={styles.cells}>
+      {holes.map((hole) => (
+        <HoleCell
+          key={hole.number}
+          hole={hole}
+          width={cellWidth}
+          displayNumber={getDisplayHoleNumber(hole.number, firstHoleNumber)}
+          isSelected={hole.number === selectedHoleNumber}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
   );
 }
 

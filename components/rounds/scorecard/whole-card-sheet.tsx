@@ -11,8 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { formatScoredHoles } from '@/lib/format/round';
 import { formatCount } from '@/lib/format/text';
 
-type WholeCardSheetProps = {
-  visible: boolean;
+type WholeCardProps = {
   onSelectHole: (holeNumber: number) => void;
   onFinish: () => Promise<void>;
   onClose: () => void;
@@ -20,10 +19,16 @@ type WholeCardSheetProps = {
 
 export function WholeCardSheet({
   visible,
-  onSelectHole,
-  onFinish,
-  onClose,
-}: WholeCardSheetProps): ReactElement {
+  ...cardProps
+}: WholeCardProps & { visible: boolean }): ReactElement {
+  return (
+    <Sheet visible={visible} title="Whole card" onClose={cardProps.onClose}>
+      <WholeCard {...cardProps} />
+    </Sheet>
+  );
+}
+
+function WholeCard({ onSelectHole, onFinish, onClose }: WholeCardProps): ReactElement {
   const round = useScorecardRound();
   const { scoredHoleCount, totalPutts } = calculateRoundTotals(round.holes);
 
@@ -38,7 +43,7 @@ export function WholeCardSheet({
   }
 
   return (
-    <Sheet visible={visible} title="Whole card" onClose={onClose}>
+    <>
       <View>
         {scoredHoleCount > 0 && (
           <ScoreHeadline
@@ -61,6 +66,6 @@ export function WholeCardSheet({
       {!isPlayed(round) && (
         <Button label="Finish" disabled={!areAllHolesScored(round.holes)} onPress={handleFinish} />
       )}
-    </Sheet>
+    </>
   );
 }
