@@ -17,7 +17,7 @@ export type ActiveIssueResult = IssueRoundResult & { issue: Issue };
 export function useIssueProgress(issue: Issue): UseQueryResult<IssueProgress> {
   return useLiveQuery({
     key: ['issue-progress', issue],
-    sources: ['round', 'practice', 'club'],
+    sources: ['played_round', 'practice', 'club'],
     read: async (db) => calculateIssueProgress(await readIssueHistory(db, issue)),
     keepsPreviousData: true,
   });

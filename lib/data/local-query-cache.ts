@@ -1,4 +1,10 @@
-import { isDeletion, type RecordType, type SyncChange } from '@niblick/domain';
+import {
+  isDeletion,
+  isPlayed,
+  type RecordType,
+  type Round,
+  type SyncChange,
+} from '@niblick/domain';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { toEntity } from '@/lib/db/record-rows';
@@ -6,8 +12,11 @@ import { toEntity } from '@/lib/db/record-rows';
 /** The first element of the key of every query that reads SQLite. */
 export const LOCAL_QUERY_KEY = 'local';
 
-/** What a local query reads. The outbox changes with every edit and every sync. */
-export type QuerySource = RecordType | 'outbox';
+/**
+ * What a local query reads. The outbox changes with every edit and every sync. Played rounds do not
+ * change while the golfer packs for or scores another round.
+ */
+export type QuerySource = RecordType | 'played_round' | 'outbox';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -23,11 +32,20 @@ export function getRecordQueryKey(recordId: string | null): QueryKey {
   return [LOCAL_QUERY_KEY, 'record', recordId];
 }
 
+/** False only when the round is known to be unfinished both before and after `change`. */
+function mayAffectPlayedRounds(queryClient: QueryClient, change: SyncChange): boolean {
+  if (change.type !== 'round') return false;
+  if (isDeletion(change) || isPlayed(change.record)) return true;
+  const previousRound = queryClient.getQueryData<Round | null>(getRecordQueryKey(change.id));
+  return !previousRound || isPlayed(previousRound);
+}
+
 /** Writes the committed `changes` into their record queries, and invalidates dependent queries. */
 export function updateLocalQueries(queryClient: QueryClient, changes: SyncChange[]): void {
   const changedSources = new Set<QuerySource>(['outbox']);
   for (const change of changes) {
     changedSources.add(change.type);
+    if (mayAffectPlayedRounds(queryClient, change)) changedSources.add('played_round');
     const queryKey = getRecordQueryKey(change.id);
     if (queryClient.getQueryState(queryKey) !== undefined) {
       queryClient.setQueryData(queryKey, isDeletion(change) ? null : toEntity<object>(change));

@@ -62,7 +62,7 @@ export function useUnfinishedRounds(): UseQueryResult<RoundSummary[]> {
 export function usePlayedRounds(): LiveList<RoundSummary> {
   return useLiveList({
     key: ['played-rounds'],
-    sources: ['round'],
+    sources: ['played_round'],
     read: listPlayedRoundSummaries,
   });
 }
@@ -89,7 +89,7 @@ export function useRoundsBetween(
 export function useScoringOverview(): UseQueryResult<ScoringOverview> {
   return useLiveQuery({
     key: ['scoring-overview'],
-    sources: ['round'],
+    sources: ['played_round'],
     read: async (db) => {
       const recentRounds = await listLastCompleteRounds(db, TREND_ROUND_COUNT);
       const podiumRounds = await listPodiumRounds(db);

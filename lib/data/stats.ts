@@ -27,7 +27,7 @@ const UNRATED_ROUND_COUNT = 5;
 export function useParAverages(): UseQueryResult<ParAverages> {
   return useLiveQuery({
     key: ['par-averages'],
-    sources: ['round'],
+    sources: ['played_round'],
     read: async (db) => calculateParAverages(await sumParTotals(db)),
   });
 }
@@ -35,7 +35,7 @@ export function useParAverages(): UseQueryResult<ParAverages> {
 export function useHandicapEstimate(): UseQueryResult<HandicapEstimate<Round>> {
   return useLiveQuery({
     key: ['handicap-estimate'],
-    sources: ['round'],
+    sources: ['played_round'],
     read: async (db) => calculateHandicapEstimate(await listHandicapRounds(db)),
   });
 }
@@ -43,7 +43,7 @@ export function useHandicapEstimate(): UseQueryResult<HandicapEstimate<Round>> {
 export function useUnratedRounds(): UseQueryResult<Round[]> {
   return useLiveQuery({
     key: ['unrated-rounds'],
-    sources: ['round'],
+    sources: ['played_round'],
     read: (db) => listUnratedRounds(db, UNRATED_ROUND_COUNT),
   });
 }
