@@ -4,7 +4,7 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '@/lib/api/api-error';
@@ -66,10 +66,12 @@ export async function openQueryCache(profileId: string): Promise<QueryCache> {
   await persistQueryClientRestore({ queryClient, persister, maxAge: MAX_CACHE_AGE_MS }).catch(
     () => undefined,
   );
-  const stopPersisting = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  const dehydrateOptions = { shouldDehydrateQuery: shouldPersistQuery };
+  // The library's own subscription would store the whole cache again after each tap on the scorecard.
+  const stopPersisting = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if ((type === 'updated' || type === 'removed') && !isLocalQuery(query)) {
+      void persistQueryClientSave({ queryClient, persister, dehydrateOptions });
+    }
   });
 
   async function eraseQueryCache(): Promise<void> {
