@@ -1,12 +1,13 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { fakeIdleCallbacks } from '@/test/fake-idle-callbacks';
 import { FakeVideoPlayer } from '@/test/fake-video';
 import { FakeWebSocket } from '@/test/fake-web-socket';
 
 setUpTests();
 
-Object.assign(globalThis, { WebSocket: FakeWebSocket });
+Object.assign(globalThis, { WebSocket: FakeWebSocket, ...fakeIdleCallbacks });
 beforeEach(() => {
   FakeVideoPlayer.instances = [];
   FakeWebSocket.instances = [];

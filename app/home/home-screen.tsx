@@ -11,6 +11,7 @@ import { Skeleton, SkeletonList } from '@/components/ui/skeleton';
 import { useActiveIssues } from '@/lib/data/issues';
 import { useScoringOverview, useUnfinishedRounds } from '@/lib/data/rounds';
 import { useIsFirstSyncRunning, useSyncNow } from '@/lib/data/sync-status';
+import { useTabPreload } from '@/lib/navigation/use-tab-preload';
 import { useNow } from '@/lib/use-now';
 
 const PANEL_SKELETON_HEIGHT = 164;
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactElement {
   const overview = useScoringOverview();
   const activeIssues = useActiveIssues();
   const isLogEmpty = unfinishedRounds.data?.length === 0 && overview.data?.playedRoundCount === 0;
+  useTabPreload(unfinishedRounds.isSuccess && overview.isSuccess && activeIssues.isSuccess);
 
   if (
     !unfinishedRounds.data ||

@@ -26,6 +26,7 @@ import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { PlayerHost } from '@/components/guides/player/player-host';
 import type { StackParamList } from '@/lib/navigation/routes';
+import { ScreenActivity } from '@/lib/navigation/screen-activity';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -36,6 +37,7 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator
       layout={({ state, children }) => <PlayerHost state={state}>{children}</PlayerHost>}
+      screenLayout={({ children }) => <ScreenActivity>{children}</ScreenActivity>}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -14,6 +14,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useUnreadTotals } from '@/lib/data/threads';
 import type { TabParamList } from '@/lib/navigation/routes';
+import { ScreenActivity } from '@/lib/navigation/screen-activity';
 import { useReminderNavigation } from '@/lib/reminders/use-reminder-navigation';
 import { useTheme } from '@/lib/theme';
 
@@ -34,6 +35,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ScreenActivity>{children}</ScreenActivity>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.tertiaryText,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 type ChartContainerProps = {
@@ -7,15 +7,16 @@ type ChartContainerProps = {
   children: (width: number) => ReactNode;
 };
 
-/** Reserves `height`, and renders the chart once its width has been measured. */
+/** Reserves `height`, and renders the chart in the background once its width has been measured. */
 export function ChartContainer({ height, style, children }: ChartContainerProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = useDeferredValue(measuredWidth);
 
   return (
     <View
       testID="chart-container"
       style={[{ height }, style]}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && children(width)}
     </View>

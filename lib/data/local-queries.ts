@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -11,6 +10,7 @@ import {
 import { useSession } from '@/lib/auth/session-context';
 import { getRecordQueryKey, LOCAL_QUERY_KEY, type QuerySource } from '@/lib/data/local-query-cache';
 import type { Database, RowRange } from '@/lib/db/local-database';
+import { useIsScreenActive } from '@/lib/navigation/screen-activity';
 
 const PAGE_SIZE = 60;
 
@@ -34,7 +34,7 @@ export type LiveList<Item> = Pick<
 > & { loadMore: () => Promise<void> };
 
 /**
- * Reads SQLite, and again when one of `sources` changes. A covered screen waits until it is focused,
+ * Reads SQLite, and again when one of `sources` changes. A covered screen waits until it is active,
  * so that a tap on the scorecard does not recompute the screens under it.
  */
 export function useLiveQuery<Data>({
@@ -48,7 +48,7 @@ export function useLiveQuery<Data>({
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: () => records.read(read),
     meta: { sources },
-    subscribed: useIsFocused(),
+    subscribed: useIsScreenActive(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -69,7 +69,7 @@ export function useLiveList<Item>({ key, sources, read }: LiveListOptions<Item>)
       lastPage.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE,
     select: flattenPages,
     meta: { sources },
-    subscribed: useIsFocused(),
+    subscribed: useIsScreenActive(),
   });
 
   async function loadMore(): Promise<void> {
@@ -89,7 +89,7 @@ export function useRecordQuery<Entity>(
   return useQuery({
     queryKey: getRecordQueryKey(recordId),
     queryFn: () => (recordId === null ? null : records.read((db) => findRecord(db, recordId))),
-    subscribed: useIsFocused(),
+    subscribed: useIsScreenActive(),
   });
 }
 

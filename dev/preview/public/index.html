@@ -21,6 +21,18 @@
         scrollbar-width: none;
       }
 
+      /*
+       * On a phone, a covered screen or a hidden tab is not drawn but keeps its layout. In a browser,
+       * React Navigation collapses the first and draws the second behind the selected tab.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
+      [style*='z-index: -1'] {
+        visibility: hidden;
+      }
+
       /* A multiline input grows with its text, as it does on a phone. */
       textarea {
         field-sizing: content;

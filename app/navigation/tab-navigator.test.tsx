@@ -1,0 +1,40 @@
+import { buildPlayedRound } from '@niblick/domain/test/builders';
+import { screen } from '@testing-library/react-native';
+
+import { runIdleCallbacks } from '@/test/fake-idle-callbacks';
+import { pressButton, pressControl } from '@/test/interactions';
+import { navigateTo, renderApp } from '@/test/render-app';
+
+function findHiddenText(text: string) {
+  return screen.findByText(text, { includeHiddenElements: true });
+}
+
+it('mounts the Log behind Home when the app is idle', async () => {
+  await renderApp({ rounds: [buildPlayedRound()] });
+
+  await runIdleCallbacks();
+
+  expect(await findHiddenText('1 round played')).not.toBeVisible();
+});
+
+it('updates a hidden tab after a round is deleted', async () => {
+  const round = buildPlayedRound();
+  await renderApp({ rounds: [round] });
+  await runIdleCallbacks();
+  await findHiddenText('1 round played');
+
+  await navigateTo('RoundDetail', { roundId: round.id });
+  await pressButton('Delete round');
+
+  expect(await findHiddenText('No scores yet')).toBeOnTheScreen();
+});
+
+it('keeps the list that was selected before the app became idle', async () => {
+  await renderApp();
+  await navigateTo('Tabs', { screen: 'Log' });
+  await pressControl('tab', 'Clubs');
+
+  await runIdleCallbacks();
+
+  expect(screen.getByRole('tab', { name: 'Clubs' })).toBeSelected();
+});
