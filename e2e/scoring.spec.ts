@@ -4,6 +4,7 @@ import {
   API_URL,
   createTestUser,
   expect,
+  getVisibleText,
   pullChanges,
   pushRecords,
   reloadOffline,
@@ -21,7 +22,7 @@ test('a round with seven scores resumes at hole 8 after a restart', async ({ ope
   await enterScores(page, repeatValue(BOGEY, 7));
   // Home reads SQLite, so its text shows that the last tap is committed.
   await page.getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByText('7 of 18 holes')).toBeVisible();
+  await expect(getVisibleText(page, '7 of 18 holes')).toBeVisible();
 
   await reloadOffline(page);
   await page.getByRole('button', { name: 'Resume round' }).click();
@@ -71,7 +72,7 @@ test('a bogey golfer enters a 91 with 36 putts in 45 taps or fewer', async ({ op
 
   const tapCount = await enterScores(page, scores);
 
-  await expect(page.getByText('+19 through 18')).toBeVisible();
+  await expect(getVisibleText(page, '+19 through 18')).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(45);
 });
 

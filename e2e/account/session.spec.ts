@@ -5,6 +5,7 @@ import {
   API_URL,
   createTestUser,
   expect,
+  getVisibleText,
   pullChanges,
   pushRecords,
   setOffline,
@@ -35,14 +36,14 @@ test('a cold start with an expired token and no server shows Home with its figur
   const user = await createTestUser();
   await pushRecords(user, { rounds: Array.from({ length: 15 }, () => buildPlayedRound()) });
   const page = await openApp(user);
-  await expect(page.getByText('90.0')).toBeVisible();
+  await expect(getVisibleText(page, '90.0')).toBeVisible();
   await invalidateAccessToken(page);
   await page.route(`${API_URL}/**`, (route) => route.abort('connectionrefused'));
 
   await page.reload();
 
-  await expect(page.getByText("You're offline")).toBeVisible();
-  await expect(page.getByText('90.0')).toBeVisible();
+  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+  await expect(getVisibleText(page, '90.0')).toBeVisible();
 });
 
 test('an expired token is refreshed without a new sign-in', async ({ openApp }) => {
@@ -54,7 +55,7 @@ test('an expired token is refreshed without a new sign-in', async ({ openApp }) 
 
   await page.reload();
 
-  await expect(page.getByText('10 days')).toBeVisible();
+  await expect(getVisibleText(page, '10 days')).toBeVisible();
 });
 
 test.describe('after a sign-out with a queued change', () => {
@@ -62,7 +63,7 @@ test.describe('after a sign-out with a queued change', () => {
     const user = await createTestUser();
     await pushRecords(user, { rounds: [buildUpcomingRound()] });
     const page = await openApp(user);
-    await expect(page.getByText('10 days')).toBeVisible();
+    await expect(getVisibleText(page, '10 days')).toBeVisible();
     await setOffline(page, true);
     await page.getByRole('checkbox', { name: 'Glove' }).click();
     await signOut(page);
@@ -90,7 +91,7 @@ test.describe('after a sign-out with a queued change', () => {
     await submitSignIn(page, await createTestUser());
     await openSettings(page);
 
-    await expect(page.getByText('Everything is synced')).toBeVisible();
+    await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
     expect(uploadedChanges).toEqual([]);
   });
 

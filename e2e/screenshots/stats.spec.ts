@@ -7,6 +7,7 @@ import {
   captureScreen,
   captureState,
   expect,
+  getVisibleText,
   scrollToTop,
   signInSeededUser,
   test,
@@ -64,7 +65,7 @@ for (const roundCount of [1, 2]) {
 
 test('stats with 500 rounds', async ({ openApp }) => {
   const page = await openStats(openApp, { rounds: buildSeason(500) });
-  await expect(page.getByText('500 rounds')).toBeVisible();
+  await expect(getVisibleText(page, '500 rounds')).toBeVisible();
 
   await captureScreen(page, 'stats-500-rounds');
   await captureSection(page, 'Putts per round', 'stats-500-rounds-podium');

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-/** Skips the screens lower in the stack, which stay mounted. */
+/** Skips hidden tabs and the screens lower in the stack, which stay mounted. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });
 }
