@@ -17,7 +17,7 @@ import { useFeed } from '@/lib/data/shared-records';
 import { useSocialProfile } from '@/lib/data/social-profiles';
 import type { StackScreenProps } from '@/lib/navigation/routes';
 
-const PANEL_SKELETON_HEIGHT = 200;
+const PANEL_SKELETON_HEIGHT = 214;
 
 export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElement {
   const { profileId } = route.params;
@@ -55,7 +55,7 @@ export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElem
           <EmptyState
             emblem={<NoticeBoardEmblem />}
             title="Nothing shared yet"
-            message="Published rounds and practice will appear here."
+            message="Published golf will appear here."
           />
         }
         skeleton={<FeedSkeleton />}

@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { CallControlRow } from '@/components/calls/call-control';
 import { CallSurface } from '@/components/calls/call-surface';
 import { PeerPortrait } from '@/components/calls/peer-portrait';
-import { getTitleVariant } from '@/components/social/title-variant';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/use-announcement';
+
+/** A longer title takes smaller type, so that its words do not break on a small phone. */
+const MAX_TITLE_LENGTH = 16;
 
 type PortraitLayoutProps = {
   peer: ProfileSummary;
@@ -47,7 +49,7 @@ export function PortraitLayout({
         </AppText>
         <AppText
           role="heading"
-          variant={getTitleVariant(title)}
+          variant={title.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
           color="onBrand"
           align="center"
           numberOfLines={2}

@@ -47,13 +47,20 @@ test('empty lists', async ({ openApp }) => {
   await captureState(page, 'No followers yet', 'social-followers-empty');
 });
 
+test('loading lists', async ({ openApp }) => {
+  const page = await openApp(await createTestUser());
+  await page.route(/\/(threads|records)\?/, () => undefined);
+  await openSocialTab(page);
+  await captureState(page, 'Awaiting reply', 'social-threads-loading');
+  await page.getByRole('tab', { name: 'Shared' }).click();
+  await captureState(page, 'Everyone', 'social-feed-loading');
+});
+
 test('feed states', async ({ openApp }) => {
   const page = await openApp(await createTestUser());
   await openSocialTab(page);
-  await page.route(`${API_URL}/records?scope=everyone`, () => undefined);
   await page.route(`${API_URL}/records?scope=following`, (route) => route.fulfill({ status: 500 }));
   await page.getByRole('tab', { name: 'Shared' }).click();
-  await captureState(page, 'Everyone', 'social-feed-loading');
   await page.getByRole('radio', { name: 'Following' }).click();
   await captureState(page, 'That didn’t load', 'social-feed-error');
   await page.unroute(`${API_URL}/records?scope=following`);
@@ -81,14 +88,18 @@ test('search and follow', async ({ openApp }) => {
   await captureScreen(page, 'large-text-profile');
 });
 
-test('profile states', async ({ openApp }) => {
+test('profile loading', async ({ openApp }) => {
+  const stranger = await createTestUser();
+  const page = await openApp(await createTestUser());
+  await page.route(`${API_URL}/profiles/${stranger.profile.id}`, () => undefined);
+  await openProfile(page, stranger);
+  await captureState(page, /^Profile$/, 'social-profile-loading');
+});
+
+test('profile unavailable', async ({ openApp }) => {
   const { alex, robin } = await createMutualFollowers();
   const page = await openApp(alex);
-  const profileUrl = `${API_URL}/profiles/${robin.profile.id}`;
-  await page.route(profileUrl, () => undefined);
   await openProfile(page, robin);
-  await captureState(page, /^Profile$/, 'social-profile-loading');
   await callApi(robin, 'PUT', `/blocks/${alex.profile.id}`);
-  await page.unroute(profileUrl);
   await captureState(page, 'no longer available', 'social-profile-unavailable');
 });

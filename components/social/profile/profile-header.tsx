@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { FollowButton } from '@/components/social/profile/follow-button';
 import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
-import { getTitleVariant } from '@/components/social/title-variant';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -15,21 +14,19 @@ import { useOwnProfileId, useSetFollowing } from '@/lib/data/social-profiles';
 import { useOpenThread } from '@/lib/data/threads';
 import { describeRelationship } from '@/lib/format/social';
 
+/** From the bottom of the panel's content to the top of its flag, which the name stays above. */
+const FLAG_HEIGHT = 102;
+
 export function ProfileHeader({ profile }: { profile: SocialProfile }): ReactElement {
   const isOwn = useOwnProfileId() === profile.id;
   const relationship = isOwn ? 'This is how others see you' : describeRelationship(profile);
 
   return (
     <View style={styles.header}>
-      <ContourPanel style={styles.card}>
+      <ContourPanel>
         <View style={styles.identity}>
           <ProfileAvatar profile={profile} size="lg" isOnBrand />
-          <AppText
-            role="heading"
-            variant={getTitleVariant(profile.displayName)}
-            color="onBrand"
-            style={styles.name}
-          >
+          <AppText role="heading" variant="headline" color="onBrand" style={styles.name}>
             {profile.displayName}
           </AppText>
         </View>
@@ -38,7 +35,7 @@ export function ProfileHeader({ profile }: { profile: SocialProfile }): ReactEle
             ID {formatFriendId(profile.friendId)}
           </AppText>
           <AppText variant="listTitle" color="onBrand">
-            {relationship ?? 'You don’t follow them yet'}
+            {relationship ?? 'Not following yet'}
           </AppText>
         </View>
       </ContourPanel>
@@ -88,9 +85,13 @@ function ProfileActions({ profile }: { profile: SocialProfile }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.xs },
-  card: { gap: SPACING.xl },
   // A name that does not fit beside the avatar moves below it.
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  name: { flexShrink: 1 },
-  details: { gap: SPACING.xs, marginTop: SPACING.xl, marginRight: FLAG_CLEARANCE },
+  name: { maxWidth: '100%' },
+  details: {
+    minHeight: FLAG_HEIGHT,
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    marginRight: FLAG_CLEARANCE,
+  },
 });
