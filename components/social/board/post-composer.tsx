@@ -1,6 +1,6 @@
 import { createPostRequestSchema, type SharedRecordKey } from '@niblick/domain';
 import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Composer } from '@/components/social/composer';
@@ -19,17 +19,22 @@ export function PostComposer({ recordKey, onPosted }: PostComposerProps): ReactE
   const [draft, setDraft] = useDraft(recordKey.id);
   const createPost = useCreatePost(recordKey);
 
-  async function handleSuccess(): Promise<void> {
+  const handleSuccess = useEffectEvent(async () => {
     showToast('Posted to the board', { tone: 'success' });
     await KeyboardController.dismiss();
-    requestAnimationFrame(() => onPosted?.());
-  }
+    onPosted?.();
+  });
+
+  // The mutation's own callback would run before the board has rendered the post.
+  useEffect(() => {
+    if (createPost.data) void handleSuccess();
+  }, [createPost.data]);
 
   function handleSubmit(text: string): void {
     // A failed request may have been stored, so the same text is retried with the same ID.
     const isRetry = createPost.isError && createPost.variables.text === text;
     const request = isRetry ? createPost.variables : { id: randomUUID(), text };
-    createPost.mutate(request, { onSuccess: () => void handleSuccess() });
+    createPost.mutate(request);
   }
 
   return (

@@ -68,6 +68,10 @@ export function PublishSection({
       <Sheet visible={isPreviewOpen} title={previewTitle} onClose={() => setIsPreviewOpen(false)}>
         <SharedContentView shared={shared} />
         <Notice icon="lock" message={PRIVACY_NOTES[shared.type]} />
+        <Notice
+          icon="message-circle"
+          message="The message board is shared too, with any posts already on it."
+        />
       </Sheet>
     </View>
   );
