@@ -1,16 +1,17 @@
 import { type PackItem, setPackItemDone } from '@niblick/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/checkbox';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
 
 type PackingListProps = { items: PackItem[]; editRound: EditRound };
 
 /** The Packing section, with its header. Renders nothing for an empty list. */
 export function PackingList({ items, editRound }: PackingListProps): ReactElement | null {
+  const isSingleColumn = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
   if (items.length === 0) return null;
   const doneCount = items.filter((item) => item.done).length;
 
@@ -29,7 +30,7 @@ export function PackingList({ items, editRound }: PackingListProps): ReactElemen
             onChange={(done) =>
               void editRound((round, now) => setPackItemDone(round, index, done, now))
             }
-            style={styles.item}
+            style={[styles.item, isSingleColumn && styles.fullWidth]}
           />
         ))}
       </View>
@@ -39,5 +40,6 @@ export function PackingList({ items, editRound }: PackingListProps): ReactElemen
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: SPACING.xs },
-  item: { width: '50%', paddingRight: SPACING.sm },
+  item: { width: '50%', paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
+  fullWidth: { width: '100%' },
 });
