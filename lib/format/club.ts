@@ -11,7 +11,7 @@ export const CLUB_TYPE_LABELS: Record<ClubType, string> = {
   putter: 'Putter',
 };
 
-export function formatLoft(loft: number): string {
+function formatLoft(loft: number): string {
   return `${loft.toLocaleString()}°`;
 }
 
