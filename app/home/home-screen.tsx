@@ -24,7 +24,8 @@ export function HomeScreen(): ReactElement {
   const overview = useScoringOverview();
   const activeIssues = useActiveIssues();
   const isLogEmpty = unfinishedRounds.data?.length === 0 && overview.data?.playedRoundCount === 0;
-  useTabPreload(unfinishedRounds.isSuccess && overview.isSuccess && activeIssues.isSuccess);
+  const hasData = unfinishedRounds.isSuccess && overview.isSuccess && activeIssues.isSuccess;
+  useTabPreload(hasData && !isFirstSyncRunning);
 
   if (
     !unfinishedRounds.data ||

@@ -26,7 +26,7 @@ import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { PlayerHost } from '@/components/guides/player/player-host';
 import type { StackParamList } from '@/lib/navigation/routes';
-import { ScreenActivity } from '@/lib/navigation/screen-activity';
+import { BackgroundPause, ScreenActivity } from '@/lib/navigation/screen-activity';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -36,7 +36,12 @@ export function StackNavigator(): ReactElement {
 
   return (
     <Stack.Navigator
-      layout={({ state, children }) => <PlayerHost state={state}>{children}</PlayerHost>}
+      layout={({ state, children }) => (
+        // Each tap on the scorecard is a write, which must not recompute the screens under it.
+        <BackgroundPause isPaused={state.routes[state.index]?.name === 'Scorecard'}>
+          <PlayerHost state={state}>{children}</PlayerHost>
+        </BackgroundPause>
+      )}
       screenLayout={({ children }) => <ScreenActivity>{children}</ScreenActivity>}
       screenOptions={{ headerShown: false }}
     >

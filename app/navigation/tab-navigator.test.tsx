@@ -38,3 +38,14 @@ it('keeps the list that was selected before the app became idle', async () => {
 
   expect(screen.getByRole('tab', { name: 'Clubs' })).toBeSelected();
 });
+
+it('updates a hidden tab after the scorecard closes', async () => {
+  const round = buildPlayedRound({ totalStrokes: 90 });
+  await renderApp({ rounds: [{ ...round, stage: 'booked' }] });
+  await runIdleCallbacks();
+  await navigateTo('Scorecard', { roundId: round.id });
+
+  await pressButton('Finish');
+
+  expect(await findHiddenText('1 round played')).toBeOnTheScreen();
+});

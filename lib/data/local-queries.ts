@@ -33,10 +33,7 @@ export type LiveList<Item> = Pick<
   'data' | 'isError' | 'refetch'
 > & { loadMore: () => Promise<void> };
 
-/**
- * Reads SQLite, and again when one of `sources` changes. A covered screen waits until it is active,
- * so that a tap on the scorecard does not recompute the screens under it.
- */
+/** Reads SQLite, and again when one of `sources` has changed and the screen is active. */
 export function useLiveQuery<Data>({
   key,
   sources,
