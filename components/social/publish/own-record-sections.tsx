@@ -68,7 +68,7 @@ function OwnBoard({ type, record }: OwnBoardProps): ReactElement {
   const emptyMessage =
     record.reviewStatus === 'approved'
       ? 'No posts yet. Other golfers can comment here.'
-      : 'No posts yet. Publishing shares this board too.';
+      : 'No posts yet. For now, only you can see this board.';
 
   return (
     <View style={styles.board}>
