@@ -29,7 +29,7 @@ export function ForgotPasswordScreen({
     <AuthFormScreen
       scene={<MulliganScene />}
       headline="Take a mulligan"
-      message="Forgot your password? We’ll email you a code to choose a new one. Your log stays just as it is."
+      message="We’ll email you a code to choose a new password. Your log stays just as it is."
       footer={<SubmitButton label="Email me a code" submission={submission} />}
     >
       <EmailField

@@ -27,7 +27,7 @@ export function SuspendedAccountScreen({
     <AuthFormScreen
       scene={<RopeScene />}
       headline="Account suspended"
-      message="A moderator has suspended your account. Your log is kept, in case they lift the suspension."
+      message="You can’t sign in unless a moderator lifts the suspension. We’ve kept your log."
       footer={
         <SubmitButton variant="destructive" label="Delete my account" submission={submission} />
       }

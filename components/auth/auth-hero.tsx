@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
-import { SCENE_HEIGHT } from '@/components/auth/auth-scenes';
+import { SCENE_BOUNDS } from '@/components/auth/auth-scenes';
 import { AppText } from '@/components/ui/app-text';
 import { ContourRings } from '@/components/ui/contour-motif';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,9 +11,11 @@ import { SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 const MIN_SCENE_AREA_HEIGHT = 64;
-const MAX_SCENE_SCALE = 1.5;
+/** At least this much of a scene is in view, in the scene's units. */
+const MIN_SCENE_WIDTH = 260;
 /** The scene's origin, as a fraction of the width. */
 const SCENE_ORIGIN_X = 0.68;
+const RING_STROKE_WIDTH = 0.7;
 
 export type AuthHeroProps = { scene: ReactElement; headline: string; message: string };
 
@@ -26,7 +28,7 @@ export function AuthHero({ scene, headline, message }: AuthHeroProps): ReactElem
   return (
     <View style={styles.hero}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {sceneArea !== null && <Artwork scene={scene} area={sceneArea} />}
+        {sceneArea !== null && sceneArea.width > 0 && <Artwork scene={scene} area={sceneArea} />}
       </View>
       <View style={styles.sceneArea} onLayout={(event) => setSceneArea(event.nativeEvent.layout)}>
         <IconButton icon="chevron-left" label="Back" color="onBrand" onPress={navigation.goBack} />
@@ -43,13 +45,14 @@ export function AuthHero({ scene, headline, message }: AuthHeroProps): ReactElem
 
 function Artwork({ scene, area }: { scene: ReactElement; area: LayoutRectangle }): ReactElement {
   const { colors } = useTheme();
-  const scale = Math.min((area.height - SPACING.lg) / SCENE_HEIGHT, MAX_SCENE_SCALE);
-  const originY = (area.height + scale * SCENE_HEIGHT) / 2;
+  const { top, bottom } = SCENE_BOUNDS;
+  const scale = Math.min(area.height / (bottom - top), area.width / MIN_SCENE_WIDTH);
+  const originY = (area.height - scale * (top + bottom)) / 2;
 
   return (
     <Svg width="100%" height="100%">
       <G transform={`translate(${area.width * SCENE_ORIGIN_X} ${originY}) scale(${scale})`}>
-        <G strokeWidth={0.7 / scale}>
+        <G strokeWidth={RING_STROKE_WIDTH / scale}>
           <ContourRings ringCount={12} spacing={20} color={colors.onBrandSecondary} />
         </G>
         {scene}

@@ -4,8 +4,8 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { Flagstick } from '@/components/ui/contour-motif';
 import { useTheme } from '@/lib/theme';
 
-/** A scene is SVG content that stands on the origin of an AuthHero, at most this high. */
-export const SCENE_HEIGHT = 150;
+/** A scene is SVG content that stands on the origin of an AuthHero, between these y values. */
+export const SCENE_BOUNDS = { top: -148, bottom: 30 };
 
 /** On a ball of radius 40. Only the shaded side shows its dimples. */
 const DIMPLES_PATH =

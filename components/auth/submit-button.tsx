@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import type { useRequestSubmit } from '@/lib/forms/use-request-submit';
+import type { RequestSubmit } from '@/lib/forms/use-request-submit';
 
 type SubmitButtonProps = Pick<ButtonProps, 'label' | 'variant'> & {
-  submission: ReturnType<typeof useRequestSubmit>;
+  submission: RequestSubmit;
 };
 
 /** A form's main button, under the error of a failure that belongs to no field. */

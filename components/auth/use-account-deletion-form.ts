@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { deleteAccountRequestSchema, type DeleteAccountRequest } from '@niblick/domain';
 import { useForm, type Control } from 'react-hook-form';
 
-import { useRequestSubmit } from '@/lib/forms/use-request-submit';
+import { useRequestSubmit, type RequestSubmit } from '@/lib/forms/use-request-submit';
 
 export const DELETION_WARNING =
   'Your rounds, practice, clubs, issues, points, guides and messages will be erased from Niblick and from your phones.';
 
 type AccountDeletionForm = {
   control: Control<DeleteAccountRequest>;
-  submission: ReturnType<typeof useRequestSubmit>;
+  submission: RequestSubmit;
 };
 
 export function useAccountDeletionForm(

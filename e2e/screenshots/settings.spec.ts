@@ -10,6 +10,7 @@ import {
   expect,
   pushRecords,
   setOffline,
+  signInSeededUser,
   test,
   type OpenApp,
 } from '../support';
@@ -40,7 +41,6 @@ test('settings', async ({ openApp }) => {
 for (const [buttonName, screenName] of [
   ['Change name', 'settings-name'],
   ['Export', 'settings-export'],
-  ['Delete account', 'settings-delete-account'],
 ]) {
   test(screenName, async ({ openApp }) => {
     const page = await openHome(openApp);
@@ -49,6 +49,14 @@ for (const [buttonName, screenName] of [
     await captureScreen(page, screenName);
   });
 }
+
+test('delete account', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+  await openSettings(page);
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await captureScreen(page, 'settings-delete-account');
+});
 
 test('a long name, a photo and denied notifications', async ({ openApp }) => {
   const page = await openHome(openApp, {

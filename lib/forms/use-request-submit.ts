@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { getErrorMessage, hasErrorCode } from '@/lib/api/api-error';
 
-type RequestSubmit = {
+export type RequestSubmit = {
   submit: () => Promise<void>;
   isSubmitting: boolean;
   /** The message of a failure that belongs to no field. */
