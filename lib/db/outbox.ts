@@ -2,9 +2,7 @@ import { mergeChanges, type SyncChange, type SyncRejection } from '@niblick/doma
 import { count, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/local-database';
-import { clubs, issues, outbox, practiceSessions, rounds, tombstones } from '@/lib/db/schema';
-
-const RECORD_TABLES = { round: rounds, practice: practiceSessions, club: clubs, issue: issues };
+import { outbox, RECORD_TABLES, tombstones } from '@/lib/db/schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 export type OutboxCounts = { pendingCount: number; rejectedCount: number };

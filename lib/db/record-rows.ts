@@ -9,17 +9,11 @@ import {
   clubs,
   issues,
   practiceSessions,
+  RECORD_TABLES,
   rounds,
   roundSummaries,
   tombstones,
 } from '@/lib/db/schema';
-
-const TABLES_BY_RECORD_TYPE = {
-  round: [rounds, roundSummaries],
-  practice: [practiceSessions],
-  club: [clubs],
-  issue: [issues],
-};
 
 /** Joins a row's `id` and `record` into a Round, PracticeSession, Club or Issue. */
 export function toEntity<Fields>(row: { id: string; record: Fields }): Fields & { id: string } {
@@ -77,8 +71,10 @@ async function upsertRecords(db: Database, changes: RecordChange[]): Promise<voi
 
 async function deleteRecord(db: Database, deletion: Deletion): Promise<void> {
   const { type, id } = deletion;
-  for (const table of TABLES_BY_RECORD_TYPE[type]) {
-    await db.delete(table).where(eq(table.id, id));
+  const table = RECORD_TABLES[type];
+  await db.delete(table).where(eq(table.id, id));
+  if (type === 'round') {
+    await db.delete(roundSummaries).where(eq(roundSummaries.id, id));
   }
   await upsertRows(db, tombstones, [{ id, change: deletion }]);
 }

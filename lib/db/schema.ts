@@ -74,6 +74,13 @@ export const issues = sqliteTable('issues', {
   record: text({ mode: 'json' }).$type<IssueRecord>().notNull(),
 });
 
+export const RECORD_TABLES = {
+  round: rounds,
+  practice: practiceSessions,
+  club: clubs,
+  issue: issues,
+};
+
 /** The last deletion of each record, to upload again if the server loses it. */
 export const tombstones = sqliteTable('tombstones', {
   id: text().primaryKey(),

@@ -1,8 +1,9 @@
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import type { Context } from 'hono';
 import type { Pool } from 'pg';
 
 import { getClientAddress, getClientNetwork } from '../http/client-address';
-import { createRateLimiter } from '../http/rate-limiter';
+import { createRateLimiter, type RateLimiter } from '../http/rate-limiter';
 import type { Settings } from '../settings';
 
 const WINDOW_SECONDS = 15 * 60;
@@ -26,36 +27,22 @@ export interface AuthRateLimiter {
 }
 
 export function createAuthRateLimiter(pool: Pool, settings: Settings): AuthRateLimiter {
-  const byAddress = createRateLimiter(pool, {
-    name: 'address',
-    limit: settings.authLimitPerAddress,
-    windowSeconds: WINDOW_SECONDS,
-  });
-  const backgroundByAddress = createRateLimiter(pool, {
-    name: 'background_address',
-    limit: settings.authLimitPerAddress * BACKGROUND_REQUEST_MULTIPLIER,
-    windowSeconds: WINDOW_SECONDS,
-  });
-  const byAccountAndAddress = createRateLimiter(pool, {
-    name: 'account_address',
-    limit: settings.authLimitPerAccount,
-    windowSeconds: WINDOW_SECONDS,
-  });
-  const byAccount = createRateLimiter(pool, {
-    name: 'account',
-    limit: settings.authLimitPerAccount * ALL_ADDRESSES_MULTIPLIER,
-    windowSeconds: WINDOW_SECONDS,
-  });
-  const byRecipientHourly = createRateLimiter(pool, {
-    name: 'reset_mail',
-    limit: RESET_MAILS_PER_HOUR,
-    windowSeconds: 60 * 60,
-  });
-  const byRecipientDaily = createRateLimiter(pool, {
-    name: 'reset_mail_daily',
-    limit: RESET_MAILS_PER_DAY,
-    windowSeconds: 24 * 60 * 60,
-  });
+  const { authLimitPerAddress, authLimitPerAccount } = settings;
+  const createLimiter = (
+    name: string,
+    limit: number,
+    windowSeconds = WINDOW_SECONDS,
+  ): RateLimiter => createRateLimiter(pool, { name, limit, windowSeconds });
+
+  const byAddress = createLimiter('address', authLimitPerAddress);
+  const backgroundByAddress = createLimiter(
+    'background_address',
+    authLimitPerAddress * BACKGROUND_REQUEST_MULTIPLIER,
+  );
+  const byAccountAndAddress = createLimiter('account_address', authLimitPerAccount);
+  const byAccount = createLimiter('account', authLimitPerAccount * ALL_ADDRESSES_MULTIPLIER);
+  const byRecipientHourly = createLimiter('reset_mail', RESET_MAILS_PER_HOUR, secondsInHour);
+  const byRecipientDaily = createLimiter('reset_mail_daily', RESET_MAILS_PER_DAY, secondsInDay);
   const getAddress = (c: Context): string =>
     getClientNetwork(getClientAddress(c, settings.trustedProxyCount));
 

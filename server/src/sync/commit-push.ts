@@ -11,6 +11,7 @@ import type { SyncSnapshot } from './record-queries';
 
 // One statement, so one round trip and one transaction. Every step depends on `account`, which
 // locks the user's row and is empty if another write has taken a version since the snapshot.
+// An upsert leaves `xmax` at 0 only in a row that it inserted.
 const COMMIT_PUSH_SQL = `
   with account as (
     select id from users where id = $1 and sync_version = $2 for no key update

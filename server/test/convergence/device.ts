@@ -13,14 +13,12 @@ import { FakeDatabaseFiles } from '@/dev/fakes/fake-database-files';
 import { ApiError } from '@/lib/api/api-error';
 import { type Database, openLocalDatabase } from '@/lib/db/local-database';
 import { createRecordStore, type RecordStore } from '@/lib/db/record-store';
-import { clubs, issues, practiceSessions, rounds } from '@/lib/db/schema';
+import { RECORD_TABLES } from '@/lib/db/schema';
 
 import type { ApiClient } from '../support';
 
-const TABLES = { round: rounds, practice: practiceSessions, club: clubs, issue: issues };
-
 export async function listStoredChanges(db: Database, type: RecordType): Promise<RecordChange[]> {
-  const rows = await db.select().from(TABLES[type]);
+  const rows = await db.select().from(RECORD_TABLES[type]);
   return rows.map(({ id, record }) => ({ type, id, record }));
 }
 

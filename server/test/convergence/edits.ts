@@ -33,27 +33,16 @@ import { addRound, deleteRound, updateRound } from '@/lib/db/round-edits';
 import { listStoredChanges } from './device';
 
 function toBooking(round: Round) {
-  const {
-    course,
-    teeTime,
-    timeZone,
-    holeCount,
-    firstHoleNumber,
-    packing,
-    courseRating,
-    slopeRating,
-  } = round;
-  const pars = round.holes.map((hole) => hole.par);
   return {
-    course,
-    teeTime,
-    timeZone,
-    holeCount,
-    firstHoleNumber,
-    packing,
-    courseRating,
-    slopeRating,
-    pars,
+    course: round.course,
+    teeTime: round.teeTime,
+    timeZone: round.timeZone,
+    holeCount: round.holeCount,
+    firstHoleNumber: round.firstHoleNumber,
+    packing: round.packing,
+    courseRating: round.courseRating,
+    slopeRating: round.slopeRating,
+    pars: round.holes.map((hole) => hole.par),
   };
 }
 
