@@ -63,6 +63,8 @@ const ICON_SPECS: IconSpec[] = [
     ringCount: 4,
     ringSpacing: 100,
     lineWidth: 7,
+    // Expo's prebuild darkens translucent pixels when it composes the Android splash image.
+    backgroundColor: LIGHT_COLORS.brand,
   },
   {
     fileName: 'notification-icon.png',
