@@ -4,10 +4,11 @@ import { ScrollView, View } from 'react-native';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
-const MAX_LABEL_WIDTH = 220;
+/** The page's width on the narrowest phone. */
+const MAX_CHIP_WIDTH = 280;
 
 type ChipProps = {
   label: string;
@@ -40,7 +41,13 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size="sm" color={contentColor} />}
-        <AppText variant="chip" color={contentColor} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="chip"
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -81,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   chip: {
+    maxWidth: MAX_CHIP_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -92,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  label: { maxWidth: MAX_LABEL_WIDTH, paddingHorizontal: SPACING.xxs },
+  label: { flexShrink: 1, paddingHorizontal: SPACING.xxs },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   scrollView: { flexGrow: 0, flexShrink: 0 },
   bleed: { marginHorizontal: -SPACING.gutter },

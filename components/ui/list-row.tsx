@@ -40,7 +40,7 @@ export function ListRow({
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+          <AppText variant="detail" color="secondaryText" numberOfLines={4}>
             {subtitle}
           </AppText>
         ) : (

@@ -18,14 +18,16 @@ export function SectionHeader({ title, detail, action, style }: SectionHeaderPro
 
   return (
     <View style={[styles.header, style]}>
-      <AppText role="heading" variant="label" style={styles.title}>
-        {title}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="detail" color="secondaryText" align="right" style={styles.detail}>
-          {detail}
+      <View style={styles.text}>
+        <AppText role="heading" variant="label" style={styles.title}>
+          {title}
         </AppText>
-      )}
+        {detail !== undefined && (
+          <AppText variant="detail" color="secondaryText">
+            {detail}
+          </AppText>
+        )}
+      </View>
       {action}
     </View>
   );
@@ -40,6 +42,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: SIZE.border,
     borderBottomColor: colors.text,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
-  detail: { flexShrink: 1 },
+  // A detail that does not fit beside the title moves below it.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.md - SPACING.xxs,
+  },
+  title: { paddingVertical: SPACING.xxs },
 }));

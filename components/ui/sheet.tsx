@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { ToastHost } from '@/components/ui/toast-host';
-import { MOTION, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, MOTION, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 const ENTER_OFFSET = 64;
@@ -114,7 +114,13 @@ function SheetPanel({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 <IconButton icon="x" label="Dismiss" color="secondaryText" onPress={onClose} />

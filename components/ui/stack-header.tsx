@@ -7,9 +7,6 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 
-/** Both sides have the same minimum width, which centres the title. */
-const SIDE_MIN_WIDTH = 2 * SIZE.touchTarget;
-
 type StackHeaderProps = {
   title: string;
   leading?: 'back' | 'close';
@@ -20,10 +17,12 @@ type StackHeaderProps = {
 export function StackHeader({ title, leading = 'back', action }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
   const isBack = leading === 'back';
+  // Both sides have the same minimum width, which centres the title.
+  const sideStyle = [styles.side, { minWidth: (action ? 2 : 1) * SIZE.touchTarget }];
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={isBack ? 'chevron-left' : 'x'}
           label={isBack ? 'Back' : 'Close'}
@@ -41,7 +40,7 @@ export function StackHeader({ title, leading = 'back', action }: StackHeaderProp
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.trailing]}>{action}</View>
+      <View style={[sideStyle, styles.trailing]}>{action}</View>
     </View>
   );
 }
@@ -64,7 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  side: { minWidth: SIDE_MIN_WIDTH, flexDirection: 'row', alignItems: 'center' },
+  side: { flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
   title: { flex: 1 },
   textButton: { paddingHorizontal: SPACING.md },

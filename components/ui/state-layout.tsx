@@ -59,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xl,
   },
   illustration: { alignItems: 'center', marginBottom: SPACING.sm },
-  message: { paddingHorizontal: SPACING.md },
+  message: { paddingHorizontal: SPACING.sm },
   actions: { gap: SPACING.md, marginTop: SPACING.lg },
   ring: {
     padding: SPACING.sm,

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { MOTION, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, MOTION, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 import { hideToast, registerToastHost, useToastStore, type Toast } from '@/lib/toast';
 import { useAnnouncement } from '@/lib/use-announcement';
@@ -51,11 +51,21 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
         {tone === 'error' && <ToastIcon name="circle-alert" />}
         <View style={styles.text}>
           {title !== undefined && (
-            <AppText variant="detailStrong" color="background" numberOfLines={1}>
+            <AppText
+              variant="detailStrong"
+              color="background"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               {title}
             </AppText>
           )}
-          <AppText variant="detail" color="background" numberOfLines={4}>
+          <AppText
+            variant="detail"
+            color="background"
+            numberOfLines={4}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          >
             {message}
           </AppText>
         </View>

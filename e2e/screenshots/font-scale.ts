@@ -8,8 +8,8 @@ type Fiber = {
 type FiberKey = `__reactFiber$${string}`;
 
 /**
- * Imitates the system's text size on the text that is mounted now. react-native-web drops
- * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React's tree.
+ * Imitates the system's text size. react-native-web drops `allowFontScaling` and
+ * `maxFontSizeMultiplier`, so they are read from React's tree.
  * `useWindowDimensions().fontScale` stays 1.
  */
 export async function applyFontScale(page: Page, fontScale: number): Promise<void> {
@@ -28,15 +28,30 @@ export async function applyFontScale(page: Page, fontScale: number): Promise<voi
       return scale;
     }
 
-    // Every size is read before any is written, because nested text inherits its size.
-    const elements = document.querySelectorAll<TextElement>('[dir="auto"], input, textarea');
-    const updates = Array.from(elements, (element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight, factor: Math.min(scale, getMaxScale(element)) };
-    });
-    for (const { element, fontSize, lineHeight, factor } of updates) {
-      element.style.fontSize = `calc(${fontSize} * ${factor})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+    const inlineSizes = new Map<TextElement, { fontSize: string; lineHeight: string }>();
+
+    function scaleText(): void {
+      for (const [element, sizes] of inlineSizes) Object.assign(element.style, sizes);
+      // Every size is read before any is written, because nested text inherits its size.
+      const elements = document.querySelectorAll<TextElement>('[dir="auto"], input, textarea');
+      const updates = Array.from(elements, (element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight, factor: Math.min(scale, getMaxScale(element)) };
+      });
+      for (const { element, fontSize, lineHeight, factor } of updates) {
+        const { style } = element;
+        inlineSizes.set(element, { fontSize: style.fontSize, lineHeight: style.lineHeight });
+        style.fontSize = `calc(${fontSize} * ${factor})`;
+        style.lineHeight = `calc(${lineHeight} * ${factor})`;
+      }
     }
+
+    scaleText();
+    // A change of theme or width mounts new text, or gives it another variant.
+    new MutationObserver(scaleText).observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['class'],
+    });
   }, fontScale);
 }
