@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { GuideArticle } from '@/components/guides/guide-article';
 import { GuideFallback } from '@/components/guides/guide-fallback';
+import { LockedGuide } from '@/components/guides/locked-guide';
 import { PlayerControls } from '@/components/guides/player/player-controls';
 import { VideoSlot } from '@/components/guides/player/video-slot';
-import { UnlockPanel } from '@/components/guides/unlock-panel';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { HeaderTextButton, StackHeader } from '@/components/ui/stack-header';
@@ -37,8 +37,8 @@ export function GuideScreen({ route }: StackScreenProps<'Guide'>): ReactElement 
   }
   if (guide) {
     return (
-      <Screen header={<StackHeader title={guide.title} />}>
-        <UnlockPanel guide={guide} />
+      <Screen header={<StackHeader title="Guide" />}>
+        <LockedGuide guide={guide} />
       </Screen>
     );
   }
@@ -87,7 +87,7 @@ function UnlockedGuide({ guide, issueId }: UnlockedGuideProps): ReactElement {
   const header = (
     <>
       <View style={styles.titleBar}>
-        <StackHeader title="Guide" action={modeButton} />
+        <StackHeader title={isVideoVisible ? 'Guide' : guide.title} action={modeButton} />
       </View>
       {isVideoVisible && (
         <>

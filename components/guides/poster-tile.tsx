@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AccessBadge } from '@/components/guides/access-badge';
-import { Poster } from '@/components/guides/poster';
+import { ARTWORK_ASPECT_RATIO, Poster } from '@/components/guides/poster';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText, type AppTextProps } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { describeGuide, GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
 import { createThemedStyles } from '@/lib/theme';
 
-/** The top of a poster image, which holds the artwork. The rest is filled with `posterColor`. */
-const ARTWORK_ASPECT_RATIO = 640 / 576;
 const TILE_PADDING = SPACING.sm + SPACING.xxs;
 const MIN_CAPTION_HEIGHT = 60;
 const CATEGORY_OPACITY = 0.84;
@@ -34,7 +32,7 @@ export function PosterTile({ guide, onPress }: PosterTileProps): ReactElement {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: guide.posterColor }]}
     >
-      <Poster guide={guide} contentPosition="top" style={styles.artwork}>
+      <Poster guide={guide} style={styles.artwork}>
         <AccessBadge guide={guide} style={styles.badge} />
       </Poster>
       <View style={styles.caption}>

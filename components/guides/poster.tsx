@@ -7,8 +7,8 @@ import { MOTION } from '@/constants/theme';
 import { useMediaUrl } from '@/lib/api/use-media-url';
 import { useIsOffline } from '@/lib/data/connectivity';
 
-/** The artwork is in the upper part of a poster, so a wide crop keeps that part. */
-const ARTWORK_POSITION = { top: '28%', left: '50%' };
+/** The top of a poster image, which holds the artwork. The rest is filled with `posterColor`. */
+export const ARTWORK_ASPECT_RATIO = 640 / 576;
 
 type PosterProps = {
   guide: GuideVideo;
@@ -20,7 +20,7 @@ type PosterProps = {
 /** A plain tile in the poster's colour shows until the image loads, and if it fails. */
 export function Poster({
   guide,
-  contentPosition = ARTWORK_POSITION,
+  contentPosition = 'top',
   style,
   children,
 }: PosterProps): ReactElement {

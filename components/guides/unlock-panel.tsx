@@ -2,23 +2,19 @@ import { countRoundsToEarn, type GuideVideo, REVIEWED_ROUND_POINTS } from '@nibl
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Poster } from '@/components/guides/poster';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Notice } from '@/components/ui/notice';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { SIZE, SPACING } from '@/constants/theme';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { useIsOffline } from '@/lib/data/connectivity';
 import { useUnlockGuide } from '@/lib/data/guides';
 import { useProfile } from '@/lib/data/profile';
-import { formatVideoTime, GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
 import { formatCount } from '@/lib/format/text';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useStackNavigation } from '@/lib/navigation/routes';
 import { createThemedStyles } from '@/lib/theme';
-
-const POSTER_SIZE = 96;
 
 type UnlockPanelProps = { guide: GuideVideo; onUnlocked?: () => void };
 
@@ -33,18 +29,6 @@ export function UnlockPanel({ guide, onUnlocked }: UnlockPanelProps): ReactEleme
 
   return (
     <View style={styles.panel}>
-      <View style={styles.preview}>
-        <Poster guide={guide} style={styles.poster} />
-        <View style={styles.description}>
-          <AppText variant="label" color="tertiaryText">
-            {GUIDE_CATEGORY_LABELS[guide.category]}
-          </AppText>
-          <AppText>{guide.summary}</AppText>
-          <AppText variant="detail" color="secondaryText">
-            {`${formatVideoTime(guide.durationSeconds)} video · written guide`}
-          </AppText>
-        </View>
-      </View>
       <View style={styles.figures}>
         <MetricRow>
           <Metric label="You have" value={pointsBefore} />
@@ -109,7 +93,7 @@ function InsufficientPoints({ missingPoints }: { missingPoints: number }): React
           Not enough points
         </AppText>
         <AppText color="secondaryText">
-          {`Finish a round and mark it reviewed to earn ${REVIEWED_ROUND_POINTS} points. Review ${missingRounds} and you can unlock this guide.`}
+          {`Finish a round and mark it reviewed to earn ${REVIEWED_ROUND_POINTS} points. Review ${missingRounds} to unlock this guide.`}
         </AppText>
       </View>
       <Button label="Go to your rounds" variant="secondary" onPress={openRounds} />
@@ -119,9 +103,6 @@ function InsufficientPoints({ missingPoints }: { missingPoints: number }): React
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { gap: SPACING.lg },
-  preview: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  poster: { width: POSTER_SIZE, height: POSTER_SIZE, borderRadius: RADIUS.md },
-  description: { flex: 1, gap: SPACING.xs },
   figures: {
     paddingBottom: SPACING.md,
     borderTopWidth: SIZE.border,

@@ -1,6 +1,7 @@
 import type { GuideVideo } from '@niblick/domain';
 import { type ReactNode, useState } from 'react';
 
+import { GuidePreview } from '@/components/guides/guide-preview';
 import { UnlockPanel } from '@/components/guides/unlock-panel';
 import { Sheet } from '@/components/ui/sheet';
 import { useGuides } from '@/lib/data/guides';
@@ -40,6 +41,7 @@ export function useGuideSelection(issueId?: string): GuideSelection {
       title={offeredGuide.title}
       onClose={() => setIsSheetVisible(false)}
     >
+      <GuidePreview guide={offeredGuide} />
       <UnlockPanel guide={offeredGuide} onUnlocked={() => openGuideScreen(offeredGuide.id)} />
     </Sheet>
   );

@@ -5,7 +5,9 @@ import { SIZE, SPACING } from '@/constants/theme';
 
 export const GUIDE_HEADER_HEIGHT = SIZE.touchTarget + 2 * SPACING.xs;
 
-const VIDEO_ASPECT_RATIO = 16 / 9;
+export const VIDEO_ASPECT_RATIO = 16 / 9;
+/** The animation at the right of a video. The mini player omits the caption, which would be illegible. */
+const ANIMATION_ASPECT_RATIO = 800 / 720;
 /** Leaves room for the written guide in a wide window. */
 const MAX_SLOT_HEIGHT_RATIO = 0.4;
 const COMPACT_WINDOW_HEIGHT = 700;
@@ -54,7 +56,7 @@ export function useMiniPlayerLayout(rootHeight: number, hasTabBar: boolean): Min
   const videoFrame = {
     left: cardFrame.left + padding,
     top: cardFrame.top + padding,
-    width: videoHeight * VIDEO_ASPECT_RATIO,
+    width: videoHeight * ANIMATION_ASPECT_RATIO,
     height: videoHeight,
   };
   return { cardFrame, videoFrame, bottomInset: cardHeight + 2 * padding, isCompact };

@@ -5,6 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { MOTION, RADIUS } from '@/constants/theme';
 import { hasVideoFrame } from '@/lib/guides/playback';
+import { VIDEO_ASPECT_RATIO } from '@/lib/guides/player-layout';
 import { useVideoOverlayStore, videoViewRef } from '@/lib/guides/video-overlay-store';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -70,7 +71,7 @@ export function VideoOverlay(): ReactElement | null {
         startsPictureInPictureAutomatically={startsAutomatically}
         onPictureInPictureStart={() => setIsPictureInPicture(true)}
         onPictureInPictureStop={() => setIsPictureInPicture(false)}
-        style={styles.video}
+        style={isMinimized ? styles.croppedVideo : styles.video}
       />
     </Animated.View>
   );
@@ -79,4 +80,5 @@ export function VideoOverlay(): ReactElement | null {
 const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.media },
   video: { width: '100%', height: '100%' },
+  croppedVideo: { height: '100%', aspectRatio: VIDEO_ASPECT_RATIO, alignSelf: 'flex-end' },
 }));

@@ -12,6 +12,9 @@ import { useGuidePlayer, usePlaybackStatus } from '@/lib/guides/player-context';
 import { useVideoSlotFrame } from '@/lib/guides/player-layout';
 import { createThemedStyles } from '@/lib/theme';
 
+/** Centres the slot's wide crop on the poster's artwork. */
+const POSTER_POSITION = { top: '28%', left: '50%' };
+
 type VideoSlotProps = { guide: GuideVideo; onPlay: () => void };
 
 /** The area that VideoOverlay covers on the guide screen. It shows whenever there is no picture. */
@@ -69,7 +72,7 @@ export function VideoSlot({ guide, onPlay }: VideoSlotProps): ReactElement {
   }
 
   return (
-    <Poster guide={guide} style={{ height }}>
+    <Poster guide={guide} contentPosition={POSTER_POSITION} style={{ height }}>
       {renderContent()}
     </Poster>
   );
