@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/lib/theme';
+import { SPACING } from '@/constants/theme';
 
 type StateLayoutProps = {
   illustration: ReactNode;
@@ -20,8 +18,6 @@ export function StateLayout({
   message,
   children,
 }: StateLayoutProps): ReactElement {
-  const styles = useStyles();
-
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>{illustration}</View>
@@ -38,20 +34,7 @@ export function StateLayout({
   );
 }
 
-/** An icon in concentric rings, for a StateLayout's `illustration`. */
-export function StateIcon({ name }: { name: IconName }): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <View style={styles.ring}>
-      <View style={styles.disc}>
-        <Icon name={name} size="xl" color="primary" />
-      </View>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -61,15 +44,4 @@ const useStyles = createThemedStyles((colors) => ({
   illustration: { alignItems: 'center', marginBottom: SPACING.sm },
   message: { paddingHorizontal: SPACING.sm },
   actions: { gap: SPACING.md, marginTop: SPACING.lg },
-  ring: {
-    padding: SPACING.sm,
-    borderRadius: RADIUS.full,
-    borderWidth: SIZE.border,
-    borderColor: colors.divider,
-  },
-  disc: {
-    padding: SPACING.gutter,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.primaryContainer,
-  },
-}));
+});
