@@ -79,6 +79,17 @@ it('flags an average that includes a doubled nine', async () => {
   expect(await screen.findByLabelText('2-round avg: 89.0*')).toBeOnTheScreen();
 });
 
+it('shows the played round with the latest tee time', async () => {
+  await renderApp({
+    rounds: [
+      buildPlayedRound({ course: 'Saltings', teeTime: getTeeTime(-1) }),
+      buildPlayedRound({ course: 'Oak Hollow', teeTime: getTeeTime(-5) }),
+    ],
+  });
+
+  expect(await screen.findByText('Saltings')).toBeOnTheScreen();
+});
+
 it('explains the empty log when the first sync fails', async () => {
   const server = new FakeServer();
   server.setRoute('POST /sync', () => buildErrorResponse(500, 'internal_error'));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActiveIssuesSection } from '@/components/home/active-issues-section';
 import { HomeHeader } from '@/components/home/home-header';
+import { LastRoundSection } from '@/components/home/last-round-section';
 import { ScheduleSection } from '@/components/home/schedule-section';
 import { ScoringSection } from '@/components/home/scoring-section';
 import { Welcome } from '@/components/home/welcome';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
           <ScheduleSection unfinishedRounds={unfinishedRounds.data} now={now} />
           {issuesSection}
           <ScoringSection overview={overview.data} />
+          <LastRoundSection />
         </>
       )}
     </Screen>

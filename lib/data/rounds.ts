@@ -67,6 +67,17 @@ export function usePlayedRounds(): LiveList<RoundSummary> {
   });
 }
 
+export function useLastPlayedRound(): UseQueryResult<RoundSummary | null> {
+  return useLiveQuery({
+    key: ['last-played-round'],
+    sources: ['played_round'],
+    read: async (db) => {
+      const [round] = await listPlayedRoundSummaries(db, { limit: 1, offset: 0 });
+      return round ?? null;
+    },
+  });
+}
+
 export function useClubRounds(clubId: string): LiveList<RoundSummary> {
   return useLiveList({
     key: ['club-rounds', clubId],
