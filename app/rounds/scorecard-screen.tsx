@@ -35,7 +35,7 @@ import { playSuccessHaptic } from '@/lib/haptics';
 import { type StackScreenProps, useStackNavigation } from '@/lib/navigation/routes';
 import { useScorecardSettings } from '@/lib/scorecard-settings';
 
-/** Below this window height the heading shrinks, so that both steppers fit without scrolling. */
+/** Below this window height the layout is compact, so that both steppers fit without scrolling. */
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
 
 export function ScorecardScreen({ route }: StackScreenProps<'Scorecard'>): ReactElement {
@@ -137,7 +137,7 @@ const Scorecard = memo(function Scorecard({
         editRound={editRound}
       />
       <HoleSwipeArea {...swipeProps} style={styles.steppers}>
-        <HoleSteppers {...entryProps} />
+        <HoleSteppers {...entryProps} isCompact={isCompact} />
       </HoleSwipeArea>
       <WholeCardSheet
         visible={visibleSheet === 'card'}

@@ -16,6 +16,7 @@ type HoleSteppersProps = {
   holeNumber: number;
   typicalScoreToPar: number;
   isCountingPutts: boolean;
+  isCompact: boolean;
   editRound: EditRound;
 };
 
@@ -23,6 +24,7 @@ export function HoleSteppers({
   holeNumber,
   typicalScoreToPar,
   isCountingPutts,
+  isCompact,
   editRound,
 }: HoleSteppersProps): ReactElement {
   const hole = getHole(useScorecardRound(), holeNumber);
@@ -49,6 +51,7 @@ export function HoleSteppers({
         max={MAX_STROKE_COUNT}
         par={hole.par}
         isSuggested={hole.strokes === null}
+        isCompact={isCompact}
         onStep={handleStrokesStep}
       />
       {isCountingPutts && (
@@ -58,6 +61,7 @@ export function HoleSteppers({
           min={0}
           max={strokes}
           isSuggested={hole.putts === null}
+          isCompact={isCompact}
           onStep={handlePuttsStep}
         />
       )}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { OPACITY, RADIUS, SIZE } from '@/constants/theme';
 import { formatScoreName } from '@/lib/format/hole';
+import { joinDetails } from '@/lib/format/text';
 import { playLightHaptic } from '@/lib/haptics';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -21,6 +22,8 @@ type ScoreStepperProps = {
   isSuggested: boolean;
   /** When given, a recorded value is marked and named against it. */
   par?: number;
+  /** Moves the caption into the label's line. */
+  isCompact: boolean;
   /** Receives 1 or −1 from the buttons, and 0 when the value itself is pressed to accept it. */
   onStep: (delta: number) => void;
 };
@@ -32,10 +35,12 @@ export const ScoreStepper = memo(function ScoreStepper({
   max,
   isSuggested,
   par,
+  isCompact,
   onStep,
 }: ScoreStepperProps): ReactElement {
   const styles = useStyles();
-  const scoreName = par === undefined ? ' ' : formatScoreName(value, par);
+  const scoreName = par === undefined ? null : formatScoreName(value, par);
+  const caption = isSuggested ? 'Suggested' : scoreName;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
@@ -49,7 +54,7 @@ export const ScoreStepper = memo(function ScoreStepper({
   return (
     <View>
       <AppText aria-hidden variant="label" color="tertiaryText" align="center">
-        {label}
+        {joinDetails(label, isCompact && caption)}
       </AppText>
       <View style={styles.row}>
         <StepButton label={label} delta={-1} disabled={value <= min} onStep={onStep} />
@@ -69,9 +74,11 @@ export const ScoreStepper = memo(function ScoreStepper({
         </AppPressable>
         <StepButton label={label} delta={1} disabled={value >= max} onStep={onStep} />
       </View>
-      <AppText variant="detail" color="secondaryText" align="center">
-        {isSuggested ? 'Suggested' : scoreName}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="detail" color="secondaryText" align="center">
+          {caption ?? ' '}
+        </AppText>
+      )}
     </View>
   );
 });

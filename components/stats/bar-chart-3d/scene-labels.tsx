@@ -21,8 +21,8 @@ import { createThemedStyles } from '@/lib/theme';
 const LABEL_BOX = { width: 72, height: 20 };
 const CHARACTER_WIDTH = 10.5;
 const MIN_LABEL_SCALE = 0.78;
-/** Labels fade out before the bars overlap: while the row shortens between these fractions. */
-const FADE_RANGE = [0.62, 0.74];
+/** A label fades out while the row, or the room for its text, shrinks between these fractions. */
+const FADE_RANGE = [0.64, 0.7];
 
 type SceneLabelsProps = SceneProps & { selectedIndex: number };
 
@@ -123,7 +123,9 @@ function SceneLabel({
     const fitScale = spacingRatio === undefined ? 1 : spacingRatio * rowScale;
     const scale = Math.min(1, Math.max(MIN_LABEL_SCALE, fitScale));
     return {
-      opacity: isSelected ? 1 : interpolate(rowScale, FADE_RANGE, [0, 1], 'clamp'),
+      opacity: isSelected
+        ? 1
+        : interpolate(Math.min(rowScale, fitScale), FADE_RANGE, [0, 1], 'clamp'),
       transform: [{ translateX: x }, { translateY: y }, { scale }],
     };
   });
