@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -11,6 +12,15 @@ Object.assign(globalThis, { WebSocket: FakeWebSocket, ...fakeIdleCallbacks });
 beforeEach(() => {
   FakeVideoPlayer.instances = [];
   FakeWebSocket.instances = [];
+});
+
+// The query cache throttles its writes with a timer that cannot be cancelled. Unreferenced, it does
+// not keep a Jest worker from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
 });
 
 // The first render of a screen also loads its modules.
