@@ -22,9 +22,12 @@ export async function startPreviewServer({ isMinified = false } = {}): Promise<P
     { cwd: PREVIEW_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
   const app = new Hono().use(serveStatic({ root: outputDirectory }));
+  // Idle connections stay open, so that a request never races with the closing of its connection.
+  const serverOptions = { keepAliveTimeout: 0 };
+  const options = { fetch: app.fetch, hostname: 'localhost', port: 0, serverOptions };
 
   return new Promise((resolve) => {
-    const server = serve({ fetch: app.fetch, hostname: 'localhost', port: 0 }, ({ port }) => {
+    const server = serve(options, ({ port }) => {
       resolve({ url: `http://localhost:${port}`, stop: stopServer });
     });
 
