@@ -36,13 +36,13 @@ export class ConnectionRegistry {
     return [...this.connectionsById.values()];
   }
 
-  sendToUsers(userIds: string[], event: ServerEvent): void {
+  private sendToUsers(userIds: string[], event: ServerEvent): void {
     for (const connection of userIds.flatMap((userId) => this.getUserConnections(userId))) {
       connection.send(event);
     }
   }
 
-  closeUserConnections(userId: string): void {
+  private closeUserConnections(userId: string): void {
     for (const connection of this.getUserConnections(userId)) {
       connection.close(SOCKET_CLOSE_CODES.forbidden);
     }
