@@ -1,7 +1,7 @@
 import { formatFriendId } from '@niblick/domain';
 import { buildPlayedRound } from '@niblick/domain/test/builders';
 
-import { createTestUser, expect, pushRecords, test } from '../support';
+import { createTestUser, expect, getVisibleText, pushRecords, test } from '../support';
 import { openSettings, requestResetCode, submitNewPassword } from '../support/account';
 
 test('a password reset keeps the rounds, friend ID and points', async ({ openApp }) => {
@@ -11,9 +11,9 @@ test('a password reset keeps the rounds, friend ID and points', async ({ openApp
 
   await submitNewPassword(page, await requestResetCode(page, user.email));
 
-  await expect(page.getByText('88.0')).toBeVisible();
+  await expect(getVisibleText(page, '88.0')).toBeVisible();
   await openSettings(page);
-  await expect(page.getByText(formatFriendId(user.profile.friendId))).toBeVisible();
+  await expect(getVisibleText(page, formatFriendId(user.profile.friendId))).toBeVisible();
   await expect(page.getByText('260', { exact: true })).toBeVisible();
 });
 

@@ -8,6 +8,7 @@ import {
   captureScreen,
   createTestUser,
   expect,
+  getVisibleText,
   pushRecords,
   setOffline,
   signInSeededUser,
@@ -23,7 +24,7 @@ async function openHome(
   const user = await createTestUser({ displayName });
   await pushRecords(user, { rounds: [buildUpcomingRound()] });
   const page = await openApp(user);
-  await expect(page.getByText('10 days')).toBeVisible();
+  await expect(getVisibleText(page, '10 days')).toBeVisible();
   await page.evaluate(
     ([key, value]) => localStorage.setItem(key, value),
     [NOTIFICATION_PERMISSION_STORAGE_KEY, permission],
