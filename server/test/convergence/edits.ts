@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   clearHole,
+  getBooking,
   hasScoreAfterNinthHole,
   hasScoredHole,
   isPlayed,
@@ -32,20 +33,6 @@ import { addRound, deleteRound, updateRound } from '@/lib/db/round-edits';
 
 import { listStoredChanges } from './device';
 
-function toBooking(round: Round) {
-  return {
-    course: round.course,
-    teeTime: round.teeTime,
-    timeZone: round.timeZone,
-    holeCount: round.holeCount,
-    firstHoleNumber: round.firstHoleNumber,
-    packing: round.packing,
-    courseRating: round.courseRating,
-    slopeRating: round.slopeRating,
-    pars: round.holes.map((hole) => hole.par),
-  };
-}
-
 /** Applies `createEdit` to the record of `type` that `value` selects, if the device has any. */
 function editOne(type: RecordType, createEdit: (id: string, value: number) => RecordEdit) {
   return (value: number): RecordEdit =>
@@ -70,7 +57,7 @@ function pickHoleNumber(round: Round, value: number) {
 
 function toggleHoleCount(round: Round, now: Date) {
   const holeCount = round.holeCount === 18 && !hasScoreAfterNinthHole(round.holes) ? 9 : 18;
-  return updateBooking(round, { ...toBooking(round), holeCount }, now);
+  return updateBooking(round, { ...getBooking(round), holeCount }, now);
 }
 
 function advanceStage(round: Round) {
@@ -89,7 +76,7 @@ const PRACTICE_FIELDS = {
 
 /** Each takes a random `value` from 0 to 99. */
 export const EDITS: Record<string, (value: number) => RecordEdit> = {
-  addRound: () => addRound(randomUUID(), toBooking(buildRound())),
+  addRound: () => addRound(randomUUID(), getBooking(buildRound())),
   scoreHole: editRound((round, value, now) =>
     scoreHole(round, pickHoleNumber(round, value), { strokes: 1 + (value % 13), putts: 1 }, now),
   ),
