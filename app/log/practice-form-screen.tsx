@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  getDeviceDate,
   isActiveIssue,
   type Issue,
   type PracticeFields,
   type PracticeFormInput,
   practiceFormSchema,
-  toCalendarDate,
   updateFields,
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
@@ -22,7 +22,7 @@ import type { StackScreenProps } from '@/lib/navigation/routes';
 
 function toFormInput(fields: Partial<PracticeFields>, defaultCurrency: string): PracticeFormInput {
   return {
-    date: fields.date ?? toCalendarDate(new Date()),
+    date: fields.date ?? getDeviceDate(new Date()),
     minutes: String(fields.minutes ?? ''),
     balls: String(fields.balls ?? ''),
     cost: fields.cost ?? '',

@@ -1,9 +1,9 @@
 import {
+  getDeviceDate,
+  getDeviceInstant,
   type Issue,
-  parseCalendarDate,
   type PracticeFields,
   type PracticeFormInput,
-  toCalendarDate,
 } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
@@ -27,7 +27,7 @@ type PracticeFormFieldsProps = {
 };
 
 export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps): ReactElement {
-  const now = useNow();
+  const today = getDeviceDate(useNow());
   const date = useController({ control, name: 'date' });
   const currency = useController({ control, name: 'currency' });
   const issueId = useWatch({ control, name: 'issueId' });
@@ -40,10 +40,10 @@ export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps)
       <DateTimeField
         label="Date"
         mode="date"
-        value={parseCalendarDate(date.field.value)}
-        maximumDate={now}
+        value={getDeviceInstant(date.field.value, '12:00')}
+        maximumDate={getDeviceInstant(today, '23:59')}
         error={date.fieldState.error?.message}
-        onChange={(value) => date.field.onChange(toCalendarDate(value))}
+        onChange={(value) => date.field.onChange(getDeviceDate(value))}
       />
       <PresetNumberField
         control={control}

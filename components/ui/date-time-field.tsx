@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@niblick/domain';
+import { getDeviceDate, getDeviceTimeZone } from '@niblick/domain';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -27,8 +27,8 @@ export function DateTimeField({ error, style, ...pickerProps }: DateTimeFieldPro
   const [isOpen, setIsOpen] = useState(false);
   const valueText =
     mode === 'date'
-      ? formatRecordDate(toCalendarDate(value), 'shortDate')
-      : formatInstant(value, 'time');
+      ? formatRecordDate(getDeviceDate(value), 'shortDate')
+      : formatInstant(value, 'time', getDeviceTimeZone());
 
   function openPicker(): void {
     Keyboard.dismiss();
