@@ -16,6 +16,7 @@ import { createThemedStyles } from '@/lib/theme';
 
 const ROW_HEIGHT = 20;
 const SCORE_ROW_HEIGHT = 28;
+const SCORE_COLUMN_FLEX = 1.4;
 
 type ScorecardTableProps = {
   holes: HoleResult[];
@@ -187,6 +188,6 @@ const useVerticalStyles = createThemedStyles((colors) => ({
   },
   totals: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.md },
   cell: { flex: 1, textAlign: 'center' },
-  scoreCell: { flex: 1, alignItems: 'center' },
-  markCell: { flex: 1, alignItems: 'center' },
+  scoreCell: { flex: SCORE_COLUMN_FLEX, alignItems: 'center' },
+  markCell: { flex: SCORE_COLUMN_FLEX, alignItems: 'center' },
 }));
