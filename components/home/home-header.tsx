@@ -1,3 +1,4 @@
+import { createTeeTime, getDeviceDate, getRoundClockTime } from '@niblick/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -9,19 +10,20 @@ import { TabHeader } from '@/components/ui/tab-header';
 import { SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useMediaUrl } from '@/lib/api/use-media-url';
 import { useProfile } from '@/lib/data/profile';
-import { formatInstant } from '@/lib/format/dates';
+import { formatCalendarDate } from '@/lib/format/dates';
 import { useStackNavigation } from '@/lib/navigation/routes';
 
-const AFTERNOON_START_HOUR = 12;
-const EVENING_START_HOUR = 18;
+const AFTERNOON_START_TIME = '12:00';
+const EVENING_START_TIME = '18:00';
 const TITLE_CHARACTER_WIDTH = TYPOGRAPHY.title.fontSize / 2;
 const RESERVED_HEADER_WIDTH = 2 * (SPACING.gutter + SIZE.touchTarget + SPACING.xs);
 
 function getGreeting(now: Date): string {
-  if (now.getHours() < AFTERNOON_START_HOUR) {
+  const clockTime = getRoundClockTime(createTeeTime(now));
+  if (clockTime < AFTERNOON_START_TIME) {
     return 'Morning';
   }
-  return now.getHours() < EVENING_START_HOUR ? 'Hello' : 'Evening';
+  return clockTime < EVENING_START_TIME ? 'Hello' : 'Evening';
 }
 
 /** Leaves the name out when it would be cut short beside the header's buttons. */
@@ -48,7 +50,7 @@ export const HomeHeader = memo(function HomeHeader({
   return (
     <>
       <TabHeader
-        kicker={formatInstant(now, 'longDate')}
+        kicker={formatCalendarDate(getDeviceDate(now), 'longDate')}
         title={title}
         actions={
           <>

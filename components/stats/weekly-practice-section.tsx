@@ -1,6 +1,6 @@
 import {
+  getDeviceDate,
   getWeek,
-  toCalendarDate,
   type DailyMinutes,
   type Week,
   type WeeklyPracticeTotals,
@@ -29,7 +29,7 @@ import { useNow } from '@/lib/use-now';
 const CHART_HEIGHT = 92;
 
 export function WeeklyPracticeSection(): ReactElement {
-  const currentWeek = getWeek(toCalendarDate(useNow()));
+  const currentWeek = getWeek(getDeviceDate(useNow()));
   const [selectedWeek, setSelectedWeek] = useState<Week | null>(null);
   const week = selectedWeek ?? currentWeek;
   const practiceDateRange = usePracticeDateRange();
