@@ -77,5 +77,5 @@ export const ParAveragesSection = memo(function ParAveragesSection({
 });
 
 const styles = StyleSheet.create({
-  chart: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
+  chart: { marginLeft: -SPACING.md, marginBottom: -SPACING.sm },
 });
