@@ -58,7 +58,6 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
-import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -129,7 +128,6 @@ export const ICONS = {
   'trending-up': TrendingUp,
   'triangle-alert': TriangleAlert,
   trophy: Trophy,
-  user: User,
   'user-minus': UserMinus,
   'user-plus': UserPlus,
   'user-search': UserSearch,
