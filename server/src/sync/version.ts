@@ -4,6 +4,9 @@ import { requireUserRow } from '../account/service';
 import type { Database } from '../db/client';
 import { users, versionFloor } from '../db/schema';
 
+/** More versions than one account takes between two starts. */
+const MIN_FLOOR_INCREASE = 1_000_000;
+
 /** The version that a user's next write follows. */
 export const baseVersionSql =
   sql`greatest(${users.syncVersion}, (select version from ${versionFloor}))`.mapWith(Number);
@@ -11,10 +14,12 @@ export const baseVersionSql =
 /**
  * Raises the floor to the current time in microseconds, which exceeds every version issued so far.
  * It runs at each start, so a database restored from a backup never reissues a version that a
- * device already holds as its cursor.
+ * device already holds as its cursor. The floor also rises if the clock has been set back.
  */
 export async function raiseVersionFloor(db: Database): Promise<void> {
-  await db.update(versionFloor).set({ version: sql`extract(epoch from now()) * 1000000` });
+  const clockVersion = sql`extract(epoch from now()) * 1000000`;
+  const minVersion = sql`${versionFloor.version} + ${MIN_FLOOR_INCREASE}`;
+  await db.update(versionFloor).set({ version: sql`greatest(${clockVersion}, ${minVersion})` });
 }
 
 /**

@@ -1,9 +1,10 @@
-import { createDeletion, toClubChange, type SyncChange } from '@niblick/domain';
-import { buildClub } from '@niblick/domain/test/builders';
+import { createDeletion, toClubChange, toRoundChange, type SyncChange } from '@niblick/domain';
+import { buildClub, buildPlayedRound } from '@niblick/domain/test/builders';
 import { describe, expect, it } from 'vitest';
 
 import { syncRecords } from '@/lib/sync/sync-records';
 
+import { versionFloor } from '../../src/db/schema';
 import { reserveSyncVersion } from '../../src/sync/version';
 import {
   buildReviewedRoundChange,
@@ -64,6 +65,20 @@ describe('after a restore from a backup', () => {
     expect((await syncChanges(user)).changes).toEqual([deletion]);
   });
 
+  it('unpublishes a round that its device unpublished after the backup', async () => {
+    const round = buildPlayedRound({ publish: true });
+    const lostChange = toRoundChange({
+      ...round,
+      publish: false,
+      publishUpdatedAt: '2026-07-01T09:00:00.000Z',
+    });
+    const { user, syncDevice } = await loseChanges([lostChange], [toRoundChange(round)]);
+
+    await syncDevice();
+
+    expect((await syncChanges(user)).changes).toMatchObject([{ record: { publish: false } }]);
+  });
+
   it('skips no record when other writes have overtaken the cursor of a device', async () => {
     const [lostChange, ...newChanges] = buildClubChanges(4);
     const { user, device, syncDevice } = await loseChanges([lostChange]);
@@ -82,6 +97,17 @@ describe('after a restore from a backup', () => {
     await syncDevice();
 
     expect((await syncChanges(user)).changes).toEqual(lostChanges);
+  });
+
+  it('gets a lost record back when the clock is behind that of an earlier start', async () => {
+    await server.db.update(versionFloor).set({ version: Date.parse('2100-01-01') * 1000 });
+    const [backedUpChange, lostChange, newChange] = buildClubChanges(3);
+    const { user, syncDevice } = await loseChanges([lostChange], [backedUpChange]);
+    await syncChanges(user, [newChange]);
+
+    await syncDevice();
+
+    expect((await syncChanges(user)).changes).toContainEqual(lostChange);
   });
 
   it('has awarded each reviewed round once', async () => {
