@@ -4,25 +4,39 @@ import { parseSyncChange } from '@niblick/domain';
 import { Client } from 'pg';
 import { describe, expect, it } from 'vitest';
 
+import journal from '../migrations/meta/_journal.json';
 import { findUserByEmail } from '../src/auth/service';
 import { createRequestSender, createTestDatabase, startTestServer } from './support';
 import { syncChanges } from './support/sync';
 
-async function restoreDump(fileName: string): Promise<string> {
+/** The last migration of each dump in `fixtures/`. */
+const DUMP_VERSIONS = ['0002', '0004'];
+const CREDENTIALS = { email: 'alex@niblick.test', password: 'test-password' };
+
+async function restoreDump(version: string): Promise<string> {
+  const dumpUrl = new URL(`fixtures/database-${version}.sql`, import.meta.url);
   const databaseUrl = await createTestDatabase();
   const client = new Client(databaseUrl);
   await client.connect();
-  await client.query(await readFile(new URL(`fixtures/${fileName}`, import.meta.url), 'utf8'));
+  await client.query(await readFile(dumpUrl, 'utf8'));
   await client.end();
   return databaseUrl;
 }
 
-const server = await startTestServer({ databaseUrl: await restoreDump('database-0002.sql') });
-const credentials = { email: 'alex@niblick.test', password: 'test-password' };
-const { accessToken, profile } = (await server.request('POST', '/auth/signin', credentials)).body;
-const user = { request: createRequestSender(server.url, accessToken) };
+/** Starts a server on the dump of `version`, and signs in as Alex. */
+async function createFixture(version: string) {
+  const server = await startTestServer({ databaseUrl: await restoreDump(version) });
+  const { accessToken, profile } = (await server.request('POST', '/auth/signin', CREDENTIALS)).body;
+  return { server, profile, user: { request: createRequestSender(server.url, accessToken) } };
+}
 
-describe('a dump of an earlier database, after all migrations', () => {
+it('has a dump of the latest migration', () => {
+  expect(DUMP_VERSIONS.map(Number)).toContain(journal.entries.at(-1).idx);
+});
+
+describe.each(DUMP_VERSIONS)('the dump of migration %s, after all migrations', async (version) => {
+  const { server, profile, user } = await createFixture(version);
+
   it('keeps the profile', () => {
     expect(profile).toMatchObject({ displayName: 'Alex', points: 210 });
   });
@@ -56,7 +70,7 @@ describe('a dump of an earlier database, after all migrations', () => {
   });
 
   it('counts its records towards the limit', async () => {
-    expect(await findUserByEmail(server.db, credentials.email)).toMatchObject({ recordCount: 5 });
+    expect(await findUserByEmail(server.db, CREDENTIALS.email)).toMatchObject({ recordCount: 5 });
   });
 
   it('keeps the unlocked guide', async () => {
@@ -69,5 +83,38 @@ describe('a dump of an earlier database, after all migrations', () => {
     const { body } = await user.request('GET', `/threads/${thread.id}/messages`);
 
     expect(body.items).toMatchObject([{ text: 'Saturday at nine?' }]);
+  });
+});
+
+describe('the account state in the dump of migration 0004', async () => {
+  const ISSUED_CURSOR = 1_799_596_494_764_695;
+  const { server, user } = await createFixture('0004');
+
+  it('accepts a cursor that it issued', async () => {
+    const { changes } = await syncChanges(user, [], ISSUED_CURSOR);
+
+    expect(changes).toMatchObject([{ deletedAt: '2026-07-01T09:00:00.000Z' }]);
+  });
+
+  it('refuses a cursor in a skipped range', async () => {
+    await expect(syncChanges(user, [], ISSUED_CURSOR + 1)).rejects.toThrow('unknown_cursor');
+  });
+
+  it('keeps the token version of a password reset', async () => {
+    expect(await findUserByEmail(server.db, CREDENTIALS.email)).toMatchObject({ tokenVersion: 1 });
+  });
+
+  it('keeps the suspension', async () => {
+    const credentials = { ...CREDENTIALS, email: 'kit@niblick.test' };
+
+    expect((await server.request('POST', '/auth/signin', credentials)).status).toBe(403);
+  });
+
+  it('confirms the deleted account', async () => {
+    const account = { id: '1ab68025-23ff-4373-ab48-0538d26b4699', email: 'robin@niblick.test' };
+
+    const response = await server.request('POST', '/auth/deletion-status', account);
+
+    expect(response.body).toEqual({ isDeleted: true });
   });
 });
