@@ -37,6 +37,13 @@ describe('compareClubs', () => {
       expect([fiveIron, fourIron].sort(compareClubs)).toEqual([fourIron, fiveIron]);
     },
   );
+
+  it('orders wedges by loft although one has a model number', () => {
+    const pitchingWedge = buildClub({ name: 'Pitching wedge', type: 'wedge', loft: 46 });
+    const lobWedge = buildClub({ name: 'RTX 6 lob wedge', type: 'wedge', loft: 60 });
+
+    expect([lobWedge, pitchingWedge].sort(compareClubs)).toEqual([pitchingWedge, lobWedge]);
+  });
 });
 
 describe('calculateClubTeeStats', () => {
