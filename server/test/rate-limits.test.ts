@@ -67,6 +67,13 @@ describe('the limit per account', () => {
     expect((await signIn(directServer, email)).status).toBe(200);
   });
 
+  it('counts a wrong password on /auth/delete-account', async () => {
+    const { email } = await createTestUser(directServer);
+    await directServer.request('POST', '/auth/delete-account', { email, password: 'wrong' });
+
+    expect((await signIn(directServer, email)).status).toBe(429);
+  });
+
   it('is shared by all instances', async () => {
     const secondInstance = await startTestServer(strictSettings);
     const { email } = await createTestUser(directServer);
@@ -157,6 +164,20 @@ describe('after an address has reached its limit of refreshes', () => {
     const { refreshToken } = await createTestUser(proxiedServer);
 
     expect((await refreshSession(refreshToken)).status).toBe(429);
+  });
+
+  it('returns 429 for its next deletion check', async () => {
+    const { id, email } = await createTestUser(proxiedServer);
+    const headers = { 'X-Forwarded-For': CLIENT_ADDRESS };
+
+    const response = await proxiedServer.request(
+      'POST',
+      '/auth/deletion-status',
+      { id, email },
+      headers,
+    );
+
+    expect(response.status).toBe(429);
   });
 
   it('accepts the refused token from another address', async () => {

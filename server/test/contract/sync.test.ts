@@ -265,7 +265,7 @@ describe.each(IMPLEMENTATIONS)('POST /sync on the $name', ({ createClient }) => 
       expect((await syncChanges(client, [edit])).changes).toEqual([edit]);
     });
 
-    it('accepts the deletion of a record that it had no room for', async () => {
+    it('accepts the deletion of a record that the limit rejected', async () => {
       const { client } = await fillAccount();
       const deletion = createDeletion(toClubChange(buildClub()), new Date(LATER));
 

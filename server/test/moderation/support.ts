@@ -6,7 +6,7 @@ export type TestModerator = Awaited<ReturnType<typeof createModerator>>;
 
 /** Submits a form as a browser on the site would. `path` is relative to /moderation. */
 export function submitForm(
-  server: TestServer,
+  server: { url: string },
   path: string,
   fields: Fields,
   headers: Fields = {},
