@@ -6,7 +6,7 @@ interface TokenClaims {
   audience: string;
   subject: string;
   ttlSeconds: number;
-  /** Lets the issuer revoke the token, by moving on to another version. 0 by default. */
+  /** Lets the issuer revoke the token, by incrementing its stored version. 0 by default. */
   version?: number;
 }
 
