@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { getDeviceTeeTime, getRoundDate } from './tee-time';
+import { getDeviceTeeTime, getRoundClockTime, getRoundDate } from './tee-time';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -18,6 +18,25 @@ describe('getRoundDate', () => {
     expect(getRoundDate({ teeTime: '2027-06-14T00:30:00.000Z', timeZone: 'Europe/Unknown' })).toBe(
       '2027-06-13',
     );
+  });
+});
+
+describe('getRoundClockTime', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  it.each([
+    ['09:05', '09:05'],
+    ['12:30', '12:30'],
+    ['24:30', '00:30'],
+    ['12:30 am', '00:30'],
+    ['9:05 AM', '09:05'],
+    ['12:30 pm', '12:30'],
+    ['07:30\u202Fpm', '19:30'],
+  ])('converts the formatter output %s to %s', (formatterOutput, expected) => {
+    vi.spyOn(Date.prototype, 'toLocaleTimeString').mockReturnValue(formatterOutput);
+    const round = { teeTime: '2027-06-13T08:00:00.000Z', timeZone: 'UTC' };
+
+    expect(getRoundClockTime(round)).toBe(expected);
   });
 });
 
