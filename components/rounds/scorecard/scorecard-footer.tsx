@@ -85,7 +85,12 @@ export function ScorecardFooter({
         disabled={holeNumber === 1}
         onPress={() => onSelectHole(holeNumber - 1)}
       />
-      <View pointerEvents={isIgnoringTaps ? 'none' : 'auto'} style={styles.mainButton}>
+      {/* A collapsable view would re-parent the button, and take the screen reader's focus off it. */}
+      <View
+        collapsable={false}
+        pointerEvents={isIgnoringTaps ? 'none' : 'auto'}
+        style={styles.mainButton}
+      >
         <Button {...getMainAction()} />
       </View>
     </View>
