@@ -1,4 +1,4 @@
-import { buildHoles, buildRound, repeatValue } from '@niblick/domain/test/builders';
+import { buildHoles, repeatValue } from '@niblick/domain/test/builders';
 
 import {
   createTestUser,
@@ -10,6 +10,7 @@ import {
   SMALL_DISPLAY,
   test,
 } from './support';
+import { buildUpcomingRound } from './support/account';
 import { getGuideButton, openGuides, playGuide, waitForPlayback } from './support/guides';
 
 const FREE_GUIDE = 'The ladder drill';
@@ -53,7 +54,7 @@ for (const display of [REGULAR_DISPLAY, SMALL_DISPLAY]) {
   }) => {
     const user = await createTestUser();
     const holes = buildHoles([{ strokes: 5, putts: 2 }, ...repeatValue({}, 17)]);
-    await pushRecords(user, { rounds: [buildRound({ teeTime: new Date().toISOString(), holes })] });
+    await pushRecords(user, { rounds: [{ ...buildUpcomingRound(), holes }] });
     const page = await openApp(user, { beforeLoad: (newPage) => setDisplay(newPage, display) });
     await playGuide(page, FREE_GUIDE);
 

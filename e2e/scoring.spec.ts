@@ -58,13 +58,13 @@ test('a round scored offline uploads in one request and reaches a second phone',
 
 test('a bogey golfer enters a 91 with 36 putts in 45 taps or fewer', async ({ openApp }) => {
   const user = await createTestUser();
+  const teeTime = '2027-06-13T09:00:00.000Z';
   await pushRecords(user, {
-    rounds: [
-      buildPlayedRound({ totalStrokes: 90 }),
-      buildRound({ teeTime: new Date().toISOString() }),
-    ],
+    rounds: [buildPlayedRound({ totalStrokes: 90 }), buildRound({ teeTime })],
   });
-  const page = await openApp(user);
+  const page = await openApp(user, {
+    beforeLoad: (newPage) => newPage.clock.install({ time: teeTime }),
+  });
   await page.getByRole('button', { name: 'Start round' }).click();
   const strokeCounts = [5, 6, 4, 5, 7, 4, 5, 6, 5, 3, 5, 6, 4, 5, 5, 7, 4, 5];
   const puttCounts = [2, 3, 2, 2, 2, 1, 2, 2, 3, 1, 2, 2, 1, 2, 2, 3, 2, 2];

@@ -1,4 +1,3 @@
-import { getWeek, toCalendarDate } from '@niblick/domain';
 import { buildPracticeSession } from '@niblick/domain/test/builders';
 import { buildDailyRounds } from '@niblick/domain/test/history-builders';
 import type { Page } from '@playwright/test';
@@ -81,14 +80,16 @@ test.describe('3D chart', () => {
 
 test.describe('week picker', () => {
   test('Previous week shows the totals of last week', async ({ openApp }) => {
-    const today = toCalendarDate(new Date());
-    const { startDate, endDate } = getWeek(today, -1);
     const practiceSessions = [
-      buildPracticeSession({ date: today, cost: '9.00', currency: 'GBP' }),
-      buildPracticeSession({ date: startDate, cost: '0.10', currency: 'GBP' }),
-      buildPracticeSession({ date: endDate, cost: '0.20', currency: 'GBP' }),
+      buildPracticeSession({ date: '2026-06-15', cost: '9.00', currency: 'GBP' }),
+      buildPracticeSession({ date: '2026-06-08', cost: '0.10', currency: 'GBP' }),
+      buildPracticeSession({ date: '2026-06-14', cost: '0.20', currency: 'GBP' }),
     ];
-    const page = await openStats(openApp, { practiceSessions });
+    const page = await openStats(
+      openApp,
+      { practiceSessions },
+      { beforeLoad: (newPage) => newPage.clock.install({ time: '2026-06-15T09:00:00Z' }) },
+    );
 
     await page.getByRole('button', { name: 'Previous week' }).click();
 

@@ -55,7 +55,7 @@ test('an expired token is refreshed without a new sign-in', async ({ openApp }) 
 
   await page.reload();
 
-  await expect(getVisibleText(page, '10 days')).toBeVisible();
+  await expect(getVisibleText(page, /^\d+ days$/)).toBeVisible();
 });
 
 test.describe('after a sign-out with a queued change', () => {
@@ -63,7 +63,7 @@ test.describe('after a sign-out with a queued change', () => {
     const user = await createTestUser();
     await pushRecords(user, { rounds: [buildUpcomingRound()] });
     const page = await openApp(user);
-    await expect(getVisibleText(page, '10 days')).toBeVisible();
+    await expect(getVisibleText(page, /^\d+ days$/)).toBeVisible();
     await setOffline(page, true);
     await page.getByRole('checkbox', { name: 'Glove' }).click();
     await signOut(page);

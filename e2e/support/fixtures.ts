@@ -17,7 +17,7 @@ const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection t
 
 type CreateContext = (options: BrowserContextOptions) => Promise<BrowserContext>;
 
-type OpenAppOptions = BrowserContextOptions & {
+export type OpenAppOptions = BrowserContextOptions & {
   /** Runs before the app loads, for example to install a clock or a route. */
   beforeLoad?: (page: Page) => Promise<unknown>;
   /** Matches a console error that the test provokes on purpose. */
