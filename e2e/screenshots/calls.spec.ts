@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ClientEvent, ServerEvent } from '@niblick/domain';
+import { CALL_CONNECT_TIMEOUT_MS, type ClientEvent, type ServerEvent } from '@niblick/domain';
 
 import {
   captureScreen,
@@ -19,6 +19,7 @@ import {
 import { acceptCall, callFromProfile, waitForDecodedMedia, openFriendApps } from '../support/calls';
 import { setCameraScene } from './fake-camera';
 import { applyFontScale } from './font-scale';
+import { disableTimeouts } from './timers';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -186,6 +187,7 @@ test('a whole call', async ({ browser, openApp }) => {
     await page.getByRole('switch', { name: 'Video off' }).click();
   }
 
+  await disableTimeouts(alexPage, CALL_CONNECT_TIMEOUT_MS);
   await alexPage.evaluate(() => {
     const [connection] = window.peerConnections;
     Object.defineProperty(connection, 'connectionState', { value: 'disconnected' });

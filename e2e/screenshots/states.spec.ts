@@ -18,6 +18,7 @@ import {
 import { submitSignIn } from '../support/account';
 import { openLog } from '../support/log';
 import { addDatabaseFault } from './database-faults';
+import { disableTimeouts } from './timers';
 
 async function createUserWithRound(): Promise<TestUser> {
   const user = await createTestUser();
@@ -78,14 +79,7 @@ test('a failed save', async ({ openApp }) => {
     effect: 'fail',
   });
   const page = await openFilledClubForm(openFailingApp);
-  // A paused clock would also stop animation frames, so only the toast's timeout is disabled.
-  await page.evaluate(() => {
-    const startTimeout = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (handler: TimerHandler, delayMs = 0) =>
-        delayMs < 2000 ? startTimeout(handler, delayMs) : 0,
-    });
-  });
+  await disableTimeouts(page, 2000);
   await pressButton(page, 'Save club');
 
   await captureState(page, 'That wasn’t saved', 'state-failed-save');
