@@ -61,6 +61,17 @@ it('sends edits in quick succession as one request', async () => {
   expect(device.sendRequest.mock.calls.map(([request]) => request.changes.length)).toEqual([2]);
 });
 
+it('restarts the delay at each edit', async () => {
+  const device = await createDevice();
+  await device.addNamedClub('5 iron');
+  await jest.advanceTimersByTimeAsync(900);
+
+  await device.addNamedClub('6 iron');
+  await jest.advanceTimersByTimeAsync(900);
+
+  expect(device.sendRequest).not.toHaveBeenCalled();
+});
+
 it('pages both directions', async () => {
   const device = await createDevice();
   for (let index = 0; index < 230; index += 1) {

@@ -93,6 +93,8 @@ export async function createSyncLoop(
 
   const unsubscribe = records.subscribe(({ source }) => {
     if (source === 'device') {
+      // Each edit restarts the delay, so that a sync does not compete with a run of taps.
+      if (status.getState().failureCount === 0) cancelScheduledSync();
       scheduleSync(EDIT_SYNC_DELAY_MS);
       void records.read(countOutboxEntries).then(status.setState);
     }
