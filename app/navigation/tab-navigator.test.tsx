@@ -33,10 +33,11 @@ it('keeps the list that was selected before the app became idle', async () => {
   await renderApp();
   await navigateTo('Tabs', { screen: 'Log' });
   await pressControl('tab', 'Clubs');
+  await navigateTo('Tabs', { screen: 'Home' });
 
   await runIdleCallbacks();
 
-  expect(screen.getByRole('tab', { name: 'Clubs' })).toBeSelected();
+  expect(await findHiddenText('0 clubs in the bag')).toBeOnTheScreen();
 });
 
 it('updates a hidden tab after the scorecard closes', async () => {

@@ -9,8 +9,8 @@ import {
   type ReactNode,
 } from 'react';
 
-/** Longer than a screen transition, so that hidden screens do not render during one. */
-const PAUSE_DELAY_MS = 500;
+/** Lets the next screen open before the hidden ones render again. */
+const RESUME_DELAY_MS = 1000;
 
 const BackgroundPauseContext = createContext(false);
 const ScreenActivityContext = createContext(true);
@@ -25,10 +25,11 @@ type BackgroundPauseProps = { isPaused: boolean; children: ReactNode };
 /** While `isPaused` is true, only the focused screen among `children` is active. */
 export function BackgroundPause({ isPaused, children }: BackgroundPauseProps): ReactElement {
   const [wasPaused, setWasPaused] = useState(isPaused);
+  if (isPaused && !wasPaused) setWasPaused(true);
 
   useEffect(() => {
-    if (isPaused === wasPaused) return undefined;
-    const timer = setTimeout(() => startTransition(() => setWasPaused(isPaused)), PAUSE_DELAY_MS);
+    if (isPaused || !wasPaused) return undefined;
+    const timer = setTimeout(() => startTransition(() => setWasPaused(false)), RESUME_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isPaused, wasPaused]);
 

@@ -1,25 +1,29 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { CommonActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 import type { TabParamList } from '@/lib/navigation/routes';
 
 /** The other tabs would make requests that the user may not need. */
 const PRELOADED_TAB_NAMES: (keyof TabParamList)[] = ['Log', 'Stats'];
 
-/** Mounts PRELOADED_TAB_NAMES behind the selected tab, once `isReady` is true and the app is idle. */
+/** Mounts PRELOADED_TAB_NAMES behind the calling tab, the first time it is ready, focused and idle. */
 export function useTabPreload(isReady: boolean): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
+  const hasPreloadedRef = useRef(false);
 
-  useEffect(() => {
-    if (!isReady) return undefined;
-    const callbackId = requestIdleCallback(() => {
-      for (const { name, params } of navigation.getState().routes) {
-        // The action replaces the params of a tab that the user has already opened.
-        if (PRELOADED_TAB_NAMES.includes(name))
+  useFocusEffect(
+    useCallback(() => {
+      if (!isReady || hasPreloadedRef.current) return undefined;
+      const callbackId = requestIdleCallback(() => {
+        hasPreloadedRef.current = true;
+        for (const { name, params } of navigation.getState().routes) {
+          if (!PRELOADED_TAB_NAMES.includes(name)) continue;
+          // The action replaces the params of a tab that the user has already opened.
           navigation.dispatch(CommonActions.preload(name, params));
-      }
-    });
-    return () => cancelIdleCallback(callbackId);
-  }, [isReady, navigation]);
+        }
+      });
+      return () => cancelIdleCallback(callbackId);
+    }, [isReady, navigation]),
+  );
 }
