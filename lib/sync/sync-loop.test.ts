@@ -139,7 +139,7 @@ describe('when one queued record is invalid', () => {
   it('keeps it on the device', async () => {
     const device = await syncInvalidClub();
 
-    expect(await device.listClubNames()).toEqual(['', '5 iron']);
+    expect(await device.listClubNames()).toEqual(['5 iron', '']);
   });
 
   it('keeps the reason', async () => {
