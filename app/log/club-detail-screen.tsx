@@ -48,7 +48,11 @@ export function ClubDetailScreen({
           <EmptyState
             emblem={<EmptyTeeEmblem />}
             title="No tee shots yet"
-            message="Pick it off the tee on your scorecard to see how those holes go."
+            message={
+              club.data.active
+                ? 'Pick it on your scorecard to see how you score with it.'
+                : 'Put it back in the bag to pick it on your scorecard.'
+            }
           />
         }
         onRefresh={syncNow}

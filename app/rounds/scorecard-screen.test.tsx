@@ -209,6 +209,14 @@ describe('ending a round', () => {
     expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
   });
 
+  it('explains why Finish is disabled', async () => {
+    await openScorecard(buildNine(repeatValue(BOGEY, 8)));
+
+    await pressButton('Whole card');
+
+    expect(screen.getByText(/^Score every hole, or end early/)).toBeOnTheScreen();
+  });
+
   it('opens the recap on Finish', async () => {
     await openScorecard(buildNine(repeatValue(BOGEY, 9)));
 

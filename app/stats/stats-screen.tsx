@@ -79,7 +79,7 @@ function StatsContent(): ReactElement {
   if (trendPoints.length === 0) {
     return (
       <>
-        <Notice message="A round that ended early counts only in your par averages. Score every hole of one to start the charts." />
+        <Notice message="A round that ended early counts only in your par averages. Your charts start with your first complete round." />
         {parAveragesSection}
         <WeeklyPracticeSection />
       </>

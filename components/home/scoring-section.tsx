@@ -15,7 +15,7 @@ function getFootnote({ stats, trendPoints }: ScoringOverview): string | null {
     return 'Finish a round and your figures start here.';
   }
   return trendPoints.some((point) => point.isNineHoleRound)
-    ? '* Nine-hole rounds are doubled.'
+    ? '* Nine-hole rounds are doubled, and left out of Best.'
     : null;
 }
 

@@ -18,4 +18,4 @@ export function LogEmptyState(props: ComponentProps<typeof EmptyState>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: SPACING.lg } });
+const styles = StyleSheet.create({ container: { paddingTop: SPACING.xs } });

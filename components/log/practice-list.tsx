@@ -36,7 +36,7 @@ export function PracticeList(): ReactElement {
         <LogEmptyState
           emblem={<BallBasket />}
           title="No practice yet"
-          message="Log the minutes and the balls, and link them to what you’re working on."
+          message="Log each session, and link it to what you’re working on."
         >
           <Button
             label="Log your first session"

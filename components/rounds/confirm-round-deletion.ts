@@ -26,7 +26,7 @@ export function confirmRoundDeletion(
   const issueNoun = issueCount === 1 ? 'issue' : 'issues';
   return dialogs.choose({
     title: TITLE,
-    message: `${message} ${formatCount(issueCount, 'issue')} came from it.`,
+    message: `${message} It led to ${formatCount(issueCount, 'issue')}.`,
     options: [
       { label: `Delete, keep ${issueNoun}`, value: 'keep', isDestructive: true },
       { label: `Delete round and ${issueNoun}`, value: 'delete', isDestructive: true },

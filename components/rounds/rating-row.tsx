@@ -40,8 +40,8 @@ export function RatingRow({ values, onSave }: RatingRowProps): ReactElement {
       />
       <Sheet visible={isSheetVisible} title={TITLE} onClose={() => setIsSheetVisible(false)}>
         <AppText variant="detail" color="secondaryText">
-          Both are printed on the course’s scorecard, beside your tees. Your handicap estimate uses
-          rounds that have both.
+          They’re printed on the course’s scorecard, beside your tees. Your handicap estimate needs
+          both.
         </AppText>
         <View style={styles.row}>
           <FormTextField

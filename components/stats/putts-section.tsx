@@ -69,5 +69,5 @@ export function PuttsSection({ points }: { points: TrendPoint<Round>[] }): React
 }
 
 const styles = StyleSheet.create({
-  chart: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
+  chart: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs, marginBottom: -SPACING.sm },
 });

@@ -93,12 +93,13 @@ function WeekList({ week, currentWeek, onChange }: WeekListProps): ReactElement 
   return (
     <>
       <View>
-        {startDates.slice(0, rowCount).map((startDate) => (
+        {startDates.slice(0, rowCount).map((startDate, index) => (
           <ListRow
             key={startDate}
             title={getWeekName(getWeek(startDate), currentWeek)}
             subtitle={formatCount(sessionCounts.get(startDate) ?? 0, 'session')}
             trailing={startDate === week.startDate ? <Icon name="check" color="primary" /> : null}
+            divider={index < startDates.length - 1}
             onPress={() => onChange(getWeek(startDate))}
           />
         ))}

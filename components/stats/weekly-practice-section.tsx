@@ -70,20 +70,25 @@ export function WeeklyPracticeSection(): ReactElement {
 
 function PracticeMetrics({ totals }: { totals: WeeklyPracticeTotals }): ReactElement {
   const { balls, minutes, costs } = totals;
+  const hasSeveralCurrencies = costs.length > 1;
+  const costMetrics = costs.map(({ cost, currency }) => (
+    <Metric
+      key={currency}
+      label={hasSeveralCurrencies ? `Cost in ${currency}` : 'Cost'}
+      value={formatCost(cost, currency)}
+    />
+  ));
 
   return (
-    <MetricRow>
-      <Metric label="Balls" value={formatInteger(balls)} />
-      <Metric label="Minutes" value={formatInteger(minutes)} />
-      {costs.length === 0 && <Metric label="Cost" value={0} />}
-      {costs.map(({ cost, currency }) => (
-        <Metric
-          key={currency}
-          label={costs.length === 1 ? 'Cost' : `Cost in ${currency}`}
-          value={formatCost(cost, currency)}
-        />
-      ))}
-    </MetricRow>
+    <>
+      <MetricRow>
+        <Metric label="Balls" value={formatInteger(balls)} />
+        <Metric label="Minutes" value={formatInteger(minutes)} />
+        {costs.length === 0 && <Metric label="Cost" value={0} />}
+        {!hasSeveralCurrencies && costMetrics}
+      </MetricRow>
+      {hasSeveralCurrencies && <MetricRow>{costMetrics}</MetricRow>}
+    </>
   );
 }
 

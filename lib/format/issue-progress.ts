@@ -75,7 +75,7 @@ export function describeIssueProgress(
       : 'That’s your mark to beat. Log a practice session, and the rounds after it will show whether it’s working.';
   }
   if (before.average === null) {
-    return `There’s nothing to compare with from before your first session. Log ${describeMeasuredRounds(category, 'an earlier round')}.`;
+    return `There’s nothing to compare with yet. Log ${describeMeasuredRounds(category, 'a round')}, played before your first session.`;
   }
   const missingCount = MIN_ROUND_COUNT_SINCE_PRACTICE - since.measurements.length;
   const roundsText = describeMeasuredRounds(category, formatCount(missingCount, 'more round'));

@@ -31,6 +31,7 @@ export function WholeCardSheet({
 function WholeCard({ onSelectHole, onFinish, onClose }: WholeCardProps): ReactElement {
   const round = useScorecardRound();
   const { scoredHoleCount, totalPutts } = calculateRoundTotals(round.holes);
+  const isComplete = areAllHolesScored(round.holes);
 
   function handleHolePress(holeNumber: number): void {
     onClose();
@@ -64,7 +65,14 @@ function WholeCard({ onSelectHole, onFinish, onClose }: WholeCardProps): ReactEl
         />
       </View>
       {!isPlayed(round) && (
-        <Button label="Finish" disabled={!areAllHolesScored(round.holes)} onPress={handleFinish} />
+        <>
+          <Button label="Finish" disabled={!isComplete} onPress={handleFinish} />
+          {!isComplete && (
+            <AppText variant="detail" color="secondaryText" align="center">
+              Score every hole, or end early in Round options.
+            </AppText>
+          )}
+        </>
       )}
     </>
   );

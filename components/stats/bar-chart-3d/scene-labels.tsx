@@ -20,6 +20,8 @@ import { createThemedStyles } from '@/lib/theme';
 
 const LABEL_BOX = { width: 72, height: 20 };
 const CHARACTER_WIDTH = 10.5;
+/** Fitting a longer label, such as "110*", would fade out every label on a small phone. */
+const MAX_FITTED_LABEL_LENGTH = 3;
 const MIN_LABEL_SCALE = 0.78;
 /** A label fades out while the row, or the room for its text, shrinks between these fractions. */
 const FADE_RANGE = [0.64, 0.7];
@@ -31,8 +33,8 @@ export function SceneLabels({ layout, camera, selectedIndex }: SceneLabelsProps)
   const styles = useStyles();
   const { bars, ticks, spacing, rowLength } = layout;
   const endBars = bars.filter((_, index) => index === 0 || index === bars.length - 1);
-  const valueWidth =
-    Math.max(...bars.map(({ item }) => String(item.value).length)) * CHARACTER_WIDTH;
+  const labelLength = Math.max(...bars.map(({ item }) => item.valueLabel.length));
+  const valueWidth = Math.min(labelLength, MAX_FITTED_LABEL_LENGTH) * CHARACTER_WIDTH;
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
