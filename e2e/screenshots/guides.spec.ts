@@ -225,6 +225,6 @@ test('guides on the recap', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Review round' }).click();
   await page.getByRole('button', { name: 'Create issue' }).click();
   await getGuideButton(page, FREE_GUIDE).waitFor();
-  await scrollToTop(page.getByRole('heading', { name: 'Taken to practice' }));
+  await scrollToTop(page.getByRole('heading', { name: 'Guides that help' }));
   await captureScreen(page, 'recap-guides');
 });

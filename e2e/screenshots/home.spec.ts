@@ -46,6 +46,12 @@ test('a full season', async ({ openApp }) => {
   await setOffline(page, true);
   await page.getByRole('checkbox', { name: 'Tees' }).click();
   await captureScreen(page, 'home-offline');
+});
+
+test('the menu for adding a round', async ({ openApp }) => {
+  const page = await openApp(await signInSeededUser());
+
+  await expect(page.getByRole('checkbox', { name: 'Tees' })).toBeVisible();
   await page.getByRole('button', { name: 'Add a round' }).click();
   await captureScreen(page, 'home-add-round');
 });

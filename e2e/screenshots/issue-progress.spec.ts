@@ -5,9 +5,10 @@ import { captureScreen, createTestUser, expect, pushRecords, scrollToTop, test }
 import { openStats } from '../support/stats';
 
 const TITLE = 'Three-putts from long range';
+const APPROACH_TITLE = 'Hit more greens';
 const PUTTS_BEFORE = [42, 41, 43, 41, 43];
 
-const STATES: { name: string; records: TestRecords; expectedText: string }[] = [
+const STATES: { name: string; records: TestRecords; title?: string; expectedText: string }[] = [
   {
     name: 'no-rounds',
     records: { issues: [buildIssue({ title: TITLE })] },
@@ -30,7 +31,11 @@ const STATES: { name: string; records: TestRecords; expectedText: string }[] = [
   },
   {
     name: 'unchanged',
-    records: buildPuttingHistory(PUTTS_BEFORE, [41, 43], { category: 'approach' }),
+    records: buildPuttingHistory(PUTTS_BEFORE, [41, 43], {
+      category: 'approach',
+      title: APPROACH_TITLE,
+    }),
+    title: APPROACH_TITLE,
     expectedText: 'No change yet',
   },
   {
@@ -45,12 +50,12 @@ const STATES: { name: string; records: TestRecords; expectedText: string }[] = [
   },
 ];
 
-for (const { name, records, expectedText } of STATES) {
+for (const { name, records, title = TITLE, expectedText } of STATES) {
   test(`issue progress: ${name}`, async ({ openApp }) => {
     const user = await createTestUser();
     await pushRecords(user, records);
     const page = await openApp(user);
-    await page.getByRole('button', { name: TITLE }).click();
+    await page.getByRole('button', { name: title }).click();
     await expect(page.getByText(expectedText)).toBeVisible();
 
     await captureScreen(page, `issue-progress-${name}`);

@@ -15,6 +15,7 @@ import {
 } from '../support';
 import { openLog } from '../support/log';
 import { startRound } from '../support/scorecard';
+import { disableTimeouts } from './timers';
 
 const PARS: Par[] = [4, 5, 3, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4];
 const STROKES = [5, 6, 3, 6, 5, 2, 6, 5, 5, 4, 4, 7, 5, 4, 6, 4, 6, 5];
@@ -131,6 +132,7 @@ test('recap', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Mark reviewed' })).toBeVisible();
   await captureScreen(page, 'recap-issue-created');
 
+  await disableTimeouts(page, 2000);
   await pressButton(page, 'Mark reviewed');
   await expect(page.getByRole('button', { name: 'See recap' })).toBeVisible();
   await captureScreen(page, 'round-reviewed');

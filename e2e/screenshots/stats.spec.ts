@@ -69,7 +69,13 @@ test('stats with 500 rounds', async ({ openApp }) => {
 
   await captureScreen(page, 'stats-500-rounds');
   await captureSection(page, 'Putts per round', 'stats-500-rounds-podium');
-  await captureSection(page, 'Spread of scores', 'stats-500-rounds-derived');
+});
+
+test('derived stats', async ({ openApp }) => {
+  const page = await openStats(openApp, { rounds: buildSeason(20) });
+  await expect(getVisibleText(page, 'No practice logged for this week.')).toBeVisible();
+
+  await captureSection(page, 'Spread of scores', 'stats-derived');
 });
 
 test('stats with the chart turned, three-digit scores and a nine', async ({ openApp }) => {
