@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { ToastHost } from '@/components/ui/toast-host';
-import { MAX_FONT_SCALE, MOTION, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, MOTION, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/lib/theme';
 
 const ENTER_OFFSET = 64;
@@ -26,10 +26,19 @@ type SheetProps = {
    * from here: iOS drops a modal that is presented while another is being dismissed.
    */
   onClosed?: () => void;
+  /** Stays in view below `children`, which scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
-export function Sheet({ visible, title, onClose, onClosed, children }: SheetProps): ReactElement {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  onClosed,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const navigation = use(NavigationContext);
   const wasVisibleRef = useRef(visible);
 
@@ -56,7 +65,7 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
       onRequestClose={onClose}
       onDismiss={onClosed}
     >
-      <SheetPanel title={title} onClose={onClose}>
+      <SheetPanel title={title} onClose={onClose} footer={footer}>
         {children}
       </SheetPanel>
       {/* A native modal covers the root view's ToastHost. */}
@@ -68,8 +77,9 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
 function SheetPanel({
   title,
   onClose,
+  footer,
   children,
-}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
+}: Pick<SheetProps, 'title' | 'onClose' | 'footer' | 'children'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -135,6 +145,7 @@ function SheetPanel({
           >
             {children}
           </ScrollView>
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
@@ -167,4 +178,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    borderTopWidth: SIZE.border,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -45,8 +45,21 @@ export function ReportSheet({ visible, target, onClose }: ReportSheetProps): Rea
     createReport.mutate(request, { onSuccess: handleSuccess });
   }
 
+  const footer = (
+    <>
+      {createReport.isError && (
+        <Notice tone="error" message={getErrorMessage(createReport.error)} />
+      )}
+      <Button
+        label="Send report"
+        loading={createReport.isPending}
+        onPress={handleSubmit(submitReport)}
+      />
+    </>
+  );
+
   return (
-    <Sheet visible={visible} title={`Report ${target.type}`} onClose={onClose}>
+    <Sheet visible={visible} title={`Report ${target.type}`} onClose={onClose} footer={footer}>
       {target.text !== undefined && <QuotedText text={target.text} />}
       <Controller
         control={control}
@@ -63,14 +76,6 @@ export function ReportSheet({ visible, target, onClose }: ReportSheetProps): Rea
         label="Note (optional)"
         hint="They won’t be told who reported them."
         multiline
-      />
-      {createReport.isError && (
-        <Notice tone="error" message={getErrorMessage(createReport.error)} />
-      )}
-      <Button
-        label="Send report"
-        loading={createReport.isPending}
-        onPress={handleSubmit(submitReport)}
       />
     </Sheet>
   );
