@@ -61,6 +61,18 @@ describe('sending', () => {
     expect(secondRequest?.body).toEqual(firstRequest?.body);
   });
 
+  it('hides the error toast on a retry', async () => {
+    const { server } = await renderThread();
+    server.setRoute(SEND_ROUTE, () => buildErrorResponse(500, 'internal_error'));
+    submitMessage('Friday?');
+    await screen.findByText('Message not sent');
+
+    fireEvent.press(await screen.findByText('Not sent. Try again'));
+
+    expect(screen.queryByText('Message not sent')).not.toBeOnTheScreen();
+    await screen.findByText('Not sent. Try again');
+  });
+
   it('shows a message once when the server stored it and then failed', async () => {
     const { server, credentials } = await renderThread();
     server.setRoute(SEND_ROUTE, ({ body }) => {

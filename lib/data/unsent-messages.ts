@@ -10,7 +10,7 @@ import { useDraft } from '@/lib/data/drafts';
 import { addCachedMessage } from '@/lib/data/message-cache';
 import { refetchSocialQueries } from '@/lib/data/social-cache';
 import type { UnsentMessage } from '@/lib/data/unsent-text-store';
-import { showToast } from '@/lib/toast';
+import { hideToast, showToast } from '@/lib/toast';
 
 const WRITE_FAILED_MESSAGE = 'Your phone couldn’t save that. Keep Niblick open until it’s sent.';
 
@@ -42,10 +42,14 @@ type UnsentMessageActions = { retryMessage(): void; discardMessage(): void };
 
 export function useUnsentMessageActions(messageId: string): UnsentMessageActions {
   const { unsentText } = useSession();
-  return {
-    retryMessage: () => unsentText.setMessageStatus(messageId, 'queued'),
-    discardMessage: () => unsentText.removeMessages([messageId]),
-  };
+
+  function retryMessage(): void {
+    // The previous attempt's error toast would contradict the message's new status.
+    hideToast();
+    unsentText.setMessageStatus(messageId, 'queued');
+  }
+
+  return { retryMessage, discardMessage: () => unsentText.removeMessages([messageId]) };
 }
 
 /**
