@@ -17,7 +17,7 @@ import { useFeed } from '@/lib/data/shared-records';
 import { useSocialProfile } from '@/lib/data/social-profiles';
 import type { StackScreenProps } from '@/lib/navigation/routes';
 
-const PANEL_SKELETON_HEIGHT = 214;
+const PANEL_SKELETON_HEIGHT = 222;
 
 export function ProfileScreen({ route }: StackScreenProps<'Profile'>): ReactElement {
   const { profileId } = route.params;

@@ -12,6 +12,7 @@ import { ProfileRow } from '@/components/social/profile/profile-row';
 import { SocialFallbackScreen } from '@/components/social/query-states';
 import { SharedContentView } from '@/components/social/shared-content-view';
 import { Screen } from '@/components/ui/screen';
+import { SkeletonList } from '@/components/ui/skeleton';
 import { StackHeader } from '@/components/ui/stack-header';
 import { SPACING } from '@/constants/theme';
 import { useSharedRecord } from '@/lib/data/shared-records';
@@ -38,7 +39,7 @@ export function SharedRecordScreen({ route }: StackScreenProps<'SharedRecord'>):
         title={title}
         subject={SHARED_RECORD_NOUNS[recordKey.type]}
         query={query}
-        skeleton={<RoundSkeleton />}
+        skeleton={<SharedRecordSkeleton />}
       />
     );
   }
@@ -59,6 +60,15 @@ export function SharedRecordScreen({ route }: StackScreenProps<'SharedRecord'>):
       </View>
       <Board recordKey={recordKey} emptyMessage="No posts yet. Be the first to say something." />
     </Screen>
+  );
+}
+
+function SharedRecordSkeleton(): ReactElement {
+  return (
+    <View style={styles.record}>
+      <SkeletonList rowCount={1} hasAvatar />
+      <RoundSkeleton />
+    </View>
   );
 }
 

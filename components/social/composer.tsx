@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { z } from 'zod';
 
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
-import { SIZE, SPACING } from '@/constants/theme';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { playLightHaptic } from '@/lib/haptics';
-import { useTheme } from '@/lib/theme';
+import { createThemedStyles, useTheme } from '@/lib/theme';
 
 type ComposerProps = {
   /** The input's placeholder and accessible name. */
@@ -33,6 +33,7 @@ export function Composer({
   isSubmitting = false,
   submitError,
 }: ComposerProps): ReactElement {
+  const styles = useStyles();
   const { colors } = useTheme();
   const result = schema.safeParse(text);
   const validationError = text.trim() === '' ? undefined : result.error?.issues[0]?.message;
@@ -60,8 +61,8 @@ export function Composer({
           <ActivityIndicator
             accessible
             accessibilityLabel="Sending"
-            color={colors.primary}
-            style={styles.button}
+            color={colors.onPrimary}
+            style={[styles.button, styles.progress]}
           />
         ) : (
           <IconButton
@@ -78,8 +79,9 @@ export function Composer({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   input: { flex: 1 },
   button: { width: SIZE.input, height: SIZE.input },
-});
+  progress: { borderRadius: RADIUS.md, backgroundColor: colors.primary },
+}));

@@ -57,8 +57,10 @@ function SharedPracticeView({ practice }: { practice: SharedPractice }): ReactEl
         title={formatRecordDate(practice.date, 'longDate')}
         emblem={<BallBasket />}
       >
-        <Metric value={practice.minutes} label="Minutes" color="onBrand" />
-        <Metric value={formatInteger(practice.balls)} label="Balls" color="onBrand" />
+        <View style={styles.metrics}>
+          <Metric value={practice.minutes} label="Minutes" color="onBrand" />
+          <Metric value={formatInteger(practice.balls)} label="Balls" color="onBrand" />
+        </View>
       </RecordPanel>
       {practice.notes !== '' && (
         <AppText variant="prose" style={styles.notes}>
@@ -69,4 +71,7 @@ function SharedPracticeView({ practice }: { practice: SharedPractice }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ notes: { marginTop: SPACING.md } });
+const styles = StyleSheet.create({
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  notes: { marginTop: SPACING.md },
+});

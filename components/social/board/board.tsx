@@ -12,6 +12,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import { useBoard, useRemovePost } from '@/lib/data/board-posts';
+import { useOwnProfileId } from '@/lib/data/social-profiles';
 import { useDeviceServices } from '@/lib/device/device-services';
 import { formatCount } from '@/lib/format/text';
 import { useNow } from '@/lib/use-now';
@@ -21,6 +22,7 @@ type BoardProps = { recordKey: SharedRecordKey; emptyMessage: string };
 /** A record's posts, oldest first. */
 export function Board({ recordKey, emptyMessage }: BoardProps): ReactElement {
   const { dialogs } = useDeviceServices();
+  const ownProfileId = useOwnProfileId();
   const query = useBoard(recordKey);
   const removePost = useRemovePost(recordKey);
   const menu = useContentMenu();
@@ -47,7 +49,7 @@ export function Board({ recordKey, emptyMessage }: BoardProps): ReactElement {
       onPress: () => void confirmRemoval(post),
     };
     menu.open({
-      title: `Post by ${author.displayName}`,
+      title: author.id === ownProfileId ? 'Your post' : `Post by ${author.displayName}`,
       target: { type: 'post', id, author, text },
       actions: canRemove ? [removeAction] : [],
     });

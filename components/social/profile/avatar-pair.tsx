@@ -1,6 +1,6 @@
 import type { ProfileSummary } from '@niblick/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
 import { FlagEmblem } from '@/components/ui/emblems';
@@ -9,18 +9,22 @@ import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useProfile } from '@/lib/data/profile';
 import { createThemedStyles } from '@/lib/theme';
 
+/** In a shorter window, GreenIllustration is too small for two avatars of the regular size. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+
 /** The user and `profile`, as two ball markers on a green. */
 export function AvatarPair({ profile }: { profile: ProfileSummary }): ReactElement {
   const styles = useStyles();
   const ownProfile = useProfile();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
 
   return (
     <View style={styles.illustration}>
       <GreenIllustration emblem={<FlagEmblem hasBall={false} />} />
-      <View style={[StyleSheet.absoluteFill, styles.avatars]}>
+      <View style={[StyleSheet.absoluteFill, styles.avatars, isCompact && styles.compact]}>
         {[ownProfile, profile].map((member) => (
           <View key={member.id} style={styles.ring}>
-            <ProfileAvatar profile={member} />
+            <ProfileAvatar profile={member} size={isCompact ? 'sm' : 'md'} />
           </View>
         ))}
       </View>
@@ -37,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xxxl,
     paddingTop: SPACING.gutter,
   },
+  compact: { gap: SPACING.gutter },
   ring: {
     padding: SPACING.xs,
     borderRadius: RADIUS.full,

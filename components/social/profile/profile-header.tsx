@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     minHeight: FLAG_HEIGHT,
     justifyContent: 'flex-end',
     gap: SPACING.xs,
+    marginTop: SPACING.sm,
     marginRight: FLAG_CLEARANCE,
   },
 });
