@@ -5,6 +5,7 @@ import {
   captureState,
   createMutualFollowers,
   expect,
+  getVisibleText,
   openSocialTab,
   openThread,
   pressButton,
@@ -45,6 +46,7 @@ test('thread states', async ({ openApp }) => {
   await callApi(alex, 'DELETE', `/follows/${robin.profile.id}`);
   await setOffline(page, false);
   await captureState(page, 'You can write again', 'social-thread-read-only');
+  await expect(getVisibleText(page, 'Message not sent')).toBeHidden();
   await callApi(robin, 'PUT', `/blocks/${alex.profile.id}`);
   await captureState(page, 'no longer available', 'social-thread-unavailable');
 });
@@ -75,6 +77,7 @@ test('composing', async ({ openApp }) => {
   );
   await submitMessage(page, 'Yes, 8:40 at Heron Marsh?');
   await captureState(page, 'Not sent. Try again', 'social-thread-failed');
+  await expect(getVisibleText(page, 'Message not sent')).toBeHidden();
   await pressButton(page, /^You: Yes/);
   await captureState(page, 'Delete message', 'social-message-menu-failed');
   await pressButton(page, 'Dismiss');
@@ -102,6 +105,16 @@ test('report and block', async ({ openApp }) => {
   await captureState(page, 'Choose a reason', 'social-report-invalid');
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await captureState(page, 'Send report', 'social-report');
+  await page.route(`${API_URL}/reports`, (route) => route.fulfill({ status: 500 }));
+  await pressButton(page, 'Send report');
+  await captureState(page, 'Something went wrong', 'social-report-failed');
+  await page.route(`${API_URL}/reports`, () => undefined);
+  await pressButton(page, 'Send report');
+  await expect(page.getByRole('button', { name: 'Send report' })).toHaveAttribute(
+    'aria-busy',
+    'true',
+  );
+  await captureScreen(page, 'social-report-sending');
   await pressButton(page, 'Dismiss');
 
   await pressButton(page, 'More options');
@@ -111,6 +124,7 @@ test('report and block', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Blocked golfers' }).click();
+  await expect(getVisibleText(page, 'Robin Shaw is blocked')).toBeHidden();
   await captureState(page, 'Unblock', 'social-blocked');
   await pressButton(page, 'Unblock Robin Shaw');
   await captureState(page, 'Unblock Robin Shaw?', 'social-unblock-confirm');

@@ -11,12 +11,16 @@ import {
   createMutualFollowers,
   createSharedRound,
   createTestUser,
+  expect,
+  getVisibleText,
   openOwnRound,
   openProfile,
   openSharedRecord,
+  openSocialTab,
   pressButton,
   pushRecords,
   rejectRecord,
+  scrollToTop,
   setOffline,
   submitPost,
   test,
@@ -54,6 +58,26 @@ test('shared round', async ({ openApp, browser }) => {
   await captureScreen(page, 'large-text-shared-round');
 });
 
+test('shared round loading', async ({ openApp, browser }) => {
+  const { alex, robin } = await createMutualFollowers();
+  const round = await createSharedRound(browser, robin);
+  const roundUrl = `${API_URL}/records/round/${round.id}`;
+  const page = await openApp(alex);
+  // A round opens from the feed's cache, unless it was unavailable on the previous visit.
+  const error = { code: 'not_found', message: 'Not found' };
+  await page.route(roundUrl, (route) => route.fulfill({ status: 404, json: { error } }));
+  await openSocialTab(page);
+  await page.getByRole('tab', { name: 'Shared' }).click();
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await page.getByRole('button', { name: 'Heron Marsh' }).click();
+  await pressButton(page, 'Go back');
+
+  await page.route(roundUrl, () => undefined);
+  await openSharedRecord(page, robin, 'Heron Marsh');
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  await captureState(page, /^Shared round$/, 'social-round-loading');
+});
+
 test('board', async ({ openApp, browser }) => {
   const { alex, robin } = await createMutualFollowers();
   await createSharedRound(browser, robin);
@@ -61,6 +85,7 @@ test('board', async ({ openApp, browser }) => {
   await openSharedRecord(page, robin, 'Heron Marsh');
   await submitPost(page, 'Steady stuff.');
   await pressButton(page, 'Options for the post by Alex Morgan');
+  await expect(getVisibleText(page, 'Posted to the board')).toBeHidden();
   await captureState(page, 'Remove post', 'social-post-menu');
   await pressButton(page, 'Remove post');
   await captureState(page, 'Remove this post?', 'social-post-remove-confirm');
@@ -90,7 +115,8 @@ test('shared practice', async ({ openApp, browser }) => {
   await ownerPage.getByRole('tab', { name: 'Practice' }).click();
   await ownerPage.getByRole('button', { name: '60 balls' }).click();
   await submitPost(page, 'That drill fixed my pace too.');
-  await captureState(ownerPage, '1 post', 'social-own-practice');
+  await scrollToTop(getVisibleText(ownerPage, '1 post'));
+  await captureScreen(ownerPage, 'social-own-practice');
 });
 
 test('publishing', async ({ openApp, browser }) => {
@@ -102,7 +128,9 @@ test('publishing', async ({ openApp, browser }) => {
   await openOwnRound(page, 'Heron Marsh');
   await captureState(page, 'Only you can see it', 'social-publish-private');
   await publishSwitch.click();
-  await captureState(page, 'Waiting for review', 'social-publish-pending');
+  await expect(getVisibleText(page, 'Waiting for review')).toBeVisible();
+  await scrollToTop(page.getByRole('heading', { name: 'Sharing' }));
+  await captureScreen(page, 'social-publish-pending');
   await rejectRecord(browser, round.id, 'The course name has a phone number in it.');
   await captureState(page, 'Not approved:', 'social-publish-rejected');
 
@@ -110,6 +138,7 @@ test('publishing', async ({ openApp, browser }) => {
   await publishSwitch.click();
   await approveRecord(browser, round.id);
   await captureState(page, 'Published. If you', 'social-publish-approved');
+  await expect(getVisibleText(page, 'Your round is published')).toBeHidden();
   await setOffline(page, true);
   await publishSwitch.click();
   await captureState(page, 'It will be hidden', 'social-publish-offline');
