@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RoundPanelText } from '@/components/rounds/round-panel-text';
@@ -17,7 +17,7 @@ type RoundPanelProps = {
 };
 
 /** The green panel of one unfinished round. Its text opens the round. */
-export function RoundPanel({
+export const RoundPanel = memo(function RoundPanel({
   round,
   kicker,
   headline,
@@ -34,7 +34,7 @@ export function RoundPanel({
       {action && <View style={styles.action}>{action}</View>}
     </ContourPanel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.lg },

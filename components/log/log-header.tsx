@@ -1,5 +1,5 @@
 import type { RecordType } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { NewRoundMenu } from '@/components/rounds/new-round-menu';
 import { SyncIndicator } from '@/components/sync/sync-indicator';
@@ -48,7 +48,11 @@ export function LogHeader({ recordType, onChange }: LogHeaderProps): ReactElemen
   );
 }
 
-function LogActions({ recordType }: { recordType: RecordType }): ReactElement {
+const LogActions = memo(function LogActions({
+  recordType,
+}: {
+  recordType: RecordType;
+}): ReactElement {
   const navigation = useStackNavigation();
 
   return (
@@ -82,4 +86,4 @@ function LogActions({ recordType }: { recordType: RecordType }): ReactElement {
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { getDisplayStage } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { groupByMonth } from '@/components/log/group-by-month';
 import { ListFallback } from '@/components/log/list-fallback';
@@ -10,12 +10,11 @@ import { ScorecardEmblem } from '@/components/ui/emblems';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { usePlayedRounds, useScoringOverview, useUnfinishedRounds } from '@/lib/data/rounds';
 import { useSyncNow } from '@/lib/data/sync-status';
+import type { RoundSummary } from '@/lib/db/round-summary';
 import { ROUND_STAGE_LABELS } from '@/lib/format/round';
 import { useNow } from '@/lib/use-now';
 
 export function RoundList(): ReactElement {
-  const now = useNow();
-  const syncNow = useSyncNow();
   const unfinishedRounds = useUnfinishedRounds();
   const playedRounds = usePlayedRounds();
   const bestRoundId = useScoringOverview().data?.podiumRounds[0]?.id;
@@ -23,17 +22,42 @@ export function RoundList(): ReactElement {
   if (!unfinishedRounds.data || !playedRounds.data) {
     return <ListFallback queries={[unfinishedRounds, playedRounds]} />;
   }
-  const overdueRounds = unfinishedRounds.data.filter(
+  return (
+    <RoundSections
+      unfinishedRounds={unfinishedRounds.data}
+      playedRounds={playedRounds.data}
+      bestRoundId={bestRoundId}
+      onEndReached={playedRounds.loadMore}
+    />
+  );
+}
+
+type RoundSectionsProps = {
+  unfinishedRounds: RoundSummary[];
+  playedRounds: RoundSummary[];
+  bestRoundId: string | undefined;
+  onEndReached: () => void;
+};
+
+const RoundSections = memo(function RoundSections({
+  unfinishedRounds,
+  playedRounds,
+  bestRoundId,
+  onEndReached,
+}: RoundSectionsProps): ReactElement {
+  const now = useNow();
+  const syncNow = useSyncNow();
+  const overdueRounds = unfinishedRounds.filter(
     (round) => getDisplayStage(round, now) === 'overdue',
   );
-  const upcomingRounds = unfinishedRounds.data.filter((round) => !overdueRounds.includes(round));
+  const upcomingRounds = unfinishedRounds.filter((round) => !overdueRounds.includes(round));
 
   return (
     <SectionedList
       sections={[
         { title: 'Coming up', items: upcomingRounds },
         { title: ROUND_STAGE_LABELS.overdue, items: overdueRounds },
-        ...groupByMonth(playedRounds.data),
+        ...groupByMonth(playedRounds),
       ]}
       getItemKey={(round) => round.id}
       renderItem={(round) => <RoundRow round={round} isBest={round.id === bestRoundId} />}
@@ -47,7 +71,7 @@ export function RoundList(): ReactElement {
         </LogEmptyState>
       }
       onRefresh={syncNow}
-      onEndReached={playedRounds.loadMore}
+      onEndReached={onEndReached}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { type PackItem, setPackItemDone } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/checkbox';
@@ -10,7 +10,10 @@ import type { EditRound } from '@/lib/data/editable-round';
 type PackingListProps = { items: PackItem[]; editRound: EditRound };
 
 /** The Packing section, with its header. Renders nothing for an empty list. */
-export function PackingList({ items, editRound }: PackingListProps): ReactElement | null {
+export const PackingList = memo(function PackingList({
+  items,
+  editRound,
+}: PackingListProps): ReactElement | null {
   const isSingleColumn = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
   if (items.length === 0) return null;
   const doneCount = items.filter((item) => item.done).length;
@@ -36,7 +39,7 @@ export function PackingList({ items, editRound }: PackingListProps): ReactElemen
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: SPACING.xs },

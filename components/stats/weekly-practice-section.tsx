@@ -5,7 +5,7 @@ import {
   type Week,
   type WeeklyPracticeTotals,
 } from '@niblick/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MiniBarChart } from '@/components/stats/mini-bar-chart';
@@ -68,7 +68,11 @@ export function WeeklyPracticeSection(): ReactElement {
   );
 }
 
-function PracticeMetrics({ totals }: { totals: WeeklyPracticeTotals }): ReactElement {
+const PracticeMetrics = memo(function PracticeMetrics({
+  totals,
+}: {
+  totals: WeeklyPracticeTotals;
+}): ReactElement {
   const { balls, minutes, costs } = totals;
   const hasSeveralCurrencies = costs.length > 1;
   const costMetrics = costs.map(({ cost, currency }) => (
@@ -90,9 +94,13 @@ function PracticeMetrics({ totals }: { totals: WeeklyPracticeTotals }): ReactEle
       {hasSeveralCurrencies && <MetricRow>{costMetrics}</MetricRow>}
     </>
   );
-}
+});
 
-function DailyMinutesChart({ days }: { days: DailyMinutes[] }): ReactElement {
+const DailyMinutesChart = memo(function DailyMinutesChart({
+  days,
+}: {
+  days: DailyMinutes[];
+}): ReactElement {
   const styles = useStyles();
   const summary = days
     .filter((day) => day.minutes > 0)
@@ -111,7 +119,7 @@ function DailyMinutesChart({ days }: { days: DailyMinutes[] }): ReactElement {
       style={styles.chart}
     />
   );
-}
+});
 
 function EmptyWeek(): ReactElement {
   const styles = useStyles();

@@ -6,6 +6,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useSession } from '@/lib/auth/session-context';
 import { getRecordQueryKey, LOCAL_QUERY_KEY, type QuerySource } from '@/lib/data/local-query-cache';
@@ -57,7 +58,7 @@ function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {
 /** A paged `useLiveQuery`, whose data is the items of all loaded pages. */
 export function useLiveList<Item>({ key, sources, read }: LiveListOptions<Item>): LiveList<Item> {
   const { records } = useSession();
-  const query = useInfiniteQuery({
+  const { data, isError, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) =>
       records.read((db) => read(db, { limit: PAGE_SIZE, offset: pageParam })),
@@ -69,12 +70,12 @@ export function useLiveList<Item>({ key, sources, read }: LiveListOptions<Item>)
     subscribed: useIsScreenActive(),
   });
 
-  async function loadMore(): Promise<void> {
+  const loadMore = useCallback(async () => {
     // Fetching the next page would otherwise cancel a refetch, and leave the loaded pages stale.
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
+    await fetchNextPage({ cancelRefetch: false });
+  }, [fetchNextPage]);
 
-  return { data: query.data, isError: query.isError, refetch: query.refetch, loadMore };
+  return { data, isError, refetch, loadMore };
 }
 
 /** One record, which is never stale. The data is null when `recordId` is null or was deleted. */
