@@ -1,7 +1,8 @@
 import type { GuideVideo } from '@niblick/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { GuidePreview } from '@/components/guides/guide-preview';
 import { ARTWORK_ASPECT_RATIO, Poster } from '@/components/guides/poster';
 import { UnlockPanel } from '@/components/guides/unlock-panel';
 import { RecordTitle } from '@/components/log/record-title';
@@ -9,14 +10,30 @@ import { AppText } from '@/components/ui/app-text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
 
+/** In a shorter window, a full-width poster pushes the unlock button off the screen. */
+const MIN_FULL_POSTER_WINDOW_HEIGHT = 700;
+
 export function LockedGuide({ guide }: { guide: GuideVideo }): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_FULL_POSTER_WINDOW_HEIGHT;
+
   return (
     <View style={styles.container}>
-      <Poster guide={guide} style={styles.poster} />
-      <View>
-        <RecordTitle kicker={GUIDE_CATEGORY_LABELS[guide.category]} title={guide.title} />
-        <AppText color="secondaryText">{guide.summary}</AppText>
-      </View>
+      {isCompact ? (
+        <>
+          <AppText role="heading" variant="title">
+            {guide.title}
+          </AppText>
+          <GuidePreview guide={guide} />
+        </>
+      ) : (
+        <>
+          <Poster guide={guide} style={styles.poster} />
+          <View>
+            <RecordTitle kicker={GUIDE_CATEGORY_LABELS[guide.category]} title={guide.title} />
+            <AppText color="secondaryText">{guide.summary}</AppText>
+          </View>
+        </>
+      )}
       <UnlockPanel guide={guide} />
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useIsOffline } from '@/lib/data/connectivity';
 import { useSyncNow, useSyncStatus } from '@/lib/data/sync-status';
 import { formatInstant, formatRecordDate } from '@/lib/format/dates';
@@ -35,7 +36,14 @@ export function SyncStatusRow(): ReactElement {
     <ListRow
       title={getTitle(status, isOffline)}
       subtitle={getSubtitle(status)}
-      trailing={<Button variant="text" label="Sync now" onPress={syncNow} />}
+      trailing={
+        <Button
+          variant="text"
+          label="Sync now"
+          maxFontScale={MAX_FONT_SCALE.compact}
+          onPress={syncNow}
+        />
+      }
     />
   );
 }

@@ -54,7 +54,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
             <AppText
               variant="detailStrong"
               color="background"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
             >
               {title}
