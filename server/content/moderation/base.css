@@ -67,6 +67,10 @@ fieldset {
   border: 0;
 }
 
+legend {
+  padding-inline: 0;
+}
+
 blockquote {
   padding: 12px 16px;
   border-radius: 12px;
@@ -143,6 +147,7 @@ button {
   }
 
   &.destructive {
+    border-color: var(--error);
     color: var(--error);
   }
 }
@@ -259,6 +264,7 @@ button {
   gap: 8px;
   padding-block: 56px;
   text-align: center;
+  text-wrap: balance;
 
   p {
     max-width: 36ch;
