@@ -194,7 +194,7 @@ describe('tee clubs', () => {
   it('adds a standard set when there are no clubs', async () => {
     await openScorecard(buildNine());
 
-    await pressButton('Add a standard set of clubs');
+    await pressButton('Add standard clubs');
 
     expect(await screen.findByRole('radio', { name: '3 wood' })).toBeOnTheScreen();
   });

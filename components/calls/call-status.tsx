@@ -2,6 +2,7 @@ import type { Call } from '@niblick/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { formatElapsedTime } from '@/lib/format/call';
 import { useAnnouncement } from '@/lib/use-announcement';
 
@@ -21,7 +22,11 @@ export function CallStatus({ call }: { call: Call }): ReactElement {
 
 function ConnectionStatus({ text }: { text: string }): ReactElement {
   useAnnouncement(text);
-  return <AppText color="onMedia">{text}</AppText>;
+  return (
+    <AppText color="onMedia" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+      {text}
+    </AppText>
+  );
 }
 
 function CallTimer({ connectedAt }: { connectedAt: number }): ReactElement {
@@ -33,7 +38,12 @@ function CallTimer({ connectedAt }: { connectedAt: number }): ReactElement {
   }, []);
 
   return (
-    <AppText role="timer" color="onMedia" style={{ fontVariant: ['tabular-nums'] }}>
+    <AppText
+      role="timer"
+      color="onMedia"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
       {formatElapsedTime(now - connectedAt)}
     </AppText>
   );

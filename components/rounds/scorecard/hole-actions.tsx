@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
 import { useDeviceServices } from '@/lib/device/device-services';
 
@@ -47,7 +47,11 @@ export const HoleActions = memo(function HoleActions({
         onPress={() => setIsParSheetVisible(true)}
         style={styles.action}
       >
-        <AppText variant="listTitle" color="primary">{`Par ${par}`}</AppText>
+        <AppText
+          variant="listTitle"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >{`Par ${par}`}</AppText>
         <Icon name="chevron-down" size="sm" color="primary" />
       </AppPressable>
       {canClear && (

@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
 import { formatCount } from '@/lib/format/text';
 import { playLightHaptic } from '@/lib/haptics';
@@ -91,7 +91,7 @@ export function ScorecardFooter({
         pointerEvents={isIgnoringTaps ? 'none' : 'auto'}
         style={styles.mainButton}
       >
-        <Button {...getMainAction()} />
+        <Button {...getMainAction()} maxFontScale={MAX_FONT_SCALE.compact} />
       </View>
     </View>
   );

@@ -60,7 +60,7 @@ const TeeClubChips = memo(function TeeClubChips({
           <Chip
             role="button"
             icon="plus"
-            label="Add a standard set of clubs"
+            label="Add standard clubs"
             onPress={() => void addStandardClubs()}
           />
         )}
