@@ -63,6 +63,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   await setDisplay(page, REGULAR_DISPLAY);
+  // The safe-area insets arrive after a CSS transition, and would move the target of the next click.
+  await takeStableScreenshot(page);
 }
 
 /** Waits for `expectedText`, then calls `captureScreen`. */
