@@ -5,11 +5,11 @@ import {
   compareClubs,
   TREND_ROUND_COUNT,
 } from '@niblick/domain';
-import { count, eq, type SQL, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/local-database';
 import { toEntity } from '@/lib/db/record-rows';
-import { listLastPlayedRounds } from '@/lib/db/round-queries';
+import { buildTeeClubFilter, listLastPlayedRounds } from '@/lib/db/round-queries';
 import { clubs, roundSummaries } from '@/lib/db/schema';
 
 export type ClubWithRoundCount = Club & { roundCount: number };
@@ -44,11 +44,6 @@ export async function listClubsWithRoundCounts(db: Database): Promise<ClubWithRo
   const roundCounts = await countRoundsByClub(db);
   const allClubs = await listClubs(db);
   return allClubs.map((club) => ({ ...club, roundCount: roundCounts.get(club.id) ?? 0 }));
-}
-
-/** A UUID cannot occur inside another, so a text search replaces parsing each row's JSON. */
-function buildTeeClubFilter(clubId: string): SQL {
-  return sql`instr(${roundSummaries.teeClubIds}, ${clubId}) > 0`;
 }
 
 export async function countClubRounds(db: Database, clubId: string): Promise<number> {

@@ -115,13 +115,17 @@ export function listPlayedRoundSummaries(db: Database, range: RowRange): Promise
   return listLatestRoundSummaries(db, IS_PLAYED, range);
 }
 
+/** A UUID cannot occur inside another, so a text search replaces parsing each row's JSON. */
+export function buildTeeClubFilter(clubId: string): SQL {
+  return sql`instr(${roundSummaries.teeClubIds}, ${clubId}) > 0`;
+}
+
 export function listClubRoundSummaries(
   db: Database,
   clubId: string,
   range: RowRange,
 ): Promise<RoundSummary[]> {
-  const hasTeeClub = sql`${clubId} IN (SELECT value FROM json_each(${roundSummaries.teeClubIds}))`;
-  return listLatestRoundSummaries(db, hasTeeClub, range);
+  return listLatestRoundSummaries(db, buildTeeClubFilter(clubId), range);
 }
 
 /** Both `YYYY-MM-DD` bounds are inclusive. */
