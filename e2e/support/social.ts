@@ -7,7 +7,7 @@ import type { Browser, Page } from '@playwright/test';
 import { callApi, createTestUser, pushRecords, type TestUser } from './api';
 import { approveRecord } from './moderation';
 
-async function followUser(follower: TestUser, followee: TestUser): Promise<void> {
+export async function followUser(follower: TestUser, followee: TestUser): Promise<void> {
   await callApi(follower, 'PUT', `/follows/${followee.profile.id}`);
 }
 
