@@ -157,3 +157,6 @@ export const ICON_SIZE = { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 };
 export const OPACITY = { pressed: 0.72, disabled: 0.4 };
 
 export const MOTION = { pressedScale: 0.97, enterDurationMs: 220, exitDurationMs: 160 };
+
+/** A window below this height is that of a small phone, where artwork and the mini player shrink. */
+export const COMPACT_WINDOW_HEIGHT = 700;

@@ -7,14 +7,12 @@ import { ARTWORK_ASPECT_RATIO, Poster } from '@/components/guides/poster';
 import { UnlockPanel } from '@/components/guides/unlock-panel';
 import { RecordTitle } from '@/components/log/record-title';
 import { AppText } from '@/components/ui/app-text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { COMPACT_WINDOW_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
 import { GUIDE_CATEGORY_LABELS } from '@/lib/format/guide';
 
-/** In a shorter window, a full-width poster pushes the unlock button off the screen. */
-const MIN_FULL_POSTER_WINDOW_HEIGHT = 700;
-
 export function LockedGuide({ guide }: { guide: GuideVideo }): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_FULL_POSTER_WINDOW_HEIGHT;
+  // In a shorter window, a full-width poster pushes the unlock button off the screen.
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
   return (
     <View style={styles.container}>

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZE, SPACING } from '@/constants/theme';
+import { COMPACT_WINDOW_HEIGHT, SIZE, SPACING } from '@/constants/theme';
 
 export const GUIDE_HEADER_HEIGHT = SIZE.touchTarget + 2 * SPACING.xs;
 
@@ -10,7 +10,6 @@ export const VIDEO_ASPECT_RATIO = 16 / 9;
 const ANIMATION_ASPECT_RATIO = 800 / 720;
 /** Leaves room for the written guide in a wide window. */
 const MAX_SLOT_HEIGHT_RATIO = 0.4;
-const COMPACT_WINDOW_HEIGHT = 700;
 const MINI_PLAYER_SIZES = {
   regular: { videoHeight: 63, padding: SPACING.sm },
   compact: { videoHeight: 45, padding: SPACING.xs },

@@ -5,18 +5,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProfileAvatar } from '@/components/social/profile/profile-avatar';
 import { FlagEmblem } from '@/components/ui/emblems';
 import { GreenIllustration } from '@/components/ui/green-illustration';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { COMPACT_WINDOW_HEIGHT, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useProfile } from '@/lib/data/profile';
 import { createThemedStyles } from '@/lib/theme';
-
-/** In a shorter window, GreenIllustration is too small for two avatars of the regular size. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 /** The user and `profile`, as two ball markers on a green. */
 export function AvatarPair({ profile }: { profile: ProfileSummary }): ReactElement {
   const styles = useStyles();
   const ownProfile = useProfile();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // In a shorter window, GreenIllustration is too small for two avatars of the regular size.
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
   return (
     <View style={styles.illustration}>
