@@ -1,5 +1,6 @@
 import type { Call } from '@niblick/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { VideoCameraEmblem } from '@/components/ui/emblems';
@@ -12,11 +13,14 @@ import { useDeviceServices } from '@/lib/device/device-services';
 /** Says why the system is about to ask. */
 export function PermissionExplanation({ call }: { call: Call }): ReactElement {
   const { dispatch } = useCallController();
+  // Android's Bluetooth prompt mentions only "nearby devices".
+  const headsetHint =
+    Platform.OS === 'android' ? ' If it asks about nearby devices, that’s for your headset.' : '';
 
   return (
     <PermissionLayout
       title="Be seen and heard"
-      message={`Your phone will ask for the camera and microphone, so that ${call.peer.displayName} can see and hear you. Niblick never records a call.`}
+      message={`Your phone will ask for the camera and microphone, so that ${call.peer.displayName} can see and hear you.${headsetHint} Niblick never records a call.`}
     >
       <Button label="Continue" onPress={() => dispatch({ type: 'request_permissions' })} />
     </PermissionLayout>

@@ -1,7 +1,12 @@
 import { fakeWebRtcModule } from '@/test/fake-call-modules';
 
 import type { CaptureDevice } from '@niblick/domain';
-import { DeviceEventEmitter, PermissionsAndroid } from 'react-native';
+import {
+  DeviceEventEmitter,
+  PermissionsAndroid,
+  type PermissionStatus,
+  Platform,
+} from 'react-native';
 
 import { findPermissionProblem } from '@/lib/calls/capture-permissions';
 import { nativeWebRtc } from '@/lib/device/native-webrtc';
@@ -54,6 +59,68 @@ describe('permissions', () => {
       type: 'permission_denied',
       deniedDevices,
     });
+  });
+});
+
+describe('the Bluetooth permission', () => {
+  const { BLUETOOTH_CONNECT } = PermissionsAndroid.PERMISSIONS;
+
+  function setApiLevel(apiLevel: number) {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  }
+
+  function setBluetoothAnswer(getAnswer: () => Promise<PermissionStatus>) {
+    jest
+      .mocked(PermissionsAndroid.request)
+      .mockImplementation(async (permission) =>
+        permission === BLUETOOTH_CONNECT ? getAnswer() : 'granted',
+      );
+  }
+
+  function getAndroidPrompts() {
+    return jest.mocked(PermissionsAndroid.request).mock.calls.map(([permission]) => permission);
+  }
+
+  beforeEach(() => setApiLevel(31));
+
+  it('is requested after the microphone, on Android only', async () => {
+    await nativeWebRtc.requestPermission('microphone');
+
+    expect(getAndroidPrompts()).toEqual(
+      Platform.select({
+        android: ['android.permission.RECORD_AUDIO', 'android.permission.BLUETOOTH_CONNECT'],
+        ios: [],
+      }),
+    );
+  });
+
+  it('is not requested before Android 12', async () => {
+    setApiLevel(30);
+
+    await findPermissionProblem(nativeWebRtc, true);
+
+    expect(getAndroidPrompts()).not.toContain(BLUETOOTH_CONNECT);
+  });
+
+  it('is not requested when the microphone is denied', async () => {
+    setPromptAnswers(['camera']);
+
+    await findPermissionProblem(nativeWebRtc, true);
+
+    expect(getAndroidPrompts()).not.toContain(BLUETOOTH_CONNECT);
+  });
+
+  it('does not stop a call when it is denied', async () => {
+    setBluetoothAnswer(async () => 'denied');
+
+    expect(await findPermissionProblem(nativeWebRtc, true)).toBeNull();
+  });
+
+  it('does not stop a call when its request fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    setBluetoothAnswer(() => Promise.reject(new Error('No current activity')));
+
+    expect(await findPermissionProblem(nativeWebRtc, true)).toBeNull();
   });
 });
 

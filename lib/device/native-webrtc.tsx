@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import {
   mediaDevices,
   type MediaStream,
@@ -14,6 +14,21 @@ import {
   type VideoViewProps,
   type WebRtc,
 } from '@/lib/device/webrtc';
+
+const ANDROID_12_API_LEVEL = 31;
+
+/**
+ * From Android 12, InCallManager uses a Bluetooth headset only if BLUETOOTH_CONNECT is granted when
+ * it starts, and the speaker otherwise. Never rejects, because a call works without a headset.
+ */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  try {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  } catch (error) {
+    console.warn('Failed to request BLUETOOTH_CONNECT', error);
+  }
+}
 
 function NativeVideoView({ streamId, isMirrored, isOverlay }: VideoViewProps): ReactElement {
   return (
@@ -68,7 +83,10 @@ export const nativeWebRtc: WebRtc = {
   getPermission: (device) => permissions.query({ name: device }),
 
   async requestPermission(device) {
-    return (await permissions.request({ name: device })) === true;
+    const isGranted = (await permissions.request({ name: device })) === true;
+    // The microphone is granted once, so later calls do not repeat the Bluetooth prompt.
+    if (isGranted && device === 'microphone') await requestBluetoothPermission();
+    return isGranted;
   },
 
   openPermissionSettings: () => Linking.openSettings(),
