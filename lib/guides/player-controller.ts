@@ -88,7 +88,8 @@ export function createPlayerController(
     // The videos are silent, and the default mode would stop the user's music.
     player.audioMixingMode = 'mixWithOthers';
     // On iOS the app can enter the background before Picture in Picture has started, and expo-video
-    // would then pause the player. On Android the setting would need a foreground service.
+    // would then pause the player, so usePauseInBackground decides instead. On Android the setting
+    // would need a foreground service.
     player.staysActiveInBackground = Platform.OS === 'ios';
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
     subscriptions = [

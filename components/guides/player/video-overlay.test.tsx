@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -56,6 +57,62 @@ describe('Picture in Picture', () => {
     await pressButton('Picture in Picture');
 
     expect(screen.getByText('Picture in Picture isn’t available on this phone.')).toBeOnTheScreen();
+  });
+});
+
+describe('in the background', () => {
+  async function renderGuideInBackground() {
+    const { player } = await renderGuide();
+    jest.useFakeTimers();
+    await act(async () => focusManager.setFocused(false));
+    return { player, view: FakeVideoView.mountedViews[0] };
+  }
+
+  async function advanceTime(durationMs: number) {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  }
+
+  afterEach(async () => {
+    jest.useRealTimers();
+    await act(async () => focusManager.setFocused(undefined));
+  });
+
+  it('pauses without Picture in Picture, on iOS only', async () => {
+    const { player } = await renderGuideInBackground();
+
+    await advanceTime(2000);
+
+    expect(player.playing).toBe(Platform.select({ ios: false, android: true }));
+  });
+
+  it('keeps playing when Picture in Picture starts late', async () => {
+    const { player, view } = await renderGuideInBackground();
+    await advanceTime(1900);
+
+    await act(() => view.startPictureInPicture());
+    await advanceTime(2000);
+
+    expect(player.playing).toBe(true);
+  });
+
+  it('pauses on iOS after Picture in Picture closes', async () => {
+    const { player, view } = await renderGuideInBackground();
+    await act(() => view.startPictureInPicture());
+    await advanceTime(2000);
+
+    await act(() => view.stopPictureInPicture());
+    await advanceTime(2000);
+
+    expect(player.playing).toBe(Platform.select({ ios: false, android: true }));
+  });
+
+  it('keeps playing when the app returns at once', async () => {
+    const { player } = await renderGuideInBackground();
+
+    await act(async () => focusManager.setFocused(true));
+    await advanceTime(2000);
+
+    expect(player.playing).toBe(true);
   });
 });
 

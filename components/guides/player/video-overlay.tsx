@@ -6,6 +6,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { MOTION, RADIUS } from '@/constants/theme';
 import { hasVideoFrame } from '@/lib/guides/playback';
 import { VIDEO_ASPECT_RATIO } from '@/lib/guides/player-layout';
+import { usePauseInBackground } from '@/lib/guides/use-pause-in-background';
 import { useVideoOverlayStore, videoViewRef } from '@/lib/guides/video-overlay-store';
 import { createThemedStyles } from '@/lib/theme';
 
@@ -24,6 +25,8 @@ export function VideoOverlay(): ReactElement | null {
   const { player, status, frame, isMinimized } = useVideoOverlayStore();
   const [isFullscreen, setIsFullscreen] = useState(false);
   const [isPictureInPicture, setIsPictureInPicture] = useState(false);
+  const isPlaying = status === 'playing' || status === 'buffering';
+  usePauseInBackground(player, isPlaying && !isPictureInPicture);
 
   // Releasing the player does not close the system's windows, which would cover an incoming call.
   useEffect(() => {
@@ -38,7 +41,7 @@ export function VideoOverlay(): ReactElement | null {
   // Android hides the app's views during Picture in Picture. It restores them only if the VideoView
   // is still mounted at the end, and startsPictureInPictureAutomatically has not been switched off.
   if (player === null && !isFullscreen && !isPictureInPicture) return null;
-  const startsAutomatically = isPictureInPicture || status === 'playing' || status === 'buffering';
+  const startsAutomatically = isPictureInPicture || isPlaying;
 
   return (
     <Animated.View
