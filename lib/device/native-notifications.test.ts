@@ -27,6 +27,7 @@ const NOTIFICATION = {
 const PRESS_RESPONSE = { notification: { request: { content: { data: { roundId: 'a' } } } } };
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -51,14 +52,20 @@ it('creates a channel before asking for permission, on Android only', async () =
   expect(calls).toEqual(Platform.select({ android: ['channel', 'prompt'], ios: ['prompt'] }));
 });
 
-it('schedules a notification with a date trigger', async () => {
+it('schedules the device’s clock time on iOS, and the instant on Android', async () => {
+  const deviceOptions = new Intl.DateTimeFormat().resolvedOptions();
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ ...deviceOptions, timeZone: 'Pacific/Marquesas' });
+
   await createNativeNotifications().replaceScheduled([NOTIFICATION]);
 
-  expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({
-    type: 'date',
-    date: new Date('2027-06-11T08:00:00Z'),
-    channelId: 'reminders',
-  });
+  expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual(
+    Platform.select<object>({
+      ios: { type: 'calendar', year: 2027, month: 6, day: 10, hour: 22, minute: 30 },
+      android: { type: 'date', date: new Date('2027-06-11T08:00:00Z'), channelId: 'reminders' },
+    }),
+  );
 });
 
 it('cancels the pending notifications when the new schedule is empty', async () => {

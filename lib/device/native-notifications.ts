@@ -1,3 +1,4 @@
+import { getDeviceClockTime, getDeviceDate } from '@niblick/domain';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -18,6 +19,19 @@ async function createAndroidChannel(): Promise<void> {
     name: 'Round reminders',
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
   });
+}
+
+/**
+ * A reminder belongs to a clock time, as its tee time does. On iOS a calendar trigger without a
+ * `timezone` follows the device's clock into another zone. Android schedules only instants.
+ */
+function createTrigger(date: Date): ExpoNotifications.SchedulableNotificationTriggerInput {
+  const { CALENDAR, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
+  if (Platform.OS === 'android') return { type: DATE, date, channelId: CHANNEL_ID };
+
+  const [year, month, day] = getDeviceDate(date).split('-').map(Number);
+  const [hour, minute] = getDeviceClockTime(date).split(':').map(Number);
+  return { type: CALENDAR, year, month, day, hour, minute };
 }
 
 export function createNativeNotifications(): Notifications {
@@ -51,11 +65,7 @@ export function createNativeNotifications(): Notifications {
         await ExpoNotifications.scheduleNotificationAsync({
           identifier: id,
           content: { title, body, data, sound: true },
-          trigger: {
-            type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-            date,
-            channelId: CHANNEL_ID,
-          },
+          trigger: createTrigger(date),
         });
       }
     },

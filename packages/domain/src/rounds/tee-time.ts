@@ -38,6 +38,11 @@ export function getDeviceDate(now: Date): string {
   return getCalendarDateInZone(now.toISOString(), getDeviceTimeZone());
 }
 
+/** Returns the `HH:mm` time of `instant` on the device's clock. */
+export function getDeviceClockTime(instant: Date): string {
+  return getRoundClockTime({ teeTime: instant.toISOString(), timeZone: getDeviceTimeZone() });
+}
+
 /** `instantMs` must be a whole minute. */
 function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   const time = { teeTime: new Date(instantMs).toISOString(), timeZone };
