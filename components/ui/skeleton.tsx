@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useIsScreenActive } from '@/lib/navigation/screen-activity';
 import { createThemedStyles } from '@/lib/theme';
 
 const PULSE_DURATION_MS = 800;
@@ -35,12 +36,16 @@ type SkeletonGroupProps = { style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** Pulses its Skeleton children together and exposes them as one loading indicator. */
 export function SkeletonGroup({ style, children }: SkeletonGroupProps): ReactElement {
+  const isScreenActive = useIsScreenActive();
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
+  // An inactive screen does not load, so its skeleton would pulse under the scorecard for a whole round.
   useEffect(() => {
+    if (!isScreenActive) return undefined;
     opacity.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+    return () => opacity.set(1);
+  }, [opacity, isScreenActive]);
 
   return (
     <Animated.View
