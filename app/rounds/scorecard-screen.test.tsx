@@ -165,6 +165,18 @@ describe('holes', () => {
     expect(await findHoleTab('Hole 1, par 4, not scored')).toBeOnTheScreen();
   });
 
+  it('selects the ninth hole when the round shrinks under a later one', async () => {
+    await openScorecard(buildRound({ teeTime: new Date().toISOString() }));
+    await pressControl('tab', /^Hole 12,/);
+
+    await pressButton('Round options');
+    await pressButton(/^Edit round/);
+    await pressControl('radio', '9 holes');
+    await pressButton('Save changes');
+
+    expect(await screen.findByRole('heading', { name: 'Hole 9' })).toBeOnTheScreen();
+  });
+
   it('changes the par of a hole', async () => {
     await openScorecard(buildNine());
 

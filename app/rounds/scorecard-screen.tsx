@@ -5,7 +5,7 @@ import {
   markRoundPlayed,
   type Round,
 } from '@niblick/domain';
-import { use, memo, useState, type ReactElement } from 'react';
+import { use, memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RoundSkeleton } from '@/components/rounds/round-skeleton';
@@ -19,7 +19,10 @@ import {
   type ScorecardSheetName,
 } from '@/components/rounds/scorecard/scorecard-header';
 import { ScorecardMenu } from '@/components/rounds/scorecard/scorecard-menu';
-import { ScorecardRoundContext } from '@/components/rounds/scorecard/scorecard-round-context';
+import {
+  DeferredRoundContext,
+  LatestRoundContext,
+} from '@/components/rounds/scorecard/scorecard-round-context';
 import { TeeClubPicker } from '@/components/rounds/scorecard/tee-club-picker';
 import { WholeCardSheet } from '@/components/rounds/scorecard/whole-card-sheet';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
@@ -40,12 +43,13 @@ const MIN_REGULAR_WINDOW_HEIGHT = 780;
 
 export function ScorecardScreen({ route }: StackScreenProps<'Scorecard'>): ReactElement {
   const { query: roundQuery, round, editRound } = useEditableRound(route.params.roundId);
+  const deferredRound = useDeferredValue(round) ?? round;
   const clubsQuery = useClubs();
   const typicalScoreQuery = useTypicalScoreToPar();
   const { data: clubs } = clubsQuery;
   const { data: typicalScoreToPar } = typicalScoreQuery;
 
-  if (!round || !clubs || typicalScoreToPar === undefined) {
+  if (!round || !deferredRound || !clubs || typicalScoreToPar === undefined) {
     return (
       <RecordFallbackScreen
         title="Scorecard"
@@ -55,18 +59,23 @@ export function ScorecardScreen({ route }: StackScreenProps<'Scorecard'>): React
       />
     );
   }
+  // After a change between 9 and 18 holes, the selected hole must exist in both rounds.
+  const holeCount = Math.min(round.holeCount, deferredRound.holeCount);
+
   return (
-    <ScorecardRoundContext value={round}>
-      <Scorecard
-        roundId={round.id}
-        course={round.course}
-        holeCount={round.holeCount}
-        clubs={clubs}
-        typicalScoreToPar={typicalScoreToPar}
-        initialHoleNumber={route.params.holeNumber ?? getResumeHoleNumber(round)}
-        editRound={editRound}
-      />
-    </ScorecardRoundContext>
+    <LatestRoundContext value={round}>
+      <DeferredRoundContext value={deferredRound}>
+        <Scorecard
+          roundId={round.id}
+          course={round.course}
+          holeCount={holeCount}
+          clubs={clubs}
+          typicalScoreToPar={typicalScoreToPar}
+          initialHoleNumber={route.params.holeNumber ?? getResumeHoleNumber(round)}
+          editRound={editRound}
+        />
+      </DeferredRoundContext>
+    </LatestRoundContext>
   );
 }
 

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HoleActions } from '@/components/rounds/scorecard/hole-actions';
 import { ProgressRing } from '@/components/rounds/scorecard/progress-ring';
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useDeferredRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import type { EditRound } from '@/lib/data/editable-round';
@@ -27,7 +27,7 @@ function getStatusLabel(round: Round, now: Date): string {
 type HoleHeadingProps = { holeNumber: number; isCompact: boolean; editRound: EditRound };
 
 export function HoleHeading({ holeNumber, isCompact, editRound }: HoleHeadingProps): ReactElement {
-  const round = useScorecardRound();
+  const round = useDeferredRound();
   const hole = getHole(round, holeNumber);
   const status = getStatusLabel(round, useNow());
   const { scoreToPar, scoredHoleCount } = calculateRoundTotals(round.holes);

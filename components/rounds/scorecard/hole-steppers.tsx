@@ -9,7 +9,7 @@ import {
 import { useCallback, type ReactElement } from 'react';
 
 import { ScoreStepper } from '@/components/rounds/scorecard/score-stepper';
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useLatestRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import type { EditRound } from '@/lib/data/editable-round';
 
 type HoleSteppersProps = {
@@ -27,7 +27,7 @@ export function HoleSteppers({
   isCompact,
   editRound,
 }: HoleSteppersProps): ReactElement {
-  const hole = getHole(useScorecardRound(), holeNumber);
+  const hole = getHole(useLatestRound(), holeNumber);
   const { strokes, putts } = getStepperValues(hole, typicalScoreToPar);
 
   // A step is relative to the latest round, so taps that arrive before a render still add up.

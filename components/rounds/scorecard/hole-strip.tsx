@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScoreMark } from '@/components/rounds/score-mark';
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useDeferredRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
@@ -56,7 +56,7 @@ function HoleCells({
   cellWidth,
   onSelect,
 }: HoleStripProps & { cellWidth: number }): ReactElement {
-  const { holes, firstHoleNumber } = useScorecardRound();
+  const { holes, firstHoleNumber } = useDeferredRound();
   const styles = useStyles();
 
   return (

@@ -10,7 +10,7 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useDeferredRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
@@ -40,7 +40,7 @@ export function ScorecardFooter({
   onFinish,
   onDone,
 }: ScorecardFooterProps): ReactElement {
-  const round = useScorecardRound();
+  const round = useDeferredRound();
   const hole = getHole(round, holeNumber);
   const { strokes, putts } = getStepperValues(hole, typicalScoreToPar);
   const wasPlayedWithoutPutts =

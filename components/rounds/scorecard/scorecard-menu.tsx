@@ -1,7 +1,7 @@
 import { areAllHolesScored, calculateRoundTotals, hasScoredHole, isPlayed } from '@niblick/domain';
 import type { ReactElement } from 'react';
 
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useDeferredRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useDeviceServices } from '@/lib/device/device-services';
@@ -23,7 +23,7 @@ export function ScorecardMenu({
   onFinish,
   onClose,
 }: ScorecardMenuProps): ReactElement {
-  const round = useScorecardRound();
+  const round = useDeferredRound();
   const { dialogs } = useDeviceServices();
 
   async function endRoundEarly(): Promise<void> {

@@ -2,7 +2,7 @@ import { type Club, getHole, scoreHole } from '@niblick/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useLatestRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppText } from '@/components/ui/app-text';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { SPACING } from '@/constants/theme';
@@ -18,7 +18,7 @@ type TeeClubPickerProps = {
 };
 
 export function TeeClubPicker(props: TeeClubPickerProps): ReactElement {
-  const { teeClubId } = getHole(useScorecardRound(), props.holeNumber);
+  const { teeClubId } = getHole(useLatestRound(), props.holeNumber);
   return <TeeClubChips {...props} teeClubId={teeClubId} />;
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ScoreHeadline } from '@/components/rounds/score-headline';
 import { ScorecardTable } from '@/components/rounds/scorecard-table';
-import { useScorecardRound } from '@/components/rounds/scorecard/scorecard-round-context';
+import { useDeferredRound } from '@/components/rounds/scorecard/scorecard-round-context';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -29,7 +29,7 @@ export function WholeCardSheet({
 }
 
 function WholeCard({ onSelectHole, onFinish, onClose }: WholeCardProps): ReactElement {
-  const round = useScorecardRound();
+  const round = useDeferredRound();
   const { scoredHoleCount, totalPutts } = calculateRoundTotals(round.holes);
   const isComplete = areAllHolesScored(round.holes);
 
