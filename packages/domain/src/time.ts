@@ -24,23 +24,37 @@ export const calendarDateSchema = z.iso
   .date('Choose a date')
   .regex(SUPPORTED_YEAR_PATTERN, UNSUPPORTED_YEAR_MESSAGE);
 
-const dateFormattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-/** Throws a RangeError for an unknown `timeZone`. Formatters are slow to construct, hence the cache. */
-function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
-  const cacheKey = timeZone.toLowerCase();
-  let formatter = dateFormattersByTimeZone.get(cacheKey);
-  if (formatter === undefined) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    dateFormattersByTimeZone.set(cacheKey, formatter);
-  }
-  return formatter;
+/**
+ * Returns a function that gives the formatter of a time zone, and throws a RangeError for an unknown
+ * one. Formatters are slow to construct, hence the cache.
+ */
+function createFormatterCache(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): (timeZone: string) => Intl.DateTimeFormat {
+  const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+  return (timeZone) => {
+    const cacheKey = timeZone.toLowerCase();
+    let formatter = formattersByTimeZone.get(cacheKey);
+    if (formatter === undefined) {
+      formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone });
+      formattersByTimeZone.set(cacheKey, formatter);
+    }
+    return formatter;
+  };
 }
+
+const getDateFormatter = createFormatterCache('en-US', {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
+const getClockTimeFormatter = createFormatterCache('en-GB', {
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -76,6 +90,21 @@ export function getCalendarDateInZone(timestamp: string, timeZone: string): stri
   const formatter = getDateFormatter(resolveTimeZone(timeZone));
   const [month, day, year] = formatter.format(new Date(timestamp)).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** Converts a time in any hour cycle, such as "7:30 pm" or "24:30", to `HH:mm`. */
+function normalizeClockTime(formattedTime: string): string {
+  const [, hourText, minuteText, dayPeriod] = /(\d+):(\d\d)\s*([ap]?)/i.exec(formattedTime) ?? [];
+  const periodStartHour = dayPeriod?.toLowerCase() === 'p' ? 12 : 0;
+  const hour = periodStartHour + (Number(hourText) % (dayPeriod ? 12 : 24));
+  return `${String(hour).padStart(2, '0')}:${minuteText}`;
+}
+
+/** Returns the `HH:mm` time of `timestamp` in `timeZone`. */
+export function getClockTimeInZone(timestamp: string, timeZone: string): string {
+  const formatter = getClockTimeFormatter(resolveTimeZone(timeZone));
+  // Hermes leaves `hourCycle` to the system's formatter, which the 12-hour setting of iOS can override.
+  return normalizeClockTime(formatter.format(new Date(timestamp)));
 }
 
 /** Returns the local `YYYY-MM-DD` date of `date`. */

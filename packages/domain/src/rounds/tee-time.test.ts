@@ -25,6 +25,14 @@ describe('getRoundClockTime', () => {
   afterEach(() => vi.restoreAllMocks());
 
   it.each([
+    ['America/Chicago', '19:30'],
+    ['Asia/Kolkata', '06:00'],
+    ['UTC', '00:30'],
+  ])('reads 00:30 UTC in %s as %s', (timeZone, expected) => {
+    expect(getRoundClockTime({ teeTime: '2027-06-14T00:30:00.000Z', timeZone })).toBe(expected);
+  });
+
+  it.each([
     ['09:05', '09:05'],
     ['12:30', '12:30'],
     ['24:30', '00:30'],
@@ -33,7 +41,9 @@ describe('getRoundClockTime', () => {
     ['12:30 pm', '12:30'],
     ['07:30\u202Fpm', '19:30'],
   ])('converts the formatter output %s to %s', (formatterOutput, expected) => {
-    vi.spyOn(Date.prototype, 'toLocaleTimeString').mockReturnValue(formatterOutput);
+    // `format` is an accessor that returns the formatting function.
+    const formatterPrototype: { format: unknown } = Intl.DateTimeFormat.prototype;
+    vi.spyOn(formatterPrototype, 'format', 'get').mockReturnValue(() => formatterOutput);
     const round = { teeTime: '2027-06-13T08:00:00.000Z', timeZone: 'UTC' };
 
     expect(getRoundClockTime(round)).toBe(expected);

@@ -1,4 +1,4 @@
-import { getCalendarDateInZone, getDeviceTimeZone, resolveTimeZone } from '../time';
+import { getCalendarDateInZone, getClockTimeInZone, getDeviceTimeZone } from '../time';
 import type { RoundRecord } from './round-schema';
 
 // A tee time is a date and a clock time at the course, whose time zone is unknown. `timeZone` is
@@ -13,24 +13,9 @@ export function getRoundDate({ teeTime, timeZone }: TeeTime): string {
   return getCalendarDateInZone(teeTime, timeZone);
 }
 
-/** Converts a time in any hour cycle, such as "7:30 pm" or "24:30", to `HH:mm`. */
-function normalizeClockTime(formattedTime: string): string {
-  const [, hourText, minuteText, dayPeriod] = /(\d+):(\d\d)\s*([ap]?)/i.exec(formattedTime) ?? [];
-  const periodStartHour = dayPeriod?.toLowerCase() === 'p' ? 12 : 0;
-  const hour = periodStartHour + (Number(hourText) % (dayPeriod ? 12 : 24));
-  return `${String(hour).padStart(2, '0')}:${minuteText}`;
-}
-
 /** Returns the `HH:mm` tee time at the course. */
 export function getRoundClockTime({ teeTime, timeZone }: TeeTime): string {
-  const formattedTime = new Date(teeTime).toLocaleTimeString('en-GB', {
-    timeZone: resolveTimeZone(timeZone),
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
-  // Hermes leaves `hourCycle` to the system's formatter, which the 12-hour setting of iOS can override.
-  return normalizeClockTime(formattedTime);
+  return getClockTimeInZone(teeTime, timeZone);
 }
 
 /** Returns the `YYYY-MM-DD` date of `now` on the device's clock. */
