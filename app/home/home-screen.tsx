@@ -21,39 +21,38 @@ export function HomeScreen(): ReactElement {
   const now = useNow();
   const syncNow = useSyncNow();
   const isFirstSyncRunning = useIsFirstSyncRunning();
-  const unfinishedRounds = useUnfinishedRounds();
-  const overview = useScoringOverview();
-  const activeIssues = useActiveIssues();
-  const isLogEmpty = unfinishedRounds.data?.length === 0 && overview.data?.playedRoundCount === 0;
-  const hasData = unfinishedRounds.isSuccess && overview.isSuccess && activeIssues.isSuccess;
+  const unfinishedRoundsQuery = useUnfinishedRounds();
+  const overviewQuery = useScoringOverview();
+  const activeIssuesQuery = useActiveIssues();
+  const unfinishedRounds = unfinishedRoundsQuery.data;
+  const overview = overviewQuery.data;
+  const activeIssues = activeIssuesQuery.data;
+  const hasData =
+    unfinishedRounds !== undefined && overview !== undefined && activeIssues !== undefined;
+  const isLogEmpty = unfinishedRounds?.length === 0 && overview?.playedRoundCount === 0;
   useTabPreload(hasData && !isFirstSyncRunning);
 
-  if (
-    !unfinishedRounds.data ||
-    !overview.data ||
-    !activeIssues.data ||
-    (isLogEmpty && isFirstSyncRunning)
-  ) {
+  if (!hasData || (isLogEmpty && isFirstSyncRunning)) {
     return (
       <Screen header={<HomeHeader now={now} isLogEmpty={isLogEmpty} />} onRefresh={syncNow}>
         <QueryFallback
-          queries={[unfinishedRounds, overview, activeIssues]}
+          queries={[unfinishedRoundsQuery, overviewQuery, activeIssuesQuery]}
           skeleton={<HomeSkeleton />}
         />
       </Screen>
     );
   }
 
-  const issuesSection = <ActiveIssuesSection summaries={activeIssues.data} />;
+  const issuesSection = <ActiveIssuesSection summaries={activeIssues} />;
   return (
     <Screen header={<HomeHeader now={now} isLogEmpty={isLogEmpty} />} onRefresh={syncNow}>
       {isLogEmpty ? (
         <Welcome>{issuesSection}</Welcome>
       ) : (
         <>
-          <ScheduleSection unfinishedRounds={unfinishedRounds.data} now={now} />
+          <ScheduleSection unfinishedRounds={unfinishedRounds} now={now} />
           {issuesSection}
-          <ScoringSection overview={overview.data} />
+          <ScoringSection overview={overview} />
           <LastRoundSection />
         </>
       )}
