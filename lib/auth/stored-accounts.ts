@@ -14,10 +14,9 @@ export async function hasStoredAccount(accountId: string): Promise<boolean> {
 }
 
 export async function addStoredAccount({ id, email }: AccountKey): Promise<void> {
-  if (!(await hasStoredAccount(id))) {
-    const accounts = [...(await listStoredAccounts()), { id, email }];
-    await AsyncStorage.setItem(STORED_ACCOUNTS_KEY, JSON.stringify(accounts));
-  }
+  const accounts = await listStoredAccounts();
+  if (accounts.some((account) => account.id === id)) return;
+  await AsyncStorage.setItem(STORED_ACCOUNTS_KEY, JSON.stringify([...accounts, { id, email }]));
 }
 
 export async function removeStoredAccount(accountId: string): Promise<void> {
