@@ -8,7 +8,7 @@ import { EnvelopeScene } from '@/components/auth/auth-scenes';
 import { PasswordField } from '@/components/auth/credential-fields';
 import { LabelButton } from '@/components/auth/label-button';
 import { ResetCodeField } from '@/components/auth/reset-code-field';
-import { SubmitButton } from '@/components/auth/submit-button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { useAuthActions } from '@/lib/data/auth';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';

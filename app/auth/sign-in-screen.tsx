@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
 import { LabelButton } from '@/components/auth/label-button';
-import { SubmitButton } from '@/components/auth/submit-button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ContourPanel } from '@/components/ui/contour-panel';

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { AuthFormScreen } from '@/components/auth/auth-form-screen';
 import { TeeScene } from '@/components/auth/auth-scenes';
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
-import { SubmitButton } from '@/components/auth/submit-button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useAuthActions } from '@/lib/data/auth';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';

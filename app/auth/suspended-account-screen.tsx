@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AuthFormScreen } from '@/components/auth/auth-form-screen';
 import { RopeScene } from '@/components/auth/auth-scenes';
 import { PasswordField } from '@/components/auth/credential-fields';
-import { SubmitButton } from '@/components/auth/submit-button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import {
   DELETION_WARNING,
   useAccountDeletionForm,

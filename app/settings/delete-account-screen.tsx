@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PasswordField } from '@/components/auth/credential-fields';
-import { SubmitButton } from '@/components/auth/submit-button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import {
   DELETION_WARNING,
   useAccountDeletionForm,

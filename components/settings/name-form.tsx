@@ -3,7 +3,7 @@ import { updateProfileRequestSchema } from '@niblick/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { SubmitButton } from '@/components/auth/submit-button';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useAccountActions } from '@/lib/data/account';
 import { useRequestSubmit } from '@/lib/forms/use-request-submit';

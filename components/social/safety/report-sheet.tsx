@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  type CreateReportRequest,
   createReportRequestSchema,
   type ProfileSummary,
   type ReportTargetType,
@@ -10,13 +9,12 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { QuotedText } from '@/components/social/safety/quoted-text';
 import { ReportReasonPicker } from '@/components/social/safety/report-reason-picker';
-import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { getErrorMessage } from '@/lib/api/api-error';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useCreateReport } from '@/lib/data/reports';
+import { useRequestSubmit } from '@/lib/forms/use-request-submit';
 import { showToast } from '@/lib/toast';
 
 /** The `author` of a profile is that profile. */
@@ -31,7 +29,7 @@ type ReportSheetProps = { visible: boolean; target: ReportTarget; onClose: () =>
 
 export function ReportSheet({ visible, target, onClose }: ReportSheetProps): ReactElement {
   const createReport = useCreateReport();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(createReportRequestSchema),
     defaultValues: { targetType: target.type, targetId: target.id, note: '' },
   });
@@ -41,28 +39,20 @@ export function ReportSheet({ visible, target, onClose }: ReportSheetProps): Rea
     showToast('A moderator will take a look.', { tone: 'success', title: 'Report sent' });
   }
 
-  function submitReport(request: CreateReportRequest): void {
-    createReport.mutate(request, { onSuccess: handleSuccess });
-  }
-
-  const footer = (
-    <>
-      {createReport.isError && (
-        <Notice tone="error" message={getErrorMessage(createReport.error)} />
-      )}
-      <Button
-        label="Send report"
-        loading={createReport.isPending}
-        onPress={handleSubmit(submitReport)}
-      />
-    </>
+  const submission = useRequestSubmit(form, (request) =>
+    createReport.mutateAsync(request, { onSuccess: handleSuccess }),
   );
 
   return (
-    <Sheet visible={visible} title={`Report ${target.type}`} onClose={onClose} footer={footer}>
+    <Sheet
+      visible={visible}
+      title={`Report ${target.type}`}
+      onClose={onClose}
+      footer={<SubmitButton label="Send report" submission={submission} />}
+    >
       {target.text !== undefined && <QuotedText text={target.text} />}
       <Controller
-        control={control}
+        control={form.control}
         name="reason"
         render={({ field, fieldState }) => (
           <Field label="What’s wrong?" error={fieldState.error?.message}>
@@ -71,7 +61,7 @@ export function ReportSheet({ visible, target, onClose }: ReportSheetProps): Rea
         )}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="note"
         label="Note (optional)"
         hint="They won’t be told who reported them."
