@@ -48,7 +48,33 @@ async function getReportsPage(): Promise<string> {
   return (await moderator.getPage('/reports?limit=100')).body;
 }
 
+/** Returns the names of the checkboxes in the form of the report with `reportId`. */
+async function listOfferedSanctions(reportId: string): Promise<string[]> {
+  const formPattern = new RegExp(`${reportId}/resolve.*?</form>`, 's');
+  const formHtml = formPattern.exec(await getReportsPage())?.[0] ?? '';
+  return formHtml.match(/(?<=type="checkbox" name=")\w+/g) ?? [];
+}
+
 describe('an open report', () => {
+  it('offers the sanctions for its type of target', async () => {
+    const { reportId } = await createReport('post');
+
+    expect(await listOfferedSanctions(reportId)).toEqual([
+      'hide_post',
+      'reset_profile',
+      'suspend_user',
+    ]);
+  });
+
+  it('does not offer to suspend an account that is already suspended', async () => {
+    const { alex, robin, reportId } = await createReport('post');
+    const profileReportId = (await postReport(robin, 'profile', alex.id)).body.id;
+
+    await moderator.submitForm(`/reports/${profileReportId}/resolve`, { suspend_user: 'on' });
+
+    expect(await listOfferedSanctions(reportId)).toEqual(['hide_post', 'reset_profile']);
+  });
+
   it('shows a post, escaped, after its author has removed it', async () => {
     const { alex, roundPath, targetId } = await createReport('post', '<b>Removed');
 

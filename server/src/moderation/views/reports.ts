@@ -28,6 +28,13 @@ const SANCTION_TEXTS: Record<Sanction, { label: string; effect: string }> = {
   suspend_user: { label: 'Suspend the account', effect: 'Signed out and hidden until reinstated.' },
 };
 
+function listAvailableSanctions({ targetType, isTargetSuspended }: OpenReport): Sanction[] {
+  const sanctions = SANCTIONS_BY_TARGET_TYPE[targetType];
+  return isTargetSuspended
+    ? sanctions.filter((sanction) => sanction !== 'suspend_user')
+    : sanctions;
+}
+
 function renderSanctionCheckbox(sanction: Sanction): Html {
   const { label, effect } = SANCTION_TEXTS[sanction];
   return html`
@@ -77,7 +84,7 @@ function renderReport(report: OpenReport, error?: string): Html {
       <form class="stack actions" method="post" action="${path}/resolve">
         <fieldset>
           <legend class="label">Actions</legend>
-          ${SANCTIONS_BY_TARGET_TYPE[report.targetType].map(renderSanctionCheckbox)}
+          ${listAvailableSanctions(report).map(renderSanctionCheckbox)}
           ${error && html`<p class="field-error" role="alert">${error}</p>`}
         </fieldset>
         <button class="button primary">Apply and close</button>
