@@ -5,7 +5,9 @@ import { setUpTests } from 'react-native-reanimated';
 import { fakeIdleCallbacks } from '@/test/fake-idle-callbacks';
 import { FakeVideoPlayer } from '@/test/fake-video';
 import { FakeWebSocket } from '@/test/fake-web-socket';
+import { startTestClock } from '@/test/test-clock';
 
+startTestClock();
 setUpTests();
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket, ...fakeIdleCallbacks });
