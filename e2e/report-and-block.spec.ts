@@ -108,6 +108,20 @@ test('a blocker’s round is gone from the cached feed offline', async ({ openAp
   await expect(page.getByText('No cards in yet')).toBeVisible();
 });
 
+test('Unblock shows no progress behind its confirmation', async ({ openApp }) => {
+  const { alex, robin } = await createMutualFollowers();
+  await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);
+  const page = await openApp(alex);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Blocked golfers' }).click();
+  const button = page.getByRole('button', { name: 'Unblock Robin Shaw' });
+
+  await button.click();
+
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(button).toHaveAttribute('aria-busy', 'false');
+});
+
 test('a golfer can be unblocked in Settings', async ({ openApp }) => {
   const { alex, robin } = await createMutualFollowers();
   await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);

@@ -45,6 +45,15 @@ describe('a booked round', () => {
     expect(screen.getByRole('checkbox', { name: 'Glove' })).toBeChecked();
   });
 
+  it('shows no progress while it asks about starting before its day', async () => {
+    const { services } = await openRound(buildBookedRound());
+    services.dialogs.confirm.mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Start round');
+
+    expect(screen.getByRole('button', { name: 'Start round' })).not.toBeBusy();
+  });
+
   it('moves to today when it is started before its day', async () => {
     await openRound(buildBookedRound());
 

@@ -46,14 +46,13 @@ function BlockedProfileRow({ profile }: { profile: ProfileSummary }): ReactEleme
   const { dialogs } = useDeviceServices();
   const unblockProfile = useUnblockProfile();
 
-  async function confirmUnblock(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  function confirmUnblock(): Promise<boolean> {
+    return dialogs.confirm({
       title: `Unblock ${profile.displayName}?`,
       message:
         'You’ll see each other’s profile, shared golf and posts again. To message or call, you’ll need to follow each other.',
       confirmLabel: 'Unblock',
     });
-    if (isConfirmed) await unblockProfile(profile.id);
   }
 
   return (
@@ -67,7 +66,8 @@ function BlockedProfileRow({ profile }: { profile: ProfileSummary }): ReactEleme
           label="Unblock"
           aria-label={`Unblock ${profile.displayName}`}
           variant="text"
-          onPress={confirmUnblock}
+          confirmPress={confirmUnblock}
+          onPress={() => unblockProfile(profile.id)}
         />
       }
     />

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 import {
   buildSharedPractice,
@@ -24,6 +24,19 @@ it('counts unread threads on the tab', async () => {
   await renderApp({ server });
 
   expect(await screen.findByLabelText('Fairway, 2 unread')).toBeOnTheScreen();
+});
+
+it('shows no progress on Share my ID while the share sheet is open', async () => {
+  const { server, services } = await renderApp();
+  services.sharing.shareText.mockReturnValue(new Promise(() => undefined));
+  setListResponse(server, 'GET /follows', []);
+  await openSocialTab();
+  await pressControl('tab', 'Friends');
+  await pressControl('radio', 'Followers');
+
+  await pressButton('Share my ID');
+
+  expect(screen.getByRole('button', { name: 'Share my ID' })).not.toBeBusy();
 });
 
 it('shows the offline state when nothing is cached', async () => {

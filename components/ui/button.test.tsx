@@ -33,3 +33,42 @@ it('accepts another press after onPress settles', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });
+
+describe('with confirmPress', () => {
+  it('is not busy while confirmPress is pending', async () => {
+    const confirmPress = () => new Promise<boolean>(() => undefined);
+    render(<Button label="Save" confirmPress={confirmPress} onPress={jest.fn()} />);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  });
+
+  it('ignores a second press while confirmPress is pending', async () => {
+    const confirmPress = jest.fn(() => new Promise<boolean>(() => undefined));
+    render(<Button label="Save" confirmPress={confirmPress} onPress={jest.fn()} />);
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    expect(confirmPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('is busy once confirmed, while onPress is pending', async () => {
+    const onPress = () => new Promise(() => undefined);
+    render(<Button label="Save" confirmPress={async () => true} onPress={onPress} />);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+  });
+
+  it('does not call onPress when confirmPress resolves to false', async () => {
+    const onPress = jest.fn();
+    render(<Button label="Save" confirmPress={async () => false} onPress={onPress} />);
+
+    await pressButton('Save');
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});

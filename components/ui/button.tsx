@@ -21,6 +21,8 @@ export type ButtonProps = {
   label: string;
   /** When this returns a promise, the button shows progress and ignores presses until it settles. */
   onPress: () => unknown;
+  /** Awaited before `onPress`, which is skipped on false. The button shows no progress meanwhile. */
+  confirmPress?: () => Promise<boolean>;
   variant?: ButtonVariant;
   icon?: IconName;
   trailingIcon?: IconName;
@@ -34,6 +36,7 @@ export type ButtonProps = {
 export function Button({
   label,
   onPress,
+  confirmPress,
   variant = 'primary',
   icon,
   trailingIcon,
@@ -47,21 +50,22 @@ export function Button({
   const { colors } = useTheme();
   const [isPending, setIsPending] = useState(false);
   // State is stale until the next render, so the ref rejects a second press within the same frame.
-  const isPendingRef = useRef(false);
+  const isHandlingPressRef = useRef(false);
   const isBusy = loading || isPending;
   const contentColor = CONTENT_COLORS[variant];
 
   async function handlePress(): Promise<void> {
-    if (loading || isPendingRef.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-
-    isPendingRef.current = true;
-    setIsPending(true);
+    if (loading || isHandlingPressRef.current) return;
+    isHandlingPressRef.current = true;
     try {
-      await result;
+      if (confirmPress && !(await confirmPress())) return;
+      const result = onPress();
+      if (result instanceof Promise) {
+        setIsPending(true);
+        await result;
+      }
     } finally {
-      isPendingRef.current = false;
+      isHandlingPressRef.current = false;
       setIsPending(false);
     }
   }

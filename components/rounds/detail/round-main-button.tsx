@@ -27,14 +27,16 @@ export function RoundMainButton({ round, editRound }: RoundMainButtonProps): Rea
     navigation.navigate('Scorecard', { roundId: round.id });
   }
 
-  /** Moves the tee time first, because statistics order played rounds by it. */
-  async function startBeforeBookedDay(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  function confirmEarlyStart(): Promise<boolean> {
+    return dialogs.confirm({
       title: 'Playing today?',
       message: `This round is booked for ${formatTeeDateTime(round)}. Starting now moves it to today.`,
       confirmLabel: 'Start now',
     });
-    if (!isConfirmed) return;
+  }
+
+  /** Moves the tee time first, because statistics order played rounds by it. */
+  async function startEarly(): Promise<void> {
     if (await editRound((latestRound, now) => updateFields(latestRound, createTeeTime(now), now))) {
       openScorecard();
     }
@@ -52,7 +54,6 @@ export function RoundMainButton({ round, editRound }: RoundMainButtonProps): Rea
   }
   if (hasScoredHole(round.holes)) return <Button label="Resume round" onPress={openScorecard} />;
   if (dayCount < 0) return <Button label="Enter scores" onPress={openScorecard} />;
-  return (
-    <Button label="Start round" onPress={dayCount > 0 ? startBeforeBookedDay : openScorecard} />
-  );
+  if (dayCount === 0) return <Button label="Start round" onPress={openScorecard} />;
+  return <Button label="Start round" confirmPress={confirmEarlyStart} onPress={startEarly} />;
 }

@@ -9,5 +9,8 @@ export function ShareIdButton(): ReactElement {
   const { sharing } = useDeviceServices();
   const invitation = formatInvitation(useProfile().friendId);
 
-  return <Button label="Share my ID" icon="share" onPress={() => sharing.shareText(invitation)} />;
+  // A returned promise would show progress for as long as the share sheet is open.
+  return (
+    <Button label="Share my ID" icon="share" onPress={() => void sharing.shareText(invitation)} />
+  );
 }
