@@ -1,4 +1,5 @@
 import {
+  isActiveIssue,
   OVERCOME_ROUND_COUNT,
   type Issue,
   type IssueCategory,
@@ -18,6 +19,7 @@ import { SPACING } from '@/constants/theme';
 import { useIssueProgress } from '@/lib/data/issue-progress';
 import {
   describeIssueProgress,
+  describeOvercomeIssue,
   formatIssueMeasure,
   ISSUE_MEASURE_LABELS,
 } from '@/lib/format/issue-progress';
@@ -28,7 +30,10 @@ type ProgressProps = { category: IssueCategory; progress: IssueProgress };
 export function IssueProgressSection({ issue }: { issue: Issue }): ReactElement {
   return (
     <>
-      <SectionHeader title="Is it working?" detail={ISSUE_MEASURE_LABELS[issue.category]} />
+      <SectionHeader
+        title={isActiveIssue(issue) ? 'Is it working?' : 'Did it work?'}
+        detail={ISSUE_MEASURE_LABELS[issue.category]}
+      />
       {/* The key discards the previous figures when the measure changes. */}
       <ProgressContent key={issue.category} issue={issue} />
     </>
@@ -43,7 +48,9 @@ function ProgressContent({ issue }: { issue: Issue }): ReactElement {
   }
   const { category } = issue;
   const baseline = progress.before.average;
-  const summary = describeIssueProgress(category, progress);
+  const summary = isActiveIssue(issue)
+    ? describeIssueProgress(category, progress)
+    : describeOvercomeIssue(progress);
 
   if (baseline === null) {
     return <Notice icon="chart-column" message={summary} style={styles.notice} />;

@@ -1,4 +1,4 @@
-import { buildIssue, buildPlayedRound } from '@niblick/domain/test/builders';
+import { buildIssue, buildPlayedRound, type TestRecords } from '@niblick/domain/test/builders';
 import { buildPuttingHistory } from '@niblick/domain/test/history-builders';
 import { screen } from '@testing-library/react-native';
 
@@ -44,6 +44,38 @@ describe('on the issue screen', () => {
     await renderIssue([42], [39, 40, 38]);
 
     expect(await screen.findByText(/Time to mark it overcome/)).toBeOnTheScreen();
+  });
+});
+
+describe('on the screen of an overcome issue', () => {
+  const issue = buildIssue({ stage: 'overcome', overcomeAt: new Date().toISOString() });
+
+  async function renderIssue(records: TestRecords) {
+    await renderApp(records);
+    await navigateTo('IssueDetail', { issueId: issue.id });
+  }
+
+  it('asks in the past tense', async () => {
+    await renderIssue({ issues: [issue] });
+
+    expect(await screen.findByRole('heading', { name: 'Did it work?' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [[42], [39, 40], 'You beat it with 45 min of practice and 60 balls.'],
+    [[42], [36], 'You beat it with 45 min of practice and 60 balls.'],
+    [[42], [43, 44], /^You beat it .* reopen it if it’s back\.$/],
+    [[42], [42, 42], /^You beat it .* reopen it if it’s back\.$/],
+  ])('describes putts of %j before and %j since', async (puttsBefore, puttsSince, expectedText) => {
+    await renderIssue(buildPuttingHistory(puttsBefore, puttsSince, issue));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('does not ask for a first practice session', async () => {
+    await renderIssue({ issues: [issue] });
+
+    expect(await screen.findByText('You beat it without logging any practice.')).toBeOnTheScreen();
   });
 });
 

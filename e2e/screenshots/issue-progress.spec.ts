@@ -2,6 +2,7 @@ import { buildIssue, type TestRecords } from '@niblick/domain/test/builders';
 import { buildPuttingHistory } from '@niblick/domain/test/history-builders';
 
 import { captureScreen, createTestUser, expect, pushRecords, scrollToTop, test } from '../support';
+import { openLog } from '../support/log';
 import { openStats } from '../support/stats';
 
 const TITLE = 'Three-putts from long range';
@@ -57,6 +58,25 @@ for (const { name, records, title = TITLE, expectedText } of STATES) {
     const page = await openApp(user);
     await page.getByRole('button', { name: title }).click();
     await expect(page.getByText(expectedText)).toBeVisible();
+
+    await captureScreen(page, `issue-progress-${name}`);
+  });
+}
+
+const OVERCOME_STATES = [
+  { name: 'overcome', puttsSince: [40, 39, 36] },
+  { name: 'overcome-worse', puttsSince: [44, 43] },
+];
+
+for (const { name, puttsSince } of OVERCOME_STATES) {
+  test(`issue progress: ${name}`, async ({ openApp }) => {
+    const user = await createTestUser();
+    const overcomeFields = { stage: 'overcome', overcomeAt: new Date().toISOString() } as const;
+    await pushRecords(user, buildPuttingHistory(PUTTS_BEFORE, puttsSince, overcomeFields));
+    const page = await openApp(user);
+    await openLog(page, 'Issues');
+    await page.getByRole('button', { name: TITLE }).click();
+    await expect(page.getByText('You beat it with')).toBeVisible();
 
     await captureScreen(page, `issue-progress-${name}`);
   });

@@ -81,3 +81,14 @@ export function describeIssueProgress(
   const roundsText = describeMeasuredRounds(category, formatCount(missingCount, 'more round'));
   return `Too early to say. Play ${roundsText} to find out.`;
 }
+
+/** Returns the practice that an overcome issue took, and warns if the rounds since are no better. */
+export function describeOvercomeIssue({ practice, direction }: IssueProgress): string {
+  if (practice.sessionCount === 0) {
+    return 'You beat it without logging any practice.';
+  }
+  const summary = `You beat it with ${describePractice(practice)}.`;
+  return direction === 'worse' || direction === 'unchanged'
+    ? `${summary} Your latest rounds are no better than before, so reopen it if it’s back.`
+    : summary;
+}
