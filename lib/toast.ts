@@ -9,10 +9,17 @@ export type ToastOptions = {
 
 export type Toast = ToastOptions & { id: number; message: string };
 
-/** `hostIds` is in the order in which the hosts were mounted. */
-type ToastState = { toast: Toast | null; hostIds: string[] };
+type ScreenHeader = { height: number };
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+type ToastState = {
+  toast: Toast | null;
+  /** In the order in which the hosts were mounted. */
+  hostIds: string[];
+  /** The header of the focused screen, if it has one. */
+  header: ScreenHeader | null;
+};
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [], header: null }));
 
 let lastToastId = 0;
 
@@ -31,4 +38,13 @@ export function registerToastHost(hostId: string): () => void {
   useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
   return () =>
     useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
+
+/** Positions toasts below `header`. Returns the function that unregisters it. */
+export function registerScreenHeader(header: ScreenHeader): () => void {
+  useToastStore.setState({ header });
+  return () => {
+    // The next screen can register before the previous one unregisters.
+    if (useToastStore.getState().header === header) useToastStore.setState({ header: null });
+  };
 }

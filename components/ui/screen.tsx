@@ -9,6 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedHeader } from '@/components/ui/pinned-header';
 import { ScrollEdge, useScrollState } from '@/components/ui/scroll-edge';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { SIZE, SPACING } from '@/constants/theme';
@@ -66,11 +67,13 @@ export function Screen({
     paddingRight: insets.right,
   };
   const hasFooter = Boolean(footer);
+  // Without safeTop, `header` is only a background for the status bar.
+  const pinnedHeader = header && safeTop ? <PinnedHeader>{header}</PinnedHeader> : header;
 
   if (!scroll) {
     return (
       <View style={[styles.screen, safeAreaStyle]}>
-        {header}
+        {pinnedHeader}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.fill, padded && styles.gutter, contentStyle]}>{children}</View>
           {hasFooter && <View style={[styles.footer, styles.footerEdge]}>{footer}</View>}
@@ -85,7 +88,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, safeAreaStyle, { paddingBottom: paddingBottom - scrollInset }]}>
-      {header}
+      {pinnedHeader}
       <ScrollEdge isVisible={isScrolled} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}

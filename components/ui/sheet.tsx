@@ -69,7 +69,7 @@ export function Sheet({
         {children}
       </SheetPanel>
       {/* A native modal covers the root view's ToastHost. */}
-      {visible && <ToastHost />}
+      {visible && <ToastHost isInModal />}
     </Modal>
   );
 }

@@ -13,17 +13,24 @@ import { useAnnouncement } from '@/lib/use-announcement';
 
 const TOAST_DURATION_MS = 4000;
 
+type ToastHostProps = {
+  /** A modal covers the screen's header, so its toasts stay at the top of the window. */
+  isInModal?: boolean;
+};
+
 /** Displays the toast from showToast, unless another host was mounted after this one. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ isInModal = false }: ToastHostProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const header = useToastStore((state) => (isInModal ? null : state.header));
+  const top = insets.top + (header?.height ?? 0) + SPACING.xs;
 
   useEffect(() => registerToastHost(hostId), [hostId]);
 
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.xs }]}>
+    <View style={[styles.host, header ? styles.belowHeader : styles.atWindowTop, { top }]}>
       {toast && <ToastView key={toast.id} toast={toast} />}
     </View>
   );
@@ -85,14 +92,10 @@ function ToastIcon({ name }: { name: IconName }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The side margins leave the header's buttons uncovered.
-  host: {
-    position: 'absolute',
-    left: SIZE.button,
-    right: SIZE.button,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  host: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  belowHeader: { left: SPACING.md, right: SPACING.md },
+  // The side margins leave the corner buttons uncovered, such as a sheet's Dismiss.
+  atWindowTop: { left: SIZE.button, right: SIZE.button },
   container: { maxWidth: '100%' },
   toast: {
     minHeight: SIZE.touchTarget,
