@@ -7,6 +7,7 @@ import { syncRecords } from '@/lib/sync/sync-records';
 import { versionFloor } from '../../src/db/schema';
 import { reserveSyncVersion } from '../../src/sync/version';
 import {
+  buildClubChanges,
   buildReviewedRoundChange,
   createTestUser,
   pullAllPages,
@@ -17,10 +18,6 @@ import { backUpAccount } from './backup';
 import { Device, sendSyncRequest, sortById } from './device';
 
 const server = await startTestServer();
-
-function buildClubChanges(count: number) {
-  return Array.from({ length: count }, () => toClubChange(buildClub()));
-}
 
 async function createUserWithDevice() {
   const user = await createTestUser(server);

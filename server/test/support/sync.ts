@@ -1,10 +1,11 @@
 import {
+  toClubChange,
   toRoundChange,
   type RecordChange,
   type SyncChange,
   type SyncResponse,
 } from '@niblick/domain';
-import { buildPlayedRound } from '@niblick/domain/test/builders';
+import { buildClub, buildPlayedRound } from '@niblick/domain/test/builders';
 
 /** A signed-in user of the server or of the in-memory API. */
 export interface ApiClient {
@@ -13,6 +14,10 @@ export interface ApiClient {
     path: string,
     body?: unknown,
   ): Promise<{ status: number; body: ReturnType<typeof JSON.parse> }>;
+}
+
+export function buildClubChanges(count: number): RecordChange[] {
+  return Array.from({ length: count }, () => toClubChange(buildClub()));
 }
 
 export function buildReviewedRoundChange(): RecordChange {
