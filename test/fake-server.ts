@@ -45,7 +45,7 @@ export class FakeServer {
   issueTokens(profile: Profile): AuthResponse {
     const accessToken = randomUUID();
     this.profilesByAccessToken.set(accessToken, profile);
-    return { accessToken, refreshToken: randomUUID(), profile };
+    return { accessToken, refreshToken: randomUUID(), recoveryToken: randomUUID(), profile };
   }
 
   expireAccessTokens(): void {

@@ -4,6 +4,7 @@ import { CommonActions } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { Root } from '@/app/root';
+import { saveRecoveryToken } from '@/lib/auth/recovery-tokens';
 import { saveCredentials } from '@/lib/auth/stored-credentials';
 import { navigationRef, type StackParamList } from '@/lib/navigation/routes';
 import { FakeServer } from '@/test/fake-server';
@@ -35,6 +36,7 @@ export async function renderApp({
     path: '/sync',
     body: { cursor: 0, changes: buildChanges(records) },
   });
+  await saveRecoveryToken(credentials);
   await saveCredentials(services.secureStore, credentials);
   renderRoot(services);
   await screen.findByLabelText('Settings');

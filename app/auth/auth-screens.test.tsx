@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
 import { enterText, pressButton } from '@/test/interactions';
 import { renderRoot } from '@/test/render-app';
+
+beforeEach(() => AsyncStorage.clear());
 
 async function renderSignIn() {
   const server = new FakeServer();

@@ -11,13 +11,22 @@ export function buildUpcomingRound(): Round {
   return buildRound({ teeTime: addDays(new Date(), 10).toISOString() });
 }
 
-export async function createSuspendedUser(): Promise<TestUser> {
-  const user = await createTestUser();
+async function runQuery(text: string, values: string[]): Promise<void> {
   const database = new Client(process.env.E2E_DATABASE_URL);
   await database.connect();
-  await database.query('update users set suspended_at = now() where id = $1', [user.profile.id]);
+  await database.query(text, values);
   await database.end();
+}
+
+export async function createSuspendedUser(): Promise<TestUser> {
+  const user = await createTestUser();
+  await runQuery('update users set suspended_at = now() where id = $1', [user.profile.id]);
   return user;
+}
+
+/** Leaves the database as a backup from before the account has it. */
+export function removeUserRow(user: TestUser): Promise<void> {
+  return runQuery('delete from users where id = $1', [user.profile.id]);
 }
 
 export async function openSettings(page: Page): Promise<void> {

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { createPublicApiClient } from '@/lib/api/api-client';
+import { findRecoveryToken } from '@/lib/auth/recovery-tokens';
 import { createSessionManager } from '@/lib/auth/session-manager';
 import { loadCredentials } from '@/lib/auth/stored-credentials';
 import { openUnsentTextStore } from '@/lib/data/unsent-text-store';
@@ -60,6 +61,14 @@ describe('when the access token has expired', () => {
     await session.api.get('/me');
 
     expect(await loadCredentials(services.secureStore)).toEqual(newCredentials);
+  });
+
+  it('stores the new recovery token', async () => {
+    const { session, newCredentials } = await signInWithExpiredToken();
+
+    await session.api.get('/me');
+
+    expect(await findRecoveryToken('alex@example.com')).toBe(newCredentials.recoveryToken);
   });
 
   it('signs out when the refresh token is refused', async () => {
@@ -144,6 +153,31 @@ describe('after a sign-out with a queued change', () => {
 
     expect(getUploadedChanges()).toMatchObject([{ record: { name: 'Driver' } }]);
   });
+});
+
+it('keeps the recovery token after a sign-out', async () => {
+  const credentials = server.createAccount();
+
+  await sessionManager.signOut(await signIn(credentials));
+
+  expect(await findRecoveryToken('alex@example.com')).toBe(credentials.recoveryToken);
+});
+
+it('resumes a sign-in that was stored without a recovery token', async () => {
+  await signIn({ ...server.createAccount(), recoveryToken: undefined });
+  await sessionManager.closeSession();
+
+  await sessionManager.restoreSession();
+
+  expect(sessionManager.state.getState().status).toBe('signed_in');
+});
+
+it('deletes the recovery token of an erased account', async () => {
+  const { initialProfile } = await signIn();
+
+  await sessionManager.eraseAccount(initialProfile);
+
+  expect(await AsyncStorage.getAllKeys()).not.toContain(`recovery-token:${initialProfile.id}`);
 });
 
 it('deletes the database file of an erased account', async () => {

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { getErrorMessage } from '@/lib/api/api-error';
+import { eraseRecoveryToken, saveRecoveryToken } from '@/lib/auth/recovery-tokens';
 import { getDatabaseFileName, openSession, type Session } from '@/lib/auth/session';
 import {
   addStoredAccount,
@@ -59,6 +60,11 @@ export function createSessionManager(
     });
   }
 
+  async function storeTokens(credentials: AuthResponse): Promise<void> {
+    await saveRecoveryToken(credentials);
+    await saveCredentials(secureStore, credentials);
+  }
+
   async function activateSession(credentials: AuthResponse): Promise<void> {
     await addStoredAccount(credentials.profile);
     const session: Session = await openSession({
@@ -66,8 +72,7 @@ export function createSessionManager(
       publicApi,
       databaseFiles,
       tokenListeners: {
-        onRefreshed: (refreshed) =>
-          runIfCurrent(session, () => saveCredentials(secureStore, refreshed)),
+        onRefreshed: (refreshed) => runIfCurrent(session, () => storeTokens(refreshed)),
         onRefreshRefused: async (error) => {
           await runIfCurrent(session, () => endSession(session, getErrorMessage(error)));
           await eraseDeletedAccounts();
@@ -110,7 +115,7 @@ export function createSessionManager(
   }
 
   async function startSession(credentials: AuthResponse): Promise<void> {
-    await saveCredentials(secureStore, credentials);
+    await storeTokens(credentials);
     await activateSession(credentials);
   }
 
@@ -129,6 +134,7 @@ export function createSessionManager(
     }
     // The deleting device can learn of the deletion twice: from its request and from a refresh.
     if (await hasStoredAccount(id)) {
+      await eraseRecoveryToken(id);
       await eraseUnsentText(id);
       await databaseFiles.delete(getDatabaseFileName(id));
       await removeStoredAccount(id);

@@ -10,6 +10,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { hasErrorCode } from '@/lib/api/api-error';
+import { findRecoveryToken } from '@/lib/auth/recovery-tokens';
 import { useSessionManager } from '@/lib/auth/session-context';
 import type { AuthParamList } from '@/lib/navigation/auth-routes';
 
@@ -22,6 +23,12 @@ type AuthActions = {
   /** Deletes the account on the server, then its data on this device. */
   deleteAccount(request: SignInRequest): Promise<void>;
 };
+
+async function addRecoveryToken<Request extends { email: string }>(
+  request: Request,
+): Promise<Request> {
+  return { ...request, recoveryToken: await findRecoveryToken(request.email) };
+}
 
 /** An action that would sign in to a suspended account opens SuspendedAccount instead. */
 export function useAuthActions(): AuthActions {
@@ -38,9 +45,10 @@ export function useAuthActions(): AuthActions {
   }
 
   return {
-    signIn: (request) => requestSession('/auth/signin', request),
-    signUp: (request) => requestSession('/auth/signup', request),
-    requestResetCode: (request) => publicApi.post('/auth/password-reset', request),
+    signIn: async (request) => requestSession('/auth/signin', await addRecoveryToken(request)),
+    signUp: async (request) => requestSession('/auth/signup', await addRecoveryToken(request)),
+    requestResetCode: async (request) =>
+      publicApi.post('/auth/password-reset', await addRecoveryToken(request)),
     resetPassword: (request) => requestSession('/auth/password-reset/confirm', request),
     deleteAccount: async (request) =>
       eraseAccount(await publicApi.post<AccountKey>('/auth/delete-account', request)),

@@ -13,31 +13,35 @@ import { Hono } from 'hono';
 
 import { deleteAccount, isAccountDeleted } from '../account/deletion';
 import { toProfile } from '../account/profile';
+import { createRecoveryToken, recoverAccount, signUpUser } from '../account/recovery';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validateInput } from '../http/validation';
 import { signAccessToken } from './access-token';
 import { resetPassword, sendResetCode } from './password-reset';
-import { assertNotSuspended, createUser, getUserByCredentials, verifyCredentials } from './service';
+import { assertNotSuspended, getUserByCredentials, verifyCredentials } from './service';
 import { createSession, revokeSession, rotateRefreshToken, type SessionGrant } from './sessions';
 
 export function createAuthRoutes(dependencies: Dependencies): Hono {
-  const { db, pool, tokenSigner, authRateLimiter } = dependencies;
+  const { db, pool, settings, tokenSigner, authRateLimiter } = dependencies;
   const routes = new Hono();
 
   async function createAuthResponse({ user, refreshToken }: SessionGrant): Promise<AuthResponse> {
     const accessToken = await signAccessToken(tokenSigner, user);
-    return { accessToken, refreshToken, profile: toProfile(user) };
+    const recoveryToken = await createRecoveryToken(settings.tokenSecret, user);
+    return { accessToken, refreshToken, recoveryToken, profile: toProfile(user) };
   }
 
   routes.post('/auth/signup', validateInput('json', signUpRequestSchema), async (c) => {
     await authRateLimiter.countRequest(c);
-    const user = await createUser(db, c.req.valid('json'));
+    const user = await signUpUser(dependencies, c.req.valid('json'));
     return c.json(await createAuthResponse(await createSession(pool, user)), 201);
   });
 
   routes.post('/auth/signin', validateInput('json', signInRequestSchema), async (c) => {
-    const user = await verifyCredentials(c, dependencies, c.req.valid('json'));
+    const request = c.req.valid('json');
+    await recoverAccount(dependencies, request);
+    const user = await verifyCredentials(c, dependencies, request);
     return c.json(await createAuthResponse(await createSession(pool, user)));
   });
 
@@ -59,9 +63,10 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
     '/auth/password-reset',
     validateInput('json', passwordResetRequestSchema),
     async (c) => {
-      const { email } = c.req.valid('json');
-      await authRateLimiter.countResetMail(c, email);
-      await sendResetCode(dependencies, email);
+      const request = c.req.valid('json');
+      await authRateLimiter.countResetMail(c, request.email);
+      await recoverAccount(dependencies, request);
+      await sendResetCode(dependencies, request.email);
       return c.body(null, 204);
     },
   );

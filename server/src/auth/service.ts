@@ -49,8 +49,8 @@ export async function insertUser(db: Database, newUser: NewUser): Promise<UserRo
 }
 
 export async function createUser(db: Database, request: SignUpRequest): Promise<UserRow> {
-  const { password, ...fields } = request;
-  return insertUser(db, { ...fields, passwordHash: await hashPassword(password) });
+  const { email, displayName, password } = request;
+  return insertUser(db, { email, displayName, passwordHash: await hashPassword(password) });
 }
 
 export function assertNotSuspended(user: UserRow): void {

@@ -35,18 +35,26 @@ const resetCodeSchema = z
     `Enter the ${RESET_CODE_LENGTH} digits from the email`,
   );
 
+/** From an earlier AuthResponse. It re-creates the account if the database has lost it. */
+const recoveryTokenSchema = z.string().max(2048).optional();
+
 export const signUpRequestSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   displayName: displayNameSchema,
+  recoveryToken: recoveryTokenSchema,
 });
 export const signInRequestSchema = z.object({
   email: emailSchema,
   password: currentPasswordSchema,
+  recoveryToken: recoveryTokenSchema,
 });
 /** The body of `/auth/refresh` and `/auth/signout`. */
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(256) });
-export const passwordResetRequestSchema = z.object({ email: emailSchema });
+export const passwordResetRequestSchema = z.object({
+  email: emailSchema,
+  recoveryToken: recoveryTokenSchema,
+});
 export const passwordResetConfirmationSchema = z.object({
   email: emailSchema,
   code: resetCodeSchema,
@@ -71,6 +79,8 @@ export const profileSchema = z.object({
 export const authResponseSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** Missing from the credentials that an earlier release stored. */
+  recoveryToken: z.string().optional(),
   profile: profileSchema,
 });
 
