@@ -10,7 +10,7 @@ import { createRequestSender, createTestDatabase, startTestServer } from './supp
 import { syncChanges } from './support/sync';
 
 /** The last migration of each dump in `fixtures/`. */
-const DUMP_VERSIONS = ['0002', '0004'];
+const DUMP_VERSIONS = ['0002', '0004', '0005'];
 const CREDENTIALS = { email: 'alex@niblick.test', password: 'test-password' };
 
 async function restoreDump(version: string): Promise<string> {

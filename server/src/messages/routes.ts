@@ -13,8 +13,9 @@ import { createRateLimiter } from '../http/rate-limiter';
 import { validateInput, validateIdParam } from '../http/validation';
 import { listMessages } from './message-queries';
 import { markMessagesRead, sendMessage } from './service';
+import { listThreads } from './thread-list';
 import { assertThreadVisible } from './thread-members';
-import { getThread, getUnreadTotals, listThreads, openThread } from './threads';
+import { getThread, getUnreadTotals, openThread } from './threads';
 
 const MESSAGE_RATE_LIMIT = { name: 'message', limit: 300, windowSeconds: 60 };
 

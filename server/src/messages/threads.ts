@@ -1,53 +1,39 @@
 import assert from 'node:assert';
 
-import type { Page, Thread, ThreadsQuery, UnreadTotals } from '@niblick/domain';
-import { and, count, desc, eq, exists, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Thread, UnreadTotals } from '@niblick/domain';
+import { and, count, countDistinct, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Database } from '../db/client';
+import { defineStatement, type Database } from '../db/client';
 import { messages, threads, users } from '../db/schema';
 import { requireFound } from '../http/errors';
-import { createPage, isBeforeCursor, type PageQuery } from '../http/pagination';
 import { assertCanContact } from '../social/contact-rule';
 import { getSocialProfileColumns, toSocialProfile } from '../social/profiles';
-import { isUserVisibleTo } from '../social/visibility';
+import { isUserIdVisibleTo, type UserId } from '../social/visibility';
 import { toMessage } from './message-queries';
 import { isVisibleOtherMember } from './thread-members';
 
+/**
+ * PostgreSQL plans an unnamed statement for each viewer. A named one can keep the plan for an
+ * average account, which reads and sorts every thread of a busy one.
+ */
+const UNNAMED_STATEMENT = '';
+
+export const THREAD_LIST_ORDER = [desc(threads.lastMessageAt), desc(threads.id)];
+
 const lastMessages = alias(messages, 'last_messages');
 
-export function isUnreadBy(userId: string): SQL {
+export function isUnreadBy(userId: UserId): SQL {
   return sql`(${messages.recipientId} = ${userId} and ${messages.readAt} is null)`;
 }
 
-function hasMessage(condition: SQL): SQL {
-  return exists(
-    sql`(select 1 from ${messages} where ${messages.threadId} = ${threads.id} and ${condition})`,
-  );
-}
+/** `values` has `viewerId`, `limit` and the placeholders of the query's condition. */
+export type ThreadQuery = (values: Record<string, unknown>) => Promise<Thread[]>;
 
-function getFilterCondition(viewerId: string, { filter, weekStart }: ThreadsQuery): SQL {
-  switch (filter) {
-    case 'all':
-      return isNotNull(threads.lastMessageAt);
-    case 'unread':
-      return hasMessage(isUnreadBy(viewerId));
-    case 'awaiting_reply':
-      return sql`${threads.lastSenderId} <> ${viewerId}`;
-    case 'this_week':
-      return hasMessage(
-        sql`${messages.recipientId} = ${viewerId} and ${messages.sentAt} >= ${weekStart}`,
-      );
-  }
-}
-
-async function findVisibleThreads(
-  db: Database,
-  viewerId: string,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Thread[]> {
-  const rows = await db
+/** Builds the SQL for the visible threads that match `condition`, in list order. */
+export function prepareThreadQuery(db: Database, condition: SQL): ThreadQuery {
+  const viewerId = sql.placeholder('viewerId');
+  const statement = db
     .select({
       id: threads.id,
       profile: getSocialProfileColumns(viewerId),
@@ -64,50 +50,37 @@ async function findVisibleThreads(
       and(eq(lastMessages.threadId, threads.id), eq(lastMessages.sentAt, threads.lastMessageAt)),
     )
     .where(condition)
-    .orderBy(desc(threads.lastMessageAt), desc(threads.id))
-    .limit(limit);
+    .orderBy(...THREAD_LIST_ORDER)
+    .limit(sql.placeholder('limit'))
+    .prepare(UNNAMED_STATEMENT);
 
-  return rows.map((row) => ({
-    ...row,
-    profile: toSocialProfile(row.profile),
-    lastMessage: row.lastMessage && toMessage(row.lastMessage),
-  }));
+  return async (values) => {
+    const rows = await statement.execute(values);
+    return rows.map((row) => ({
+      ...row,
+      profile: toSocialProfile(row.profile),
+      lastMessage: row.lastMessage && toMessage(row.lastMessage),
+    }));
+  };
 }
+
+const selectThread = defineStatement((db) =>
+  prepareThreadQuery(db, eq(threads.id, sql.placeholder('threadId'))),
+);
 
 /** Throws a 404 ApiError if the thread is missing or hidden from `viewerId`. */
 export async function getThread(db: Database, viewerId: string, threadId: string): Promise<Thread> {
-  const [thread] = await findVisibleThreads(db, viewerId, eq(threads.id, threadId), 1);
+  const [thread] = await selectThread(db)({ viewerId, threadId, limit: 1 });
   return requireFound(thread);
 }
 
-/** Lists the threads that have a message and match `query.filter`. */
-export async function listThreads(
-  db: Database,
-  viewerId: string,
-  query: ThreadsQuery & PageQuery,
-): Promise<Page<Thread>> {
-  const condition = and(
-    getFilterCondition(viewerId, query),
-    isBeforeCursor(threads.lastMessageAt, threads.id, query.cursor),
-  );
-  const visibleThreads = await findVisibleThreads(db, viewerId, condition, query.limit + 1);
-  return createPage(visibleThreads, query.limit, ({ lastMessage, id }) => {
-    assert(lastMessage, `listed thread ${id} must have a lastMessage`);
-    return { time: new Date(lastMessage.sentAt), id };
-  });
-}
-
 export async function getUnreadTotals(db: Database, viewerId: string): Promise<UnreadTotals> {
-  const unreadThreads = await db
-    .select({ messageCount: count() })
+  const [totals] = await db
+    .select({ messageCount: count(), threadCount: countDistinct(messages.threadId) })
     .from(messages)
-    .innerJoin(users, eq(users.id, messages.senderId))
-    .where(and(isUnreadBy(viewerId), isUserVisibleTo(viewerId)))
-    .groupBy(messages.threadId);
-  return {
-    messageCount: unreadThreads.reduce((sum, thread) => sum + thread.messageCount, 0),
-    threadCount: unreadThreads.length,
-  };
+    .where(and(isUnreadBy(viewerId), isUserIdVisibleTo(messages.senderId, viewerId)));
+  assert(totals, 'an aggregate query must return 1 row');
+  return totals;
 }
 
 /** Returns the ID of the two users' thread, which it creates if needed. Checks no permission. */

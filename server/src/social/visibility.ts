@@ -15,15 +15,23 @@ export function hasFollow(followerId: UserId, followeeId: UserId): SQL<boolean> 
   );
 }
 
-/**
- * A user is visible unless they are suspended or there is a block in either direction. PostgreSQL
- * reads the subquery of NOT IN once, where NOT EXISTS would search `blocks` for each row.
- */
-export function isUserVisibleTo(viewerId: UserId): SQL {
-  return sql`(${users.suspendedAt} is null and ${users.id} not in (
+/** PostgreSQL reads the subquery of NOT IN once, where NOT EXISTS would search it for each row. */
+function hasNoBlock(userId: UserId, viewerId: UserId): SQL {
+  return sql`${userId} not in (
     select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
     union all
-    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId}))`;
+    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId})`;
+}
+
+/** A user is visible unless they are suspended or there is a block in either direction. */
+export function isUserVisibleTo(viewerId: UserId): SQL {
+  return sql`(${users.suspendedAt} is null and ${hasNoBlock(users.id, viewerId)})`;
+}
+
+/** `isUserVisibleTo` without a join to `users`. It reads only the index of suspended users. */
+export function isUserIdVisibleTo(userId: UserId, viewerId: UserId): SQL {
+  return sql`(${hasNoBlock(userId, viewerId)} and not exists (
+    select 1 from ${users} where ${users.id} = ${userId} and ${users.suspendedAt} is not null))`;
 }
 
 /** The query must join the record's owner as `users`. */

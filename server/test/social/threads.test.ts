@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CallOutcome } from '@niblick/domain';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { runTransaction } from '../../src/db/client';
+import { users } from '../../src/db/schema';
 import { appendMessage } from '../../src/messages/message-queries';
 import { insertCallEntry } from '../../src/messages/service';
 import {
@@ -21,6 +23,15 @@ const server = await startTestServer();
 
 async function countThreads(user: TestUser, query: Record<string, string>): Promise<number> {
   return (await fetchAllPages(user, '/threads', query)).length;
+}
+
+/** `firstDigit` sets the order of the IDs, which decides who is a thread's first member. */
+function buildUserId(firstDigit: string): string {
+  return firstDigit + randomUUID().slice(1);
+}
+
+async function setSuspended(user: TestUser): Promise<void> {
+  await server.db.update(users).set({ suspendedAt: new Date() }).where(eq(users.id, user.id));
 }
 
 describe('the thread list', () => {
@@ -51,6 +62,43 @@ describe('the thread list', () => {
     const threads = await fetchAllPages(alex, '/threads');
 
     expect(threads.map((thread) => thread.lastMessage.text)).toEqual(['Three', 'Two', 'One']);
+  });
+
+  it('merges the threads with lower and higher user IDs in order', async () => {
+    const alex = await createTestUser(server, { id: buildUserId('8') });
+    for (const firstDigit of ['1', 'e', 'f', '2', '3', 'd']) {
+      const friend = await createTestUser(server, { id: buildUserId(firstDigit) });
+      await postMessage(alex, await createThread(alex, friend), firstDigit);
+    }
+
+    const threads = await fetchAllPages(alex, '/threads');
+
+    expect(threads.map((thread) => thread.lastMessage.text)).toEqual([
+      'd',
+      '3',
+      '2',
+      'f',
+      'e',
+      '1',
+    ]);
+  });
+
+  it('fills a page when the newest threads are hidden', async () => {
+    const alex = await createTestUser(server, { id: buildUserId('0') });
+    const friends = [];
+    for (const text of ['Visible', 'Hidden', 'Hidden', 'Hidden', 'Hidden']) {
+      const friend = await createTestUser(server, { id: buildUserId('f') });
+      await postMessage(alex, await createThread(alex, friend), text);
+      friends.push(friend);
+    }
+    await alex.request('PUT', `/blocks/${friends[1].id}`);
+    await friends[2].request('PUT', `/blocks/${alex.id}`);
+    await setSuspended(friends[3]);
+    await setSuspended(friends[4]);
+
+    const { body } = await alex.request('GET', '/threads?limit=1');
+
+    expect(body.items).toMatchObject([{ lastMessage: { text: 'Visible' } }]);
   });
 
   it.each(['unread', 'awaiting_reply'])('matches %s for the recipient only', async (filter) => {
@@ -108,6 +156,16 @@ describe('the unread totals', () => {
     const { alex, robin, threadId } = await createMutualFollowers(server);
     await postMessage(robin, threadId);
     await alex.request('PUT', `/blocks/${robin.id}`);
+
+    const response = await alex.request('GET', '/threads/unread');
+
+    expect(response.body).toEqual({ messageCount: 0, threadCount: 0 });
+  });
+
+  it('exclude a suspended sender', async () => {
+    const { alex, robin, threadId } = await createMutualFollowers(server);
+    await postMessage(robin, threadId);
+    await setSuspended(robin);
 
     const response = await alex.request('GET', '/threads/unread');
 

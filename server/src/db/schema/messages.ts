@@ -35,7 +35,12 @@ export const threads = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.firstMemberId, table.secondMemberId),
-    index().on(table.secondMemberId),
+    index('threads_first_member_list_index').on(table.firstMemberId, table.lastMessageAt, table.id),
+    index('threads_second_member_list_index').on(
+      table.secondMemberId,
+      table.lastMessageAt,
+      table.id,
+    ),
     check('threads_members_sorted', sql`${table.firstMemberId} < ${table.secondMemberId}`),
   ],
 );
@@ -62,7 +67,7 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex().on(table.threadId, table.sentAt),
     index('messages_unread_index')
-      .on(table.recipientId, table.threadId)
+      .on(table.recipientId, table.threadId, table.senderId)
       .where(sql`${table.readAt} is null`),
   ],
 );
