@@ -62,7 +62,7 @@ export function RecapScreen({ route }: StackScreenProps<'Recap'>): ReactElement 
         title="Recap"
         subject="round"
         queries={[roundQuery, clubsQuery, issuesQuery]}
-        skeleton={<RoundSkeleton />}
+        Skeleton={RoundSkeleton}
       />
     );
   }

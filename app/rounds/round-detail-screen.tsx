@@ -43,7 +43,7 @@ export function RoundDetailScreen({ route }: StackScreenProps<'RoundDetail'>): R
         title="Round"
         subject="round"
         queries={[roundQuery, issuesQuery]}
-        skeleton={<RoundSkeleton />}
+        Skeleton={RoundSkeleton}
       />
     );
   }

@@ -55,7 +55,7 @@ export function ScorecardScreen({ route }: StackScreenProps<'Scorecard'>): React
         title="Scorecard"
         subject="round"
         queries={[roundQuery, clubsQuery, typicalScoreQuery]}
-        skeleton={<RoundSkeleton />}
+        Skeleton={RoundSkeleton}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
@@ -22,8 +22,22 @@ export function QueryFallback({
   return <ErrorState onRetry={() => Promise.all(failedQueries.map((query) => query.refetch()))} />;
 }
 
-type RecordFallbackScreenProps = QueryFallbackProps & {
-  title: string;
+type LoadingScreenProps = { title: string; Skeleton?: ComponentType };
+
+/** Memoized and without a scroll view, because it is replaced within a few frames. */
+const LoadingScreen = memo(function LoadingScreen({
+  title,
+  Skeleton = SkeletonList,
+}: LoadingScreenProps): ReactElement {
+  return (
+    <Screen header={<StackHeader title={title} />} scroll={false}>
+      <Skeleton />
+    </Screen>
+  );
+});
+
+type RecordFallbackScreenProps = LoadingScreenProps & {
+  queries: QueryStatus[];
   /** The user's word for the record, such as "round". */
   subject: string;
 };
@@ -32,12 +46,16 @@ type RecordFallbackScreenProps = QueryFallbackProps & {
 export function RecordFallbackScreen({
   title,
   subject,
-  ...fallbackProps
+  queries,
+  Skeleton,
 }: RecordFallbackScreenProps): ReactElement {
-  const isDeleted = fallbackProps.queries[0]?.data === null;
+  const isDeleted = queries[0]?.data === null;
+  if (!isDeleted && !queries.some((query) => query.isError)) {
+    return <LoadingScreen title={title} Skeleton={Skeleton} />;
+  }
   return (
     <Screen header={<StackHeader title={title} />}>
-      {isDeleted ? <UnavailableState subject={subject} /> : <QueryFallback {...fallbackProps} />}
+      {isDeleted ? <UnavailableState subject={subject} /> : <QueryFallback queries={queries} />}
     </Screen>
   );
 }
