@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { QuotedText } from '@/components/social/safety/quoted-text';
@@ -26,12 +26,12 @@ export function useContentMenu(): ContentMenuState {
   const [content, setContent] = useState<MenuContent | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  function openMenu(newContent: MenuContent): void {
+  const openMenu = useCallback((newContent: MenuContent) => {
     // A composer that kept its focus would bring the keyboard back between the menu and the report.
     Keyboard.dismiss();
     setContent(newContent);
     setIsOpen(true);
-  }
+  }, []);
 
   return { content, isOpen, open: openMenu, close: () => setIsOpen(false) };
 }

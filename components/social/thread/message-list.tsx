@@ -36,7 +36,7 @@ export function MessageList({ thread, ref }: MessageListProps): ReactElement {
 
   function renderItem(item: TimelineItem): ReactElement {
     return item.type === 'sent' ? (
-      <SentMessageRow item={item} now={now} thread={thread} onMenuOpen={menu.open} />
+      <SentMessageRow {...item} now={now} profile={thread.profile} onMenuOpen={menu.open} />
     ) : (
       <UnsentMessageRow message={item.message} thread={thread} onMenuOpen={menu.open} />
     );

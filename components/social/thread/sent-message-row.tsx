@@ -1,5 +1,5 @@
-import { isMutualFollow, type Thread } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { isMutualFollow, type SocialProfile } from '@niblick/domain';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ContentMenuState } from '@/components/social/safety/content-menu';
@@ -21,31 +21,32 @@ import { describeCall, formatDayLabel } from '@/lib/format/social';
 import { joinDetails } from '@/lib/format/text';
 import { createThemedStyles } from '@/lib/theme';
 
-type SentMessageRowProps = {
-  item: SentItem;
+type SentMessageRowProps = SentItem & {
   now: Date;
-  thread: Thread;
+  /** The other member of the thread. */
+  profile: SocialProfile;
   onMenuOpen: ContentMenuState['open'];
 };
 
-export function SentMessageRow({
-  item,
+export const SentMessageRow = memo(function SentMessageRow({
+  message,
+  isFirstOfDay,
+  isLastOfGroup,
   now,
-  thread,
+  profile,
   onMenuOpen,
 }: SentMessageRowProps): ReactElement {
   const ownProfile = useProfile();
   const startCall = useStartCall();
-  const { message, isFirstOfDay, isLastOfGroup } = item;
   const isOwn = message.senderId === ownProfile.id;
-  const author = isOwn ? ownProfile : thread.profile;
+  const author = isOwn ? ownProfile : profile;
   const isText = message.kind === 'text';
   const readMark = message.readAt === null ? 'Sent' : 'Read';
 
   function getActions(): SheetAction[] {
     if (isText) return [createCopyAction(message.text)];
-    if (!isMutualFollow(thread.profile)) return [];
-    return [{ label: 'Call back', icon: 'video', onPress: () => startCall(thread.profile) }];
+    if (!isMutualFollow(profile)) return [];
+    return [{ label: 'Call back', icon: 'video', onPress: () => startCall(profile) }];
   }
 
   function openMenu(): void {
@@ -78,7 +79,7 @@ export function SentMessageRow({
       )}
     </View>
   );
-}
+});
 
 function DaySeparator({ label }: { label: string }): ReactElement {
   const styles = useStyles();
