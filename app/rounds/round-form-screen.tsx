@@ -137,7 +137,7 @@ function RoundForm({ mode, round, initialValues, courseNames }: RoundFormProps):
         form={form}
         mode={mode}
         courseNames={courseNames}
-        existingHoles={round?.holes ?? []}
+        existingHoles={round?.holes}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import {
   type PracticeFields,
   type PracticeFormInput,
 } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +26,11 @@ type PracticeFormFieldsProps = {
   issues: Issue[];
 };
 
-export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps): ReactElement {
+/** Memoized, because `useForm` renders its owner again on mount and on a change of form state. */
+export const PracticeFormFields = memo(function PracticeFormFields({
+  control,
+  issues,
+}: PracticeFormFieldsProps): ReactElement {
   const today = getDeviceDate(useNow());
   const date = useController({ control, name: 'date' });
   const currency = useController({ control, name: 'currency' });
@@ -84,6 +88,6 @@ export function PracticeFormFields({ control, issues }: PracticeFormFieldsProps)
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ notes: { minHeight: 2 * SPACING.xxxl } });

@@ -1,5 +1,5 @@
 import { FULL_ROUND_HOLE_COUNT, type HoleScore, type Par } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,15 +17,16 @@ type BookingFieldsProps = {
   form: BookingForm;
   mode: RoundFormMode;
   courseNames: string[];
-  /** The holes of the round being edited; empty for a new round. */
-  existingHoles: HoleScore[];
+  /** The holes of the round being edited. */
+  existingHoles?: HoleScore[];
 };
 
-export function BookingFields({
+/** Memoized, because `useForm` renders its owner again on mount and on a change of form state. */
+export const BookingFields = memo(function BookingFields({
   form,
   mode,
   courseNames,
-  existingHoles,
+  existingHoles = [],
 }: BookingFieldsProps): ReactElement {
   const { isRemembered, fillFromLatestRound, keepPars, saveRating } = useRememberedCourse(
     form,
@@ -78,6 +79,6 @@ export function BookingFields({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ fields: { gap: SPACING.lg, paddingTop: SPACING.sm } });
