@@ -154,6 +154,17 @@ describe('a recovery token', () => {
     expect((await signUp(user)).status).toBe(409);
   });
 
+  it('is ignored above the sign-in limit', async () => {
+    const user = await createLostUser();
+    for (let attempt = 0; attempt < server.settings.authLimitPerAccount; attempt += 1) {
+      await signIn({ email: user.email });
+    }
+
+    await signIn(user);
+
+    expect(await findUserByEmail(server.db, user.email)).toBeUndefined();
+  });
+
   it('is ignored with another email', async () => {
     const user = await createLostUser();
 

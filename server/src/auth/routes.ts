@@ -19,7 +19,7 @@ import { ApiError } from '../http/errors';
 import { validateInput } from '../http/validation';
 import { signAccessToken } from './access-token';
 import { resetPassword, sendResetCode } from './password-reset';
-import { assertNotSuspended, getUserByCredentials, verifyCredentials } from './service';
+import { assertNotSuspended, completeCredentialAttempt, getUserByCredentials } from './service';
 import { createSession, revokeSession, rotateRefreshToken, type SessionGrant } from './sessions';
 
 export function createAuthRoutes(dependencies: Dependencies): Hono {
@@ -40,8 +40,10 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
 
   routes.post('/auth/signin', validateInput('json', signInRequestSchema), async (c) => {
     const request = c.req.valid('json');
+    await authRateLimiter.countCredentialAttempt(c, request.email);
     await recoverAccount(dependencies, request);
-    const user = await verifyCredentials(c, dependencies, request);
+    const user = await completeCredentialAttempt(c, dependencies, request);
+    assertNotSuspended(user);
     return c.json(await createAuthResponse(await createSession(pool, user)));
   });
 

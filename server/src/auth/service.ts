@@ -59,13 +59,12 @@ export function assertNotSuspended(user: UserRow): void {
   }
 }
 
-/** Throws an ApiError: 401 for wrong credentials, 429 above the limit. */
-export async function getUserByCredentials(
+/** Throws a 401 ApiError for wrong credentials. Call `countCredentialAttempt` first. */
+export async function completeCredentialAttempt(
   c: Context,
   { db, authRateLimiter }: Dependencies,
   request: SignInRequest,
 ): Promise<UserRow> {
-  await authRateLimiter.countCredentialAttempt(c, request.email);
   const user = await findUserByEmail(db, request.email);
   if (!user) {
     // Takes as long as a verification, so the response time is the same for an unknown email.
@@ -76,6 +75,16 @@ export async function getUserByCredentials(
   }
   await authRateLimiter.clearCredentialAttempts(c, user.email);
   return user;
+}
+
+/** Throws an ApiError: 401 for wrong credentials, 429 above the limit. */
+export async function getUserByCredentials(
+  c: Context,
+  dependencies: Dependencies,
+  request: SignInRequest,
+): Promise<UserRow> {
+  await dependencies.authRateLimiter.countCredentialAttempt(c, request.email);
+  return completeCredentialAttempt(c, dependencies, request);
 }
 
 /** `getUserByCredentials` for a sign-in: it also throws a 403 ApiError for a suspension. */
