@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createRecoveryToken } from '../src/account/recovery';
 import { findUserByEmail } from '../src/auth/service';
 import { users, type UserRow } from '../src/db/schema';
+import { lockTable } from './faults/support';
 import { createTestEmail, createTestUser, startTestServer, TEST_PASSWORD } from './support';
 
 const OTHER_PASSWORD = 'other-password';
@@ -100,6 +101,26 @@ describe('an account that a restore has lost', () => {
     await signUp(user);
 
     expect((await signIn(user)).body.profile.id).toBe(user.id);
+  });
+
+  it('accepts concurrent sign-ins', async () => {
+    const user = await createLostUser();
+    const lock = await lockTable(server, 'users');
+    const responses = Promise.all([signIn(user), signIn(user)]);
+    await lock.waitForBlockedWrites(2);
+
+    await lock.release();
+
+    expect(await responses).toMatchObject([{ status: 200 }, { status: 200 }]);
+  });
+
+  it('returns when another account has taken its friend ID', async () => {
+    const user = await createLostUser();
+    await createTestUser(server, { friendId: user.friendId });
+
+    const { body } = await signIn(user);
+
+    expect(body.profile.id).toBe(user.id);
   });
 
   it('keeps an access token revoked that a password reset revoked', async () => {

@@ -7,6 +7,7 @@ import { verifyPassword } from '../auth/hashing';
 import { createUser, findUserByEmail, insertUser } from '../auth/service';
 import type { UserRow } from '../db/schema';
 import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/errors';
 import { isAccountDeleted } from './deletion';
 
 // A restore from a backup loses each account that was created after it. A recovery token is an
@@ -72,7 +73,15 @@ export async function recoverAccount(
   if ((await findUserByEmail(db, email)) || (await isAccountDeleted(db, claims.user))) {
     return null;
   }
-  return insertUser(db, claims.user);
+  try {
+    return await insertUser(db, claims.user);
+  } catch (error) {
+    // A concurrent request has inserted an account with `email`.
+    if (error instanceof ApiError && error.code === 'email_taken') {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /**

@@ -29,13 +29,17 @@ export async function findUserByEmail(db: Database, email: string): Promise<User
   return user;
 }
 
-/** Inserts a user with the starting points and an unused friend ID. */
+function generateFriendId(): string {
+  return generateRandomCode(FRIEND_ID_ALPHABET, FRIEND_ID_LENGTH);
+}
+
+/** Inserts a user with the starting points. A missing or taken `friendId` becomes an unused one. */
 export async function insertUser(db: Database, newUser: NewUser): Promise<UserRow> {
+  let friendId = newUser.friendId ?? generateFriendId();
   for (let attempt = 0; attempt < MAX_FRIEND_ID_ATTEMPTS; attempt += 1) {
-    const friendId = generateRandomCode(FRIEND_ID_ALPHABET, FRIEND_ID_LENGTH);
     const [user] = await db
       .insert(users)
-      .values({ friendId, points: STARTING_POINTS, ...newUser })
+      .values({ points: STARTING_POINTS, ...newUser, friendId })
       .onConflictDoNothing()
       .returning();
     if (user) {
@@ -44,6 +48,7 @@ export async function insertUser(db: Database, newUser: NewUser): Promise<UserRo
     if (await findUserByEmail(db, newUser.email)) {
       throw new ApiError(409, 'email_taken', 'This email already has an account. Sign in instead.');
     }
+    friendId = generateFriendId();
   }
   throw new Error(`friendId collided in all ${MAX_FRIEND_ID_ATTEMPTS} attempts`);
 }
