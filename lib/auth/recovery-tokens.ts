@@ -10,9 +10,13 @@ function getStorageKey(accountId: string): string {
   return `recovery-token:${accountId}`;
 }
 
+/** Never rejects, so that a full disk cannot fail a token refresh. The next refresh writes again. */
 export async function saveRecoveryToken({ profile, recoveryToken }: AuthResponse): Promise<void> {
-  if (recoveryToken !== undefined) {
+  if (recoveryToken === undefined) return;
+  try {
     await AsyncStorage.setItem(getStorageKey(profile.id), recoveryToken);
+  } catch (error) {
+    console.warn('Failed to store the recovery token', error);
   }
 }
 

@@ -71,6 +71,14 @@ describe('when the access token has expired', () => {
     expect(await findRecoveryToken('alex@example.com')).toBe(newCredentials.recoveryToken);
   });
 
+  it('completes the request when the recovery token cannot be stored', async () => {
+    const { session } = await signInWithExpiredToken();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    expect(await session.api.get('/me')).toMatchObject({ email: 'alex@example.com' });
+  });
+
   it('signs out when the refresh token is refused', async () => {
     const { session } = await signInWithExpiredToken();
     server.setRoute('POST /auth/refresh', () => buildErrorResponse(401, 'invalid_refresh_token'));
