@@ -25,6 +25,8 @@ function createProject(platform) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
+    // START_TIMESTAMP of test/test-clock.ts. Fake timers would otherwise start at the real time.
+    fakeTimers: { now: Date.parse('2027-01-10T12:00:00.000Z') },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
