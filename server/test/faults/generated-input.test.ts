@@ -88,6 +88,7 @@ function assertProperty<Values>(property: fc.IAsyncProperty<Values>) {
 
 describe('a valid body with one generated value', () => {
   const password = 'another-password';
+  const recoveryToken = 'token';
   const changes = [
     toRoundChange(buildPlayedRound({ holeCount: 9, publish: true })),
     toPracticeChange(buildPracticeSession({ publish: true })),
@@ -99,12 +100,12 @@ describe('a valid body with one generated value', () => {
   it.each([
     {
       route: 'POST /auth/signup',
-      body: { email: 'new@niblick.test', password, displayName: 'Alex' },
+      body: { email: 'new@niblick.test', password, displayName: 'Alex', recoveryToken },
     },
-    { route: 'POST /auth/signin', body: { email, password } },
+    { route: 'POST /auth/signin', body: { email, password, recoveryToken } },
     { route: 'POST /auth/refresh', body: { refreshToken: 'token' } },
     { route: 'POST /auth/signout', body: { refreshToken: 'token' } },
-    { route: 'POST /auth/password-reset', body: { email } },
+    { route: 'POST /auth/password-reset', body: { email, recoveryToken } },
     { route: 'POST /auth/password-reset/confirm', body: { email, code: '123456', password } },
     { route: 'POST /auth/delete-account', body: { email, password } },
     { route: 'POST /auth/deletion-status', body: { id: randomUUID(), email } },
