@@ -1,4 +1,4 @@
-import { getClockTimeInZone, getDeviceDate, getDeviceTimeZone } from '@niblick/domain';
+import { getDeviceClockTime, getDeviceDate } from '@niblick/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -19,7 +19,7 @@ const TITLE_CHARACTER_WIDTH = TYPOGRAPHY.title.fontSize / 2;
 const RESERVED_HEADER_WIDTH = 2 * (SPACING.gutter + SIZE.touchTarget + SPACING.xs);
 
 function getGreeting(now: Date): string {
-  const clockTime = getClockTimeInZone(now.toISOString(), getDeviceTimeZone());
+  const clockTime = getDeviceClockTime(now);
   if (clockTime < AFTERNOON_START_TIME) {
     return 'Morning';
   }

@@ -25,7 +25,7 @@ export function getDeviceDate(now: Date): string {
 
 /** Returns the `HH:mm` time of `instant` on the device's clock. */
 export function getDeviceClockTime(instant: Date): string {
-  return getRoundClockTime({ teeTime: instant.toISOString(), timeZone: getDeviceTimeZone() });
+  return getClockTimeInZone(instant.toISOString(), getDeviceTimeZone());
 }
 
 /** `instantMs` must be a whole minute. */
