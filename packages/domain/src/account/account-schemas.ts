@@ -79,7 +79,7 @@ export const profileSchema = z.object({
 export const authResponseSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
-  /** Missing from the credentials that an earlier release stored. */
+  /** The server always sends it. Stored credentials stay valid without it. */
   recoveryToken: z.string().optional(),
   profile: profileSchema,
 });
