@@ -10,6 +10,7 @@ import { IssueStageBar } from '@/components/issues/issue-stage-bar';
 import { RecordTitle } from '@/components/log/record-title';
 import { RoundRow } from '@/components/log/round-row';
 import { useConfirmedDeletion } from '@/components/log/use-confirmed-deletion';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { DeleteRow } from '@/components/ui/delete-row';
 import { Notice } from '@/components/ui/notice';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
@@ -76,10 +77,12 @@ export function IssueDetailScreen({
           <RoundRow round={sourceRound} />
         </>
       )}
-      <IssuePracticeSection sessions={sessions.data} />
-      <IssueGuidesSection issue={issue} />
-      <SectionHeader title="More" />
-      <DeleteRow title="Delete issue" onPress={handleDelete} />
+      <DeferredContent>
+        <IssuePracticeSection sessions={sessions.data} />
+        <IssueGuidesSection issue={issue} />
+        <SectionHeader title="More" />
+        <DeleteRow title="Delete issue" onPress={handleDelete} />
+      </DeferredContent>
     </Screen>
   );
 }

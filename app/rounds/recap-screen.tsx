@@ -30,6 +30,7 @@ import { ScorecardTable } from '@/components/rounds/scorecard-table';
 import { DerivedStatsSections } from '@/components/stats/derived-stats-sections';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { Notice } from '@/components/ui/notice';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
@@ -165,15 +166,17 @@ function Recap({ round, clubs, issueSummaries }: RecapProps): ReactElement {
       />
       {isProposing && <IssueProposalCard form={form} proposedCategory={category} />}
       <RoundIssuesSection issueSummaries={roundIssues} />
-      {!isCardFirst && (
-        <>
-          <SectionHeader title="Scorecard" />
-          {card}
-        </>
-      )}
-      {roundIssues[0] && <IssueGuidesSection issue={roundIssues[0].issue} />}
-      <IssueProgressRecap roundId={round.id} />
-      <DerivedStatsSections rounds={[round]} />
+      <DeferredContent>
+        {!isCardFirst && (
+          <>
+            <SectionHeader title="Scorecard" />
+            {card}
+          </>
+        )}
+        {roundIssues[0] && <IssueGuidesSection issue={roundIssues[0].issue} />}
+        <IssueProgressRecap roundId={round.id} />
+        <DerivedStatsSections rounds={[round]} />
+      </DeferredContent>
     </Screen>
   );
 }

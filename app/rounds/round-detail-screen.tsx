@@ -19,6 +19,7 @@ import { RoundSkeleton } from '@/components/rounds/round-skeleton';
 import { RoundTotalsSection } from '@/components/rounds/round-totals-section';
 import { ScorecardTable } from '@/components/rounds/scorecard-table';
 import { RoundSocialSections } from '@/components/social/publish/own-record-sections';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { DeleteRow } from '@/components/ui/delete-row';
 import { RecordFallbackScreen } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
@@ -106,13 +107,15 @@ function RoundDetail({ round, issueSummaries, editRound }: RoundDetailProps): Re
       ) : (
         <UnfinishedRoundSection round={round} editRound={editRound} />
       )}
-      <RoundIssuesSection issueSummaries={issueSummaries} />
-      <RoundSocialSections round={round} editRound={editRound} />
-      <SectionHeader title="More" />
-      {round.holeCount === FULL_ROUND_HOLE_COUNT && (
-        <RatingRow values={toRatingInput(round)} onSave={handleRatingSave} />
-      )}
-      <DeleteRow title="Delete round" onPress={handleDelete} />
+      <DeferredContent>
+        <RoundIssuesSection issueSummaries={issueSummaries} />
+        <RoundSocialSections round={round} editRound={editRound} />
+        <SectionHeader title="More" />
+        {round.holeCount === FULL_ROUND_HOLE_COUNT && (
+          <RatingRow values={toRatingInput(round)} onSave={handleRatingSave} />
+        )}
+        <DeleteRow title="Delete round" onPress={handleDelete} />
+      </DeferredContent>
     </Screen>
   );
 }

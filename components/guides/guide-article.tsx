@@ -7,6 +7,7 @@ import { GuideMarkdown } from '@/components/guides/guide-markdown';
 import { RecordTitle } from '@/components/log/record-title';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -40,10 +41,10 @@ export function GuideArticle({ guide, onLogPractice }: GuideArticleProps): React
         </View>
       </View>
       {markdown ? (
-        <>
+        <DeferredContent>
           <GuideMarkdown markdown={markdown} />
           <Button label="Log this practice" onPress={onLogPractice} />
-        </>
+        </DeferredContent>
       ) : (
         <GuideFallback
           query={detailQuery}

@@ -11,6 +11,7 @@ import { ParGrid } from '@/components/rounds/form/par-grid';
 import { TeeTimeFields } from '@/components/rounds/form/tee-time-fields';
 import { useRememberedCourse } from '@/components/rounds/form/use-remembered-course';
 import { RatingRow } from '@/components/rounds/rating-row';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { SPACING } from '@/constants/theme';
 
 type BookingFieldsProps = {
@@ -68,15 +69,17 @@ export const BookingFields = memo(function BookingFields({
         isRemembered={isRemembered}
         onChange={handleParsChange}
       />
-      {(mode === 'book' || mode === 'edit') && (
-        <PackingEditor
-          items={packing}
-          onChange={(items) => form.setValue('packing', items, { shouldDirty: true })}
-        />
-      )}
-      {holeCount === FULL_ROUND_HOLE_COUNT && (
-        <RatingRow values={{ courseRating, slopeRating }} onSave={saveRating} />
-      )}
+      <DeferredContent>
+        {(mode === 'book' || mode === 'edit') && (
+          <PackingEditor
+            items={packing}
+            onChange={(items) => form.setValue('packing', items, { shouldDirty: true })}
+          />
+        )}
+        {holeCount === FULL_ROUND_HOLE_COUNT && (
+          <RatingRow values={{ courseRating, slopeRating }} onSave={saveRating} />
+        )}
+      </DeferredContent>
     </>
   );
 });
