@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { OpenApp } from '../support';
 
 /** A request from expo-sqlite to its web worker. `source` is the SQL of a statement. */
@@ -20,4 +22,9 @@ function installFault({ sqlPattern, effect }: DatabaseFault): void {
 /** Wraps `openApp`, so that each matching SQLite statement fails or never settles. */
 export function addDatabaseFault(openApp: OpenApp, fault: DatabaseFault): OpenApp {
   return (user) => openApp(user, { beforeLoad: (page) => page.addInitScript(installFault, fault) });
+}
+
+/** Like `addDatabaseFault`, for an app that is already running. */
+export function startDatabaseFault(page: Page, fault: DatabaseFault): Promise<void> {
+  return page.evaluate(installFault, fault);
 }

@@ -17,7 +17,7 @@ import {
 } from '../support';
 import { submitSignIn } from '../support/account';
 import { openLog } from '../support/log';
-import { addDatabaseFault } from './database-faults';
+import { addDatabaseFault, startDatabaseFault } from './database-faults';
 import { disableTimeouts } from './timers';
 
 async function createUserWithRound(): Promise<TestUser> {
@@ -61,6 +61,17 @@ for (const tabName of ['Log', 'Stats']) {
     await captureScreen(page, `state-loading-${tabName.toLowerCase()}`);
   });
 }
+
+test('a round, loading', async ({ openApp }) => {
+  const page = await openHome(openApp, await createUserWithRound());
+  await openLog(page, 'Rounds');
+  await expect(page.getByRole('button', { name: /putts/ })).toBeVisible();
+  await startDatabaseFault(page, { sqlPattern: 'from "rounds"', effect: 'hang' });
+  await pressButton(page, /putts/);
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'state-loading-round');
+});
 
 test('a failed read', async ({ openApp }) => {
   const openFailingApp = addDatabaseFault(openApp, {
