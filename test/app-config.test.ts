@@ -39,6 +39,7 @@ it('declares only the Android permissions that the app uses', () => {
   expect(names.sort()).toEqual([
     'ACCESS_NETWORK_STATE',
     'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
