@@ -40,29 +40,31 @@ export function GuideArticle({ guide, onLogPractice }: GuideArticleProps): React
           />
         </View>
       </View>
-      {markdown ? (
-        <DeferredContent>
-          <GuideMarkdown markdown={markdown} />
-          <Button label="Log this practice" onPress={onLogPractice} />
-        </DeferredContent>
-      ) : (
-        <GuideFallback
-          query={detailQuery}
-          offlineState={
-            <Notice
-              icon="book-open"
-              message="The written guide will load when you have a signal. After that you can read it anywhere."
-            />
-          }
-          skeleton={
-            <SkeletonGroup style={styles.skeleton}>
-              {SKELETON_LINE_WIDTHS.map((width) => (
-                <Skeleton key={width} width={width} />
-              ))}
-            </SkeletonGroup>
-          }
-        />
-      )}
+      <DeferredContent>
+        {markdown ? (
+          <>
+            <GuideMarkdown markdown={markdown} />
+            <Button label="Log this practice" onPress={onLogPractice} />
+          </>
+        ) : (
+          <GuideFallback
+            query={detailQuery}
+            offlineState={
+              <Notice
+                icon="book-open"
+                message="The written guide will load when you have a signal. After that you can read it anywhere."
+              />
+            }
+            skeleton={
+              <SkeletonGroup style={styles.skeleton}>
+                {SKELETON_LINE_WIDTHS.map((width) => (
+                  <Skeleton key={width} width={width} />
+                ))}
+              </SkeletonGroup>
+            }
+          />
+        )}
+      </DeferredContent>
     </View>
   );
 }
