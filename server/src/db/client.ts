@@ -9,6 +9,8 @@ import type { Settings } from '../settings';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Longer than pg's 10 seconds, because a new connection must prepare its statements again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 120_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(settings: Settings, logger: Logger): Pool {
@@ -16,6 +18,7 @@ export function createPool(settings: Settings, logger: Logger): Pool {
     connectionString: settings.databaseUrl,
     max: settings.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // An instance that loses its network mid-transaction keeps its row locks. These two limits
     // free the connections that wait for those locks, and then the locks themselves.
