@@ -12,6 +12,8 @@ export class FakeDatabaseFiles implements DatabaseFiles {
     const sqlJs = await initSqlJs();
     const database = this.databasesByFileName.get(fileName) ?? new sqlJs.Database();
     this.databasesByFileName.set(fileName, database);
+    // In this mode WAL needs no shared memory, which sql.js does not free when a database closes.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
     let isOpen = true;
 
     function assertOpen(): void {
