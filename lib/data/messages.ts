@@ -1,6 +1,6 @@
 import type { Message, Page } from '@niblick/domain';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useSession } from '@/lib/auth/session-context';
 import { useIsOffline } from '@/lib/data/connectivity';
@@ -8,6 +8,7 @@ import { getMessagesKey, markCachedMessagesRead } from '@/lib/data/message-cache
 import { type PagedQuery, usePagedQuery } from '@/lib/data/paged-query';
 import { catchNotFound, refetchSocialQueries, SOCIAL_KEYS } from '@/lib/data/social-cache';
 import { useOwnProfileId } from '@/lib/data/social-profiles';
+import { useIsForeground } from '@/lib/use-is-foreground';
 
 /** Newest first. */
 export function useMessages(threadId: string): PagedQuery<Page<Message>> {
@@ -30,7 +31,7 @@ export function useReadMarks(messages: Message[], isScreenFocused: boolean): voi
   const { api, queryClient } = useSession();
   const readerId = useOwnProfileId();
   const isOffline = useIsOffline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const { mutate: markRead } = useMutation({
     mutationFn: ({ id, threadId }: Message) =>
       api.post(`/threads/${threadId}/read`, { messageId: id }),

@@ -1,7 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import type { VideoPlayer } from 'expo-video';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
+
+import { useIsForeground } from '@/lib/use-is-foreground';
 
 /** iOS can report the start of Picture in Picture after the app has entered the background. */
 const PICTURE_IN_PICTURE_START_TIMEOUT_MS = 2000;
@@ -12,11 +13,11 @@ const PICTURE_IN_PICTURE_START_TIMEOUT_MS = 2000;
  * Android is excluded because its JavaScript timers stop in the background.
  */
 export function usePauseInBackground(player: VideoPlayer | null, isPlayingInApp: boolean): void {
-  const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (Platform.OS !== 'ios' || isFocused || !isPlayingInApp) return undefined;
+    if (Platform.OS !== 'ios' || isForeground || !isPlayingInApp) return undefined;
     const timer = setTimeout(() => player?.pause(), PICTURE_IN_PICTURE_START_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [player, isFocused, isPlayingInApp]);
+  }, [player, isForeground, isPlayingInApp]);
 }
