@@ -8,6 +8,7 @@ import {
   createSharedRound,
   expect,
   MODERATION_URL,
+  type OpenApp,
   openProfile,
   openSharedRecord,
   openSocialTab,
@@ -17,6 +18,16 @@ import {
   signInModerator,
   test,
 } from './support';
+
+/** Opens the block list of a user who has blocked Robin Shaw. */
+async function openBlockedProfiles(openApp: OpenApp): Promise<Page> {
+  const { alex, robin } = await createMutualFollowers();
+  await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);
+  const page = await openApp(alex);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Blocked golfers' }).click();
+  return page;
+}
 
 /** Returns the report's note, which is unique. */
 async function submitReport(page: Page, actionName: string): Promise<string> {
@@ -109,11 +120,7 @@ test('a blocker’s round is gone from the cached feed offline', async ({ openAp
 });
 
 test('Unblock shows no progress behind its confirmation', async ({ openApp }) => {
-  const { alex, robin } = await createMutualFollowers();
-  await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);
-  const page = await openApp(alex);
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Blocked golfers' }).click();
+  const page = await openBlockedProfiles(openApp);
   const button = page.getByRole('button', { name: 'Unblock Robin Shaw' });
 
   await button.click();
@@ -123,11 +130,7 @@ test('Unblock shows no progress behind its confirmation', async ({ openApp }) =>
 });
 
 test('a golfer can be unblocked in Settings', async ({ openApp }) => {
-  const { alex, robin } = await createMutualFollowers();
-  await callApi(alex, 'PUT', `/blocks/${robin.profile.id}`);
-  const page = await openApp(alex);
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Blocked golfers' }).click();
+  const page = await openBlockedProfiles(openApp);
 
   await page.getByRole('button', { name: 'Unblock Robin Shaw' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Unblock' }).click();
