@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { listStoredAccounts } from '@/lib/auth/stored-accounts';
 
-// A recovery token lets the server re-create an account that a restore from a backup has lost. It
-// grants no access, so like the account's database file it outlives a sign-out.
+// A recovery token lets the server recover an account or a password that a restore from a backup has
+// lost. It grants no access, so like the account's database file it outlives a sign-out.
 
 function getStorageKey(accountId: string): string {
   return `recovery-token:${accountId}`;

@@ -4,8 +4,15 @@ import { describe, expect, it } from 'vitest';
 import { createRecoveryToken } from '../src/account/recovery';
 import { findUserByEmail } from '../src/auth/service';
 import { users, type UserRow } from '../src/db/schema';
+import { suspendUser } from '../src/moderation/suspensions';
 import { lockTable } from './faults/support';
-import { createTestEmail, createTestUser, startTestServer, TEST_PASSWORD } from './support';
+import {
+  createRequestSender,
+  createTestEmail,
+  createTestUser,
+  startTestServer,
+  TEST_PASSWORD,
+} from './support';
 
 const OTHER_PASSWORD = 'other-password';
 
@@ -26,11 +33,10 @@ function requestResetCode({ email, recoveryToken }: RecoveryRequest) {
   return server.request('POST', '/auth/password-reset', { email, recoveryToken });
 }
 
-async function resetPassword({ email, recoveryToken }: RecoveryRequest) {
+async function resetPassword({ email, recoveryToken, password = OTHER_PASSWORD }: RecoveryRequest) {
   await requestResetCode({ email, recoveryToken });
   const code = /\d{6}/.exec(server.mailer.getLastMail(email)?.text ?? '')?.[0];
-  const body = { email, code, password: OTHER_PASSWORD };
-  return server.request('POST', '/auth/password-reset/confirm', body);
+  return server.request('POST', '/auth/password-reset/confirm', { email, code, password });
 }
 
 async function createUserWithToken(overrides: Partial<UserRow> = {}) {
@@ -44,6 +50,14 @@ async function createUserWithToken(overrides: Partial<UserRow> = {}) {
 /** Leaves the database as a backup from before the account has it. */
 async function removeUserRow(userId: string) {
   await server.db.delete(users).where(eq(users.id, userId));
+}
+
+/** Leaves the account as a backup from before its password reset has it. */
+async function restorePassword({ id, passwordHash, passwordResetAt, tokenVersion }: UserRow) {
+  await server.db
+    .update(users)
+    .set({ passwordHash, passwordResetAt, tokenVersion })
+    .where(eq(users.id, id));
 }
 
 async function createLostUser(overrides: Partial<UserRow> = {}) {
@@ -158,7 +172,124 @@ describe('an account that a restore has lost', () => {
   });
 });
 
+describe.each([
+  ['the account', (user: UserRow) => removeUserRow(user.id)],
+  ['only the reset', restorePassword],
+])('a password reset, after a restore has lost %s', (_title, restoreBackup) => {
+  /** Returns the credentials from before and after the reset, and a sign-in with the old ones. */
+  async function signInWithOldPassword() {
+    const user = await createUserWithToken();
+    const { recoveryToken } = (await resetPassword(user)).body;
+    await restoreBackup(user);
+    return {
+      oldCredentials: { email: user.email, recoveryToken: user.recoveryToken },
+      newCredentials: { email: user.email, recoveryToken, password: OTHER_PASSWORD },
+      oldSession: (await signIn(user)).body,
+    };
+  }
+
+  it('accepts the new password', async () => {
+    const { newCredentials } = await signInWithOldPassword();
+
+    expect((await signIn(newCredentials)).status).toBe(200);
+  });
+
+  it('refuses the old password once the new token has been sent', async () => {
+    const { oldCredentials, newCredentials } = await signInWithOldPassword();
+
+    await signIn(newCredentials);
+
+    expect((await signIn(oldCredentials)).status).toBe(401);
+  });
+
+  it('revokes an access token of the old password', async () => {
+    const { newCredentials, oldSession } = await signInWithOldPassword();
+    const sendRequest = createRequestSender(server.url, oldSession.accessToken);
+
+    await signIn(newCredentials);
+
+    expect((await sendRequest('GET', '/me')).status).toBe(401);
+  });
+
+  it('revokes a refresh token of the old password', async () => {
+    const { newCredentials, oldSession } = await signInWithOldPassword();
+
+    await signIn(newCredentials);
+
+    expect((await server.request('POST', '/auth/refresh', oldSession)).status).toBe(401);
+  });
+
+  it('is repeated only once', async () => {
+    const { newCredentials } = await signInWithOldPassword();
+    const { refreshToken } = (await signIn(newCredentials)).body;
+
+    await signIn(newCredentials);
+
+    expect((await server.request('POST', '/auth/refresh', { refreshToken })).status).toBe(200);
+  });
+
+  it('does not replace the password of a later reset', async () => {
+    const { oldCredentials, newCredentials } = await signInWithOldPassword();
+    await resetPassword({ ...oldCredentials, password: 'latest-password' });
+
+    expect((await signIn(newCredentials)).status).toBe(401);
+  });
+
+  it('does not lift a suspension', async () => {
+    const { newCredentials, oldSession } = await signInWithOldPassword();
+    await suspendUser(server.db, oldSession.profile.id);
+
+    expect((await signIn(newCredentials)).status).toBe(403);
+  });
+
+  it('does not bring back the account once it is deleted', async () => {
+    const { oldCredentials, newCredentials } = await signInWithOldPassword();
+    await server.request('POST', '/auth/delete-account', {
+      email: oldCredentials.email,
+      password: TEST_PASSWORD,
+    });
+
+    expect((await signIn(newCredentials)).status).toBe(401);
+  });
+});
+
 describe('a recovery token', () => {
+  it.each([
+    ['a sign-in', signIn],
+    ['a request for a reset code', requestResetCode],
+  ])('does not re-create a deleted account at %s', async (_title, sendRequest) => {
+    const user = await createUserWithToken();
+    await user.request('DELETE', '/me', { password: TEST_PASSWORD });
+
+    await sendRequest(user);
+
+    expect(await findUserByEmail(server.db, user.email)).toBeUndefined();
+  });
+
+  it('does not set the password of another account that has its email', async () => {
+    const user = await createUserWithToken();
+    const { recoveryToken } = (await resetPassword(user)).body;
+    await removeUserRow(user.id);
+    await createTestUser(server, { email: user.email });
+
+    const response = await signIn({ email: user.email, recoveryToken, password: OTHER_PASSWORD });
+
+    expect(response.status).toBe(401);
+  });
+
+  it('keeps the time of its reset in the account that it re-creates', async () => {
+    const user = await createUserWithToken();
+    const firstReset = await resetPassword(user);
+    const secondReset = await resetPassword({ ...user, password: 'latest-password' });
+    await removeUserRow(user.id);
+    await signIn({ ...user, recoveryToken: secondReset.body.recoveryToken });
+
+    const { recoveryToken } = firstReset.body;
+    const response = await signIn({ ...user, recoveryToken, password: OTHER_PASSWORD });
+
+    expect(response.status).toBe(401);
+  });
+
   it('does not re-create a deleted account', async () => {
     const user = await createUserWithToken();
     await user.request('DELETE', '/me', { password: TEST_PASSWORD });

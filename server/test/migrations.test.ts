@@ -10,7 +10,7 @@ import { createRequestSender, createTestDatabase, startTestServer } from './supp
 import { syncChanges } from './support/sync';
 
 /** The last migration of each dump in `fixtures/`. */
-const DUMP_VERSIONS = ['0002', '0004', '0005'];
+const DUMP_VERSIONS = ['0002', '0004', '0005', '0006'];
 const CREDENTIALS = { email: 'alex@niblick.test', password: 'test-password' };
 
 async function restoreDump(version: string): Promise<string> {
@@ -117,4 +117,12 @@ describe('the account state in the dump of migration 0004', async () => {
 
     expect(response.body).toEqual({ isDeleted: true });
   });
+});
+
+it('keeps the time of the password reset in the dump of migration 0006', async () => {
+  const { server } = await createFixture('0006');
+
+  const user = await findUserByEmail(server.db, CREDENTIALS.email);
+
+  expect(user?.passwordResetAt).toBeInstanceOf(Date);
 });

@@ -3,13 +3,13 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import { requireUserRow } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
-import { passwordResets, sessions, users, type UserRow } from '../db/schema';
+import { passwordResets, users, type UserRow } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import type { Mail } from '../mail/mailer';
-import { disconnectUser } from '../realtime/publish';
 import { hashPassword, verifyPassword } from './hashing';
 import { findUserByEmail, generateRandomCode } from './service';
+import { revokeAllSessions } from './sessions';
 
 const CODE_TTL_MINUTES = 15;
 const MAX_ATTEMPT_COUNT = 5;
@@ -89,7 +89,11 @@ export async function resetPassword(
   return runTransaction(pool, async (tx) => {
     const updatedUsers = await tx
       .update(users)
-      .set({ passwordHash, tokenVersion: sql`${users.tokenVersion} + 1` })
+      .set({
+        passwordHash,
+        passwordResetAt: new Date(),
+        tokenVersion: sql`${users.tokenVersion} + 1`,
+      })
       .where(eq(users.id, user.id))
       .returning();
     const { rowCount } = await tx
@@ -99,8 +103,7 @@ export async function resetPassword(
       // A parallel request consumed the code first.
       throw createInvalidCodeError();
     }
-    await tx.delete(sessions).where(eq(sessions.userId, user.id));
-    await disconnectUser(tx, user.id);
+    await revokeAllSessions(tx, user.id);
     return requireUserRow(updatedUsers);
   });
 }

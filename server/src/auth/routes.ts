@@ -18,8 +18,8 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validateInput } from '../http/validation';
 import { signAccessToken } from './access-token';
+import { assertNotSuspended, getUserByCredentials, verifyCredentials } from './credentials';
 import { resetPassword, sendResetCode } from './password-reset';
-import { assertNotSuspended, completeCredentialAttempt, getUserByCredentials } from './service';
 import { createSession, revokeSession, rotateRefreshToken, type SessionGrant } from './sessions';
 
 export function createAuthRoutes(dependencies: Dependencies): Hono {
@@ -39,11 +39,7 @@ export function createAuthRoutes(dependencies: Dependencies): Hono {
   });
 
   routes.post('/auth/signin', validateInput('json', signInRequestSchema), async (c) => {
-    const request = c.req.valid('json');
-    await authRateLimiter.countCredentialAttempt(c, request.email);
-    await recoverAccount(dependencies, request);
-    const user = await completeCredentialAttempt(c, dependencies, request);
-    assertNotSuspended(user);
+    const user = await verifyCredentials(c, dependencies, c.req.valid('json'));
     return c.json(await createAuthResponse(await createSession(pool, user)));
   });
 

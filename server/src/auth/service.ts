@@ -4,17 +4,14 @@ import {
   FRIEND_ID_ALPHABET,
   FRIEND_ID_LENGTH,
   STARTING_POINTS,
-  type SignInRequest,
   type SignUpRequest,
 } from '@niblick/domain';
 import { eq } from 'drizzle-orm';
-import type { Context } from 'hono';
 
 import type { Database } from '../db/client';
 import { users, type UserRow } from '../db/schema';
-import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
-import { hashPassword, verifyPassword } from './hashing';
+import { hashPassword } from './hashing';
 
 const MAX_FRIEND_ID_ATTEMPTS = 5;
 
@@ -56,49 +53,4 @@ export async function insertUser(db: Database, newUser: NewUser): Promise<UserRo
 export async function createUser(db: Database, request: SignUpRequest): Promise<UserRow> {
   const { email, displayName, password } = request;
   return insertUser(db, { email, displayName, passwordHash: await hashPassword(password) });
-}
-
-export function assertNotSuspended(user: UserRow): void {
-  if (user.suspendedAt) {
-    throw new ApiError(403, 'account_suspended', 'This account has been suspended.');
-  }
-}
-
-/** Throws a 401 ApiError for wrong credentials. Call `countCredentialAttempt` first. */
-export async function completeCredentialAttempt(
-  c: Context,
-  { db, authRateLimiter }: Dependencies,
-  request: SignInRequest,
-): Promise<UserRow> {
-  const user = await findUserByEmail(db, request.email);
-  if (!user) {
-    // Takes as long as a verification, so the response time is the same for an unknown email.
-    await hashPassword(request.password);
-  }
-  if (!user || !(await verifyPassword(user.passwordHash, request.password))) {
-    throw new ApiError(401, 'invalid_credentials', 'That email or password isn’t right.');
-  }
-  await authRateLimiter.clearCredentialAttempts(c, user.email);
-  return user;
-}
-
-/** Throws an ApiError: 401 for wrong credentials, 429 above the limit. */
-export async function getUserByCredentials(
-  c: Context,
-  dependencies: Dependencies,
-  request: SignInRequest,
-): Promise<UserRow> {
-  await dependencies.authRateLimiter.countCredentialAttempt(c, request.email);
-  return completeCredentialAttempt(c, dependencies, request);
-}
-
-/** `getUserByCredentials` for a sign-in: it also throws a 403 ApiError for a suspension. */
-export async function verifyCredentials(
-  c: Context,
-  dependencies: Dependencies,
-  request: SignInRequest,
-): Promise<UserRow> {
-  const user = await getUserByCredentials(c, dependencies, request);
-  assertNotSuspended(user);
-  return user;
 }

@@ -6,6 +6,7 @@ import type { Pool } from 'pg';
 import { requireUserRow } from '../account/service';
 import { runTransaction, type Database } from '../db/client';
 import { refreshTokens, sessions, users, type UserRow } from '../db/schema';
+import { disconnectUser } from '../realtime/publish';
 import { computeSha256 } from './hashing';
 
 /** Long enough that a golfer is still signed in after the off-season. */
@@ -116,4 +117,10 @@ export async function revokeSession(db: Database, token: string): Promise<void> 
     .from(refreshTokens)
     .where(eq(refreshTokens.hash, computeSha256(token)));
   await db.delete(sessions).where(inArray(sessions.id, sessionIds));
+}
+
+/** Revokes every session of `userId`, and closes their sockets when `tx` commits. */
+export async function revokeAllSessions(tx: Database, userId: string): Promise<void> {
+  await tx.delete(sessions).where(eq(sessions.userId, userId));
+  await disconnectUser(tx, userId);
 }

@@ -2,7 +2,7 @@ import { signInRequestSchema, type SignInRequest } from '@niblick/domain';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 
-import { verifyCredentials } from '../auth/service';
+import { verifyCredentials } from '../auth/credentials';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { validateInput } from '../http/validation';

@@ -35,7 +35,7 @@ const resetCodeSchema = z
     `Enter the ${RESET_CODE_LENGTH} digits from the email`,
   );
 
-/** From an earlier AuthResponse. It re-creates the account if the database has lost it. */
+/** From an earlier AuthResponse. It recovers an account or a password that the database has lost. */
 const recoveryTokenSchema = z.string().max(2048).optional();
 
 export const signUpRequestSchema = z.object({

@@ -12,6 +12,8 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique(),
     passwordHash: text().notNull(),
+    /** Null until the first reset. After a restore, it shows which of two passwords is the newer. */
+    passwordResetAt: timestampColumn(),
     displayName: text().notNull(),
     friendId: text().notNull().unique('users_friend_id_unique'),
     /** Changes with each upload, so that an avatar URL can be cached indefinitely. */

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "password_reset_at" timestamp (3) with time zone;
