@@ -12,7 +12,7 @@ import {
   toSocialProfile,
 } from './profiles';
 import { deleteFollow, lockUserPair, publishRelationshipChange } from './relationships';
-import { isUserVisibleTo } from './visibility';
+import { isUserIdVisibleTo } from './visibility';
 
 export async function followProfile(
   { db, pool, pushGateway }: Dependencies,
@@ -57,19 +57,25 @@ export async function listFollows(
 ): Promise<Page<SocialProfile>> {
   const viewerColumn = direction === 'following' ? follows.followerId : follows.followeeId;
   const profileColumn = direction === 'following' ? follows.followeeId : follows.followerId;
-  const rows = await db
-    .select({ ...getSocialProfileColumns(viewerId), followedAt: follows.createdAt })
+  // With the join inside the limit, PostgreSQL would join and sort the whole list for each page.
+  const pageFollows = db
+    .select({ profileId: profileColumn, createdAt: follows.createdAt })
     .from(follows)
-    .innerJoin(users, eq(users.id, profileColumn))
     .where(
       and(
         eq(viewerColumn, viewerId),
         isBeforeCursor(follows.createdAt, profileColumn, cursor),
-        isUserVisibleTo(viewerId),
+        isUserIdVisibleTo(profileColumn, viewerId),
       ),
     )
     .orderBy(desc(follows.createdAt), desc(profileColumn))
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .as('page_follows');
+  const rows = await db
+    .select({ ...getSocialProfileColumns(viewerId), followedAt: pageFollows.createdAt })
+    .from(pageFollows)
+    .innerJoin(users, eq(users.id, pageFollows.profileId))
+    .orderBy(desc(pageFollows.createdAt), desc(pageFollows.profileId));
   const page = createPage(rows, limit, ({ followedAt, id }) => ({ time: followedAt, id }));
   return { ...page, items: page.items.map(toSocialProfile) };
 }

@@ -36,13 +36,11 @@ export async function getBoard(
 
 /** Returns a subquery for the number of posts that `viewerId` sees on the outer query's record. */
 export function getPostCountColumn(viewerId: string): SQL<number> {
-  const isAuthor = eq(users.id, boardPosts.authorId);
   const isCounted = and(
     eq(boardPosts.recordId, records.id),
     isPostVisibleTo(viewerId, records.ownerId),
   );
-  return sql`(select count(*) from ${boardPosts} join ${users} on ${isAuthor}
-    where ${isCounted})`.mapWith(Number);
+  return sql`(select count(*) from ${boardPosts} where ${isCounted})`.mapWith(Number);
 }
 
 async function findPosts(
@@ -51,13 +49,22 @@ async function findPosts(
   condition: SQL | undefined,
   limit: number,
 ): Promise<BoardPost[]> {
-  const rows = await db
-    .select({ post: boardPosts, author: profileSummaryColumns })
+  // With the join inside the limit, PostgreSQL would join and sort the whole board for each page.
+  const posts = db
+    .select()
     .from(boardPosts)
-    .innerJoin(users, eq(users.id, boardPosts.authorId))
     .where(and(eq(boardPosts.recordId, record.id), condition, isPostVisibleTo(viewerId, ownerId)))
     .orderBy(desc(boardPosts.createdAt), desc(boardPosts.id))
-    .limit(limit);
+    .limit(limit)
+    .as('posts');
+  const rows = await db
+    .select({
+      post: { id: posts.id, text: posts.text, createdAt: posts.createdAt },
+      author: profileSummaryColumns,
+    })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .orderBy(desc(posts.createdAt), desc(posts.id));
   return rows.map(({ post, author }) => ({
     id: post.id,
     author: toProfileSummary(author),

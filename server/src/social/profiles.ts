@@ -6,7 +6,7 @@ import { requireUserRow } from '../account/service';
 import { defineStatement, type Database } from '../db/client';
 import { users, type UserRow } from '../db/schema';
 import { requireFound } from '../http/errors';
-import { hasFollow, isUserVisibleTo, type UserId } from './visibility';
+import { getHasFollowColumn, isUserVisibleTo, type UserId } from './visibility';
 
 export const profileSummaryColumns = {
   id: users.id,
@@ -21,8 +21,8 @@ type SocialProfileColumns = typeof profileSummaryColumns & Record<keyof Relation
 export function getSocialProfileColumns(viewerId: UserId): SocialProfileColumns {
   return {
     ...profileSummaryColumns,
-    isFollowing: hasFollow(viewerId, users.id),
-    isFollower: hasFollow(users.id, viewerId),
+    isFollowing: getHasFollowColumn(viewerId, users.id),
+    isFollower: getHasFollowColumn(users.id, viewerId),
   };
 }
 

@@ -8,11 +8,18 @@ import { blocks, boardPosts, follows, records, users } from '../db/schema';
 /** A value, a column, or the placeholder of a prepared statement. */
 export type UserId = string | SQLWrapper;
 
-export function hasFollow(followerId: UserId, followeeId: UserId): SQL<boolean> {
-  return exists(sql`(select 1 from ${follows}
-    where ${follows.followerId} = ${followerId} and ${follows.followeeId} = ${followeeId})`).mapWith(
-    Boolean,
-  );
+function selectFollow(followerId: UserId, followeeId: UserId): SQL {
+  return sql`(select true from ${follows}
+    where ${follows.followerId} = ${followerId} and ${follows.followeeId} = ${followeeId})`;
+}
+
+export function hasFollow(followerId: UserId, followeeId: UserId): SQL {
+  return exists(selectFollow(followerId, followeeId));
+}
+
+/** `hasFollow` for a select list, where PostgreSQL may read all of a user's follows for EXISTS. */
+export function getHasFollowColumn(followerId: UserId, followeeId: UserId): SQL<boolean> {
+  return sql`coalesce(${selectFollow(followerId, followeeId)}, false)`.mapWith(Boolean);
 }
 
 /** PostgreSQL reads the subquery of NOT IN once, where NOT EXISTS would search it for each row. */
@@ -47,9 +54,11 @@ export function isBoardVisibleTo(viewerId: string): SQL {
 
 /**
  * Applies within a visible board. Nobody sees a post that the board's owner cannot see and remove.
- * The query must join the post's author as `users`.
+ * A count applies this to every post, so each subquery is one that PostgreSQL reads once.
  */
 export function isPostVisibleTo(viewerId: string, ownerId: UserId): SQL {
+  const { authorId } = boardPosts;
   return sql`(not ${boardPosts.hidden}
-    and ${isUserVisibleTo(viewerId)} and ${isUserVisibleTo(ownerId)})`;
+    and ${hasNoBlock(authorId, viewerId)} and ${hasNoBlock(authorId, ownerId)}
+    and ${authorId} not in (select ${users.id} from ${users} where ${users.suspendedAt} is not null))`;
 }

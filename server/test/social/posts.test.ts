@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { boardPosts } from '../../src/db/schema';
+import { suspendUser } from '../../src/moderation/suspensions';
 import {
   createPendingRound,
   createSharedRound,
@@ -83,6 +84,17 @@ describe('a message board', () => {
     await postComment(author, round.id);
 
     await viewer.request('PUT', `/blocks/${author.id}`);
+
+    const response = await viewer.request('GET', `${path}/posts`);
+    expect(response.body).toEqual({ items: [], nextCursor: null, postCount: 0 });
+  });
+
+  it('neither lists nor counts the posts of a suspended user', async () => {
+    const { viewer, round, path } = await createSharedRound(server);
+    const author = await createTestUser(server);
+    await postComment(author, round.id);
+
+    await suspendUser(server.db, author.id);
 
     const response = await viewer.request('GET', `${path}/posts`);
     expect(response.body).toEqual({ items: [], nextCursor: null, postCount: 0 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { suspendUser } from '../../src/moderation/suspensions';
 import {
   connectSocket,
   createApprovedRound,
@@ -90,6 +91,18 @@ describe('following', () => {
     const profiles = await fetchAllPages(alex, '/follows');
 
     expect(profiles.map((profile) => profile.displayName)).toEqual(['C', 'B', 'A']);
+  });
+
+  it('fills a page past a suspended user', async () => {
+    const { alex, robin } = await createStrangers();
+    const suspendedUser = await createTestUser(server);
+    await alex.request('PUT', `/follows/${robin.id}`);
+    await alex.request('PUT', `/follows/${suspendedUser.id}`);
+    await suspendUser(server.db, suspendedUser.id);
+
+    const response = await alex.request('GET', '/follows?limit=1');
+
+    expect(response.body).toMatchObject({ items: [{ id: robin.id }], nextCursor: null });
   });
 });
 
