@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { RING_EVENT } from '@/test/calls';
 import { buildErrorResponse } from '@/test/fake-server';
-import { FakeVideoView } from '@/test/fake-video';
+import { FakeVideoPlayer, FakeVideoView } from '@/test/fake-video';
 import { renderGuide } from '@/test/guides';
 import { pressButton } from '@/test/interactions';
 import { navigateTo } from '@/test/render-app';
@@ -68,8 +68,11 @@ describe('in the background', () => {
     return { player, view: FakeVideoView.mountedViews[0] };
   }
 
+  /** Runs no timer, as on Android in the background. Only the player reports its position. */
   async function advanceTime(durationMs: number) {
-    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    const [player] = FakeVideoPlayer.instances;
+    jest.setSystemTime(Date.now() + durationMs);
+    await act(async () => player.emitTime(player.currentTime + durationMs / 1000));
   }
 
   afterEach(async () => {
@@ -77,12 +80,12 @@ describe('in the background', () => {
     await act(async () => focusManager.setFocused(undefined));
   });
 
-  it('pauses without Picture in Picture, on iOS only', async () => {
+  it('pauses without Picture in Picture', async () => {
     const { player } = await renderGuideInBackground();
 
     await advanceTime(2000);
 
-    expect(player.playing).toBe(Platform.select({ ios: false, android: true }));
+    expect(player.playing).toBe(false);
   });
 
   it('keeps playing when Picture in Picture starts late', async () => {
@@ -95,12 +98,21 @@ describe('in the background', () => {
     expect(player.playing).toBe(true);
   });
 
-  it('pauses on iOS after Picture in Picture closes', async () => {
+  it('pauses after Picture in Picture closes', async () => {
     const { player, view } = await renderGuideInBackground();
     await act(() => view.startPictureInPicture());
     await advanceTime(2000);
 
     await act(() => view.stopPictureInPicture());
+    await advanceTime(2000);
+
+    expect(player.playing).toBe(false);
+  });
+
+  it('keeps playing in full screen on Android, where that is another activity', async () => {
+    const { player, view } = await renderGuideInBackground();
+
+    await act(() => view.enterFullscreen());
     await advanceTime(2000);
 
     expect(player.playing).toBe(Platform.select({ ios: false, android: true }));

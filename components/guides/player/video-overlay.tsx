@@ -26,7 +26,10 @@ export function VideoOverlay(): ReactElement | null {
   const [isFullscreen, setIsFullscreen] = useState(false);
   const [isPictureInPicture, setIsPictureInPicture] = useState(false);
   const isPlaying = status === 'playing' || status === 'buffering';
-  usePauseInBackground(player, isPlaying && !isPictureInPicture);
+  // Android's full screen is another activity, which puts the app in the background and pauses the
+  // player by itself when the phone locks.
+  const isInOtherActivity = isFullscreen && Platform.OS === 'android';
+  usePauseInBackground(player, isPlaying && !isPictureInPicture && !isInOtherActivity);
 
   // Releasing the player does not close the system's windows, which would cover an incoming call.
   useEffect(() => {
