@@ -1,6 +1,9 @@
 // Test rounds are booked in UTC. Worker processes inherit this variable.
 process.env.TZ = 'UTC';
 
+/** Where each test file's clock starts. Midday, so that the date cannot change while it runs. */
+export const START_TIME_MS = Date.parse('2027-01-10T12:00:00.000Z');
+
 /** Prefixes of the packages that are published as ES modules, JSX or Flow. */
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -25,8 +28,7 @@ function createProject(platform) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
-    // START_TIMESTAMP of test/test-clock.ts. Fake timers would otherwise start at the real time.
-    fakeTimers: { now: Date.parse('2027-01-10T12:00:00.000Z') },
+    fakeTimers: { now: START_TIME_MS },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
