@@ -1,13 +1,15 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { MIGRATIONS } from '@/lib/db/migrations';
 import type { SqlConnection } from '@/lib/device/database-files';
 
+const MAX_CONCURRENT_READ_COUNT = 8;
+
 export type Database = SqliteRemoteDatabase;
 export type RowRange = { limit: number; offset: number };
 
-/** One connection, used by one operation at a time, so that a read never sees an open transaction. */
+/** One connection. Operations start in order; reads overlap each other, but never a transaction. */
 export type LocalDatabase = {
   read<Result>(operation: (db: Database) => Promise<Result>): Promise<Result>;
   /** Runs `operation` in a transaction. */
@@ -59,7 +61,11 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
     throw error;
   }
 
-  const mutex = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
+  function runAlone<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return semaphore.runExclusive(operation, { weight: MAX_CONCURRENT_READ_COUNT });
+  }
+
   const db = drizzle(
     async (sql, parameters) => ({ rows: await connection.query(sql, parameters) }),
     // The driver reads `casing` only from its third parameter, which follows the batch callback.
@@ -67,8 +73,8 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
     { casing: 'snake_case' },
   );
   return {
-    read: (operation) => mutex.runExclusive(() => operation(db)),
-    write: (operation) => mutex.runExclusive(() => runTransaction(connection, () => operation(db))),
-    close: () => mutex.runExclusive(() => connection.close()),
+    read: (operation) => semaphore.runExclusive(() => operation(db)),
+    write: (operation) => runAlone(() => runTransaction(connection, () => operation(db))),
+    close: () => runAlone(() => connection.close()),
   };
 }

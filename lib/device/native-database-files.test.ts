@@ -29,6 +29,15 @@ it('prepares a repeated query once', async () => {
   expect(mockPrepareAsync).toHaveBeenCalledTimes(1);
 });
 
+it('finalizes the second statement of two concurrent queries with the same SQL', async () => {
+  mockStatement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [] });
+  const connection = await nativeDatabaseFiles.open('a.db');
+
+  await Promise.all([connection.query('SELECT ?', [1]), connection.query('SELECT ?', [2])]);
+
+  expect(mockStatement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
 it('finalizes a batch statement', async () => {
   mockStatement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [] });
   const connection = await nativeDatabaseFiles.open('a.db');

@@ -17,7 +17,8 @@ async function openConnection(fileName: string): Promise<SqlConnection> {
     try {
       const result = await statement.executeForRawResultAsync(parameters);
       const rows = await result.getAllAsync();
-      isReusable = parameters.length <= MAX_CACHED_PARAMETER_COUNT;
+      // A concurrent query with the same SQL may have cached its own statement meanwhile.
+      isReusable = parameters.length <= MAX_CACHED_PARAMETER_COUNT && !idleStatementsBySql.has(sql);
       return rows;
     } finally {
       if (isReusable) idleStatementsBySql.set(sql, statement);

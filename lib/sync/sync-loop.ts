@@ -31,8 +31,8 @@ export type SyncLoop = {
 };
 
 async function readStoredStatus(db: Database): Promise<StoredSyncStatus> {
-  const { lastSyncedAt } = await getSyncState(db);
-  return { ...(await countOutboxEntries(db)), lastSyncedAt };
+  const [{ lastSyncedAt }, counts] = await Promise.all([getSyncState(db), countOutboxEntries(db)]);
+  return { ...counts, lastSyncedAt };
 }
 
 /** Syncs shortly after each edit, one attempt at a time, and retries a failure with backoff. */
