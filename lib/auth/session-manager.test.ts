@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
+import { buildChanges, buildRound } from '@niblick/domain/test/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
@@ -8,6 +9,7 @@ import { createPublicApiClient } from '@/lib/api/api-client';
 import { findRecoveryToken } from '@/lib/auth/recovery-tokens';
 import { createSessionManager } from '@/lib/auth/session-manager';
 import { loadCredentials } from '@/lib/auth/stored-credentials';
+import { getRecordQueryKey } from '@/lib/data/local-query-cache';
 import { openUnsentTextStore } from '@/lib/data/unsent-text-store';
 import { addClub } from '@/lib/db/club-edits';
 import { listClubs } from '@/lib/db/club-queries';
@@ -37,6 +39,18 @@ async function signIn(credentials = server.createAccount()) {
 function getUploadedChanges() {
   return server.getRequests('POST /sync').flatMap((request) => request.body.changes);
 }
+
+it('has read the next round for Home when a restored session opens', async () => {
+  const round = buildRound({ teeTime: '2027-06-13T09:00:00.000Z' });
+  const { records } = await signIn();
+  await records.applyEdit(async () => buildChanges({ rounds: [round] }));
+  await sessionManager.closeSession();
+
+  await sessionManager.restoreSession();
+
+  const { queryClient } = sessionManager.state.getState().session;
+  expect(queryClient.getQueryData(getRecordQueryKey(round.id))).toMatchObject({ id: round.id });
+});
 
 describe('when the access token has expired', () => {
   async function signInWithExpiredToken() {

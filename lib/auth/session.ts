@@ -9,6 +9,7 @@ import {
   type TokenListeners,
   type TokenManager,
 } from '@/lib/auth/token-manager';
+import { prefetchHomeQueries } from '@/lib/data/home';
 import { updateLocalQueries } from '@/lib/data/local-query-cache';
 import { setCachedPoints } from '@/lib/data/profile-cache';
 import { invalidateServerQueries, openQueryCache, type QueryCache } from '@/lib/data/query-cache';
@@ -53,17 +54,20 @@ export async function openSession({
   tokenListeners,
 }: SessionOptions): Promise<Session> {
   const { profile } = credentials;
-  const database = await openLocalDatabase(
-    await databaseFiles.open(getDatabaseFileName(profile.id)),
-  );
+  const [database, { queryClient, eraseQueryCache }, unsentText] = await Promise.all([
+    databaseFiles.open(getDatabaseFileName(profile.id)).then(openLocalDatabase),
+    openQueryCache(profile.id),
+    openUnsentTextStore(profile.id),
+  ]);
   const records = createRecordStore(database);
-  const { queryClient, eraseQueryCache } = await openQueryCache(profile.id);
-  const unsentText = await openUnsentTextStore(profile.id);
 
   const reachability = createStore(() => ({ isServerReachable: true }));
   const tokens = createTokenManager(publicApi, credentials, tokenListeners);
   const api = createAuthorizedApiClient(publicApi, tokens, handleRequestEnd);
-  const sync = await createSyncLoop(records, sendSyncRequest);
+  const [sync] = await Promise.all([
+    createSyncLoop(records, sendSyncRequest),
+    prefetchHomeQueries({ records, queryClient }),
+  ]);
 
   async function sendSyncRequest(request: SyncRequest): Promise<SyncResponse> {
     const response = await api.post<SyncResponse>('/sync', request);

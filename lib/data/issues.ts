@@ -1,7 +1,7 @@
 import type { Issue } from '@niblick/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useLiveQuery, useRecordQuery } from '@/lib/data/local-queries';
+import { type LiveQueryOptions, useLiveQuery, useRecordQuery } from '@/lib/data/local-queries';
 import {
   findIssue,
   findIssueSourceRound,
@@ -32,12 +32,14 @@ export function useIssues(): UseQueryResult<IssueSummary[]> {
   });
 }
 
+export const ACTIVE_ISSUES_QUERY: LiveQueryOptions<IssueSummary[]> = {
+  key: ['active-issues'],
+  sources: ['issue', 'practice'],
+  read: listActiveIssueSummaries,
+};
+
 export function useActiveIssues(): UseQueryResult<IssueSummary[]> {
-  return useLiveQuery({
-    key: ['active-issues'],
-    sources: ['issue', 'practice'],
-    read: listActiveIssueSummaries,
-  });
+  return useLiveQuery(ACTIVE_ISSUES_QUERY);
 }
 
 export function useRoundIssues(roundId: string): UseQueryResult<IssueSummary[]> {

@@ -1,4 +1,5 @@
 import {
+  type FetchQueryOptions,
   type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
@@ -8,14 +9,16 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import type { Session } from '@/lib/auth/session';
 import { useSession } from '@/lib/auth/session-context';
 import { getRecordQueryKey, LOCAL_QUERY_KEY, type QuerySource } from '@/lib/data/local-query-cache';
 import type { Database, RowRange } from '@/lib/db/local-database';
+import type { RecordStore } from '@/lib/db/record-store';
 import { useIsScreenActive } from '@/lib/navigation/screen-activity';
 
 const PAGE_SIZE = 60;
 
-type LiveQueryOptions<Data> = {
+export type LiveQueryOptions<Data> = {
   key: unknown[];
   sources: QuerySource[];
   read: (db: Database) => Promise<Data>;
@@ -34,21 +37,34 @@ export type LiveList<Item> = Pick<
   'data' | 'isError' | 'refetch'
 > & { loadMore: () => Promise<void> };
 
-/** Reads SQLite, and again when one of `sources` has changed and the screen is active. */
-export function useLiveQuery<Data>({
-  key,
-  sources,
-  read,
-  keepsPreviousData = false,
-}: LiveQueryOptions<Data>): UseQueryResult<Data> {
-  const { records } = useSession();
-  return useQuery({
+export type LocalQueryContext = Pick<Session, 'records' | 'queryClient'>;
+
+function getFetchOptions<Data>(
+  records: RecordStore,
+  { key, sources, read }: LiveQueryOptions<Data>,
+): FetchQueryOptions<Data> {
+  return {
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: () => records.read(read),
     meta: { sources },
+  };
+}
+
+/** Reads SQLite, and again when one of `sources` has changed and the screen is active. */
+export function useLiveQuery<Data>(options: LiveQueryOptions<Data>): UseQueryResult<Data> {
+  return useQuery({
+    ...getFetchOptions(useSession().records, options),
     subscribed: useIsScreenActive(),
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
+}
+
+/** Caches and returns the data of `useLiveQuery(options)`, or undefined if the read fails. */
+export function prefetchLiveQuery<Data>(
+  { records, queryClient }: LocalQueryContext,
+  options: LiveQueryOptions<Data>,
+): Promise<Data | undefined> {
+  return queryClient.fetchQuery(getFetchOptions(records, options)).catch(() => undefined);
 }
 
 function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {
@@ -78,16 +94,30 @@ export function useLiveList<Item>({ key, sources, read }: LiveListOptions<Item>)
   return { data, isError, refetch, loadMore };
 }
 
+type FindRecord<Entity> = (db: Database, recordId: string) => Promise<Entity | null>;
+
 /** One record, which is never stale. The data is null when `recordId` is null or was deleted. */
 export function useRecordQuery<Entity>(
   recordId: string | null,
-  findRecord: (db: Database, recordId: string) => Promise<Entity | null>,
+  findRecord: FindRecord<Entity>,
 ): UseQueryResult<Entity | null> {
   const { records } = useSession();
   return useQuery({
     queryKey: getRecordQueryKey(recordId),
     queryFn: () => (recordId === null ? null : records.read((db) => findRecord(db, recordId))),
     subscribed: useIsScreenActive(),
+  });
+}
+
+/** Caches the data of `useRecordQuery(recordId, findRecord)`. Never rejects. */
+export function prefetchRecordQuery<Entity>(
+  { records, queryClient }: LocalQueryContext,
+  recordId: string,
+  findRecord: FindRecord<Entity>,
+): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: getRecordQueryKey(recordId),
+    queryFn: () => records.read((db) => findRecord(db, recordId)),
   });
 }
 

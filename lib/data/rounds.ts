@@ -16,6 +16,7 @@ import { useCallback } from 'react';
 import { useSession } from '@/lib/auth/session-context';
 import {
   type LiveList,
+  type LiveQueryOptions,
   useLiveList,
   useLiveQuery,
   useRecordQuery,
@@ -51,12 +52,14 @@ export function useRound(roundId: string | null): UseQueryResult<Round | null> {
   return useRecordQuery(roundId, findRound);
 }
 
+export const UNFINISHED_ROUNDS_QUERY: LiveQueryOptions<RoundSummary[]> = {
+  key: ['unfinished-rounds'],
+  sources: ['round'],
+  read: listUnfinishedRoundSummaries,
+};
+
 export function useUnfinishedRounds(): UseQueryResult<RoundSummary[]> {
-  return useLiveQuery({
-    key: ['unfinished-rounds'],
-    sources: ['round'],
-    read: listUnfinishedRoundSummaries,
-  });
+  return useLiveQuery(UNFINISHED_ROUNDS_QUERY);
 }
 
 export function usePlayedRounds(): LiveList<RoundSummary> {
@@ -67,15 +70,17 @@ export function usePlayedRounds(): LiveList<RoundSummary> {
   });
 }
 
+export const LAST_PLAYED_ROUND_QUERY: LiveQueryOptions<RoundSummary | null> = {
+  key: ['last-played-round'],
+  sources: ['played_round'],
+  read: async (db) => {
+    const [round] = await listPlayedRoundSummaries(db, { limit: 1, offset: 0 });
+    return round ?? null;
+  },
+};
+
 export function useLastPlayedRound(): UseQueryResult<RoundSummary | null> {
-  return useLiveQuery({
-    key: ['last-played-round'],
-    sources: ['played_round'],
-    read: async (db) => {
-      const [round] = await listPlayedRoundSummaries(db, { limit: 1, offset: 0 });
-      return round ?? null;
-    },
-  });
+  return useLiveQuery(LAST_PLAYED_ROUND_QUERY);
 }
 
 export function useClubRounds(clubId: string): LiveList<RoundSummary> {
@@ -97,33 +102,38 @@ export function useRoundsBetween(
   });
 }
 
+export const SCORING_OVERVIEW_QUERY: LiveQueryOptions<ScoringOverview> = {
+  key: ['scoring-overview'],
+  sources: ['played_round'],
+  read: async (db) => {
+    const [recentRounds, podiumRounds, playedRoundCount] = await Promise.all([
+      listLastCompleteRounds(db, TREND_ROUND_COUNT),
+      listPodiumRounds(db),
+      countPlayedRounds(db),
+    ]);
+    const olderPodiumRounds = podiumRounds.filter(
+      ({ id }) => !recentRounds.some((round) => round.id === id),
+    );
+    return {
+      stats: calculateScoringStats([...olderPodiumRounds, ...recentRounds]),
+      trendPoints: getTrendPoints(recentRounds),
+      podiumRounds,
+      playedRoundCount,
+    };
+  },
+};
+
 export function useScoringOverview(): UseQueryResult<ScoringOverview> {
-  return useLiveQuery({
-    key: ['scoring-overview'],
-    sources: ['played_round'],
-    read: async (db) => {
-      const recentRounds = await listLastCompleteRounds(db, TREND_ROUND_COUNT);
-      const podiumRounds = await listPodiumRounds(db);
-      const olderPodiumRounds = podiumRounds.filter(
-        ({ id }) => !recentRounds.some((round) => round.id === id),
-      );
-      return {
-        stats: calculateScoringStats([...olderPodiumRounds, ...recentRounds]),
-        trendPoints: getTrendPoints(recentRounds),
-        podiumRounds,
-        playedRoundCount: await countPlayedRounds(db),
-      };
-    },
-  });
+  return useLiveQuery(SCORING_OVERVIEW_QUERY);
 }
 
 export function useBookingDefaults(): UseQueryResult<BookingDefaults> {
   return useSnapshotQuery(['booking-defaults'], async (db) => {
-    const latestRound = await findLatestRound(db);
-    return {
-      courseNames: await listCourseNames(db),
-      packing: createPackingList(latestRound?.packing ?? null),
-    };
+    const [latestRound, courseNames] = await Promise.all([
+      findLatestRound(db),
+      listCourseNames(db),
+    ]);
+    return { courseNames, packing: createPackingList(latestRound?.packing ?? null) };
   });
 }
 
