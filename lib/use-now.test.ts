@@ -5,7 +5,10 @@ import { useNow } from '@/lib/use-now';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-06-12T23:59:30') }));
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  focusManager.setFocused(undefined);
+});
 
 it('updates at midnight', () => {
   const { result } = renderHook(useNow);
@@ -22,4 +25,13 @@ it('updates when the app returns to the foreground', () => {
   act(() => focusManager.onFocus());
 
   expect(result.current).toEqual(new Date('2027-06-14T07:15:00'));
+});
+
+it('does not update when the app leaves the foreground', () => {
+  const { result } = renderHook(useNow);
+  jest.setSystemTime(new Date('2027-06-12T23:59:45'));
+
+  act(() => focusManager.setFocused(false));
+
+  expect(result.current).toEqual(new Date('2027-06-12T23:59:30'));
 });

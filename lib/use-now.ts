@@ -12,7 +12,11 @@ export function useNow(): Date {
     return () => clearTimeout(timer);
   }, [now]);
 
-  useEffect(() => focusManager.subscribe(() => setNow(new Date())), []);
+  useEffect(() => {
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) setNow(new Date());
+    });
+  }, []);
 
   return now;
 }
