@@ -1,10 +1,20 @@
-import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { StackHeader } from '@/components/ui/stack-header';
 import { UnavailableState } from '@/components/ui/unavailable-state';
+
+/** A local read usually ends sooner, while its screen is still sliding in. */
+const SKELETON_DELAY_MS = 200;
 
 type QueryStatus = { data: unknown; isError: boolean; refetch: () => Promise<unknown> };
 
@@ -24,11 +34,19 @@ export function QueryFallback({
 
 type LoadingScreenProps = { title: string; Skeleton?: ComponentType };
 
-/** Memoized and without a scroll view, because it is replaced within a few frames. */
+/** Empty for SKELETON_DELAY_MS, because mounting a skeleton would delay the data that replaces it. */
 const LoadingScreen = memo(function LoadingScreen({
   title,
   Skeleton = SkeletonList,
-}: LoadingScreenProps): ReactElement {
+}: LoadingScreenProps): ReactElement | null {
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isSlow) return null;
   return (
     <Screen header={<StackHeader title={title} />} scroll={false}>
       <Skeleton />
