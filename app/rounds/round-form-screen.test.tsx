@@ -32,6 +32,15 @@ async function openEditForm(round: Round, otherRounds: Round[] = []) {
   await navigateTo('RoundForm', { mode: 'edit', roundId: round.id });
 }
 
+it('does not show a new round as deleted while its defaults load', async () => {
+  const { services } = await renderApp();
+  services.databaseFiles.areQueriesHanging = true;
+
+  await navigateTo('RoundForm', { mode: 'book' });
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+});
+
 it('asks for the course', async () => {
   await openNewForm('book');
 

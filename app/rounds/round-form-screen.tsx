@@ -61,9 +61,9 @@ export function RoundFormScreen({
     );
   }
   if (!defaults || !round) {
-    return (
-      <RecordFallbackScreen title={title} subject="round" queries={[roundQuery, defaultsQuery]} />
-    );
+    // The data of `roundQuery` is null for a new round, which the fallback would show as deleted.
+    const queries = params.mode === 'edit' ? [roundQuery, defaultsQuery] : [defaultsQuery];
+    return <RecordFallbackScreen title={title} subject="round" queries={queries} />;
   }
   if (isPlayed(round)) {
     return (

@@ -7,6 +7,8 @@ export class FakeDatabaseFiles implements DatabaseFiles {
   readonly databasesByFileName = new Map<string, Database>();
   /** While true, every COMMIT fails. */
   isDiskFull = false;
+  /** While true, a new query never ends. */
+  areQueriesHanging = false;
 
   async open(fileName: string): Promise<SqlConnection> {
     const sqlJs = await initSqlJs();
@@ -32,6 +34,7 @@ export class FakeDatabaseFiles implements DatabaseFiles {
       },
       query: async (sql, parameters) => {
         assertOpen();
+        if (this.areQueriesHanging) await new Promise(() => undefined);
         return database.exec(sql, parameters)[0]?.values ?? [];
       },
       close: async () => {
