@@ -21,18 +21,21 @@ export function NewRoundMenu(): ReactElement {
             label: 'Book a round',
             description: 'Count down the days and pack for it',
             icon: 'calendar',
+            immediate: true,
             onPress: () => navigation.navigate('RoundForm', { mode: 'book' }),
           },
           {
             label: 'Play now',
             description: 'Go straight to the scorecard',
             icon: 'flag-triangle-right',
+            immediate: true,
             onPress: () => navigation.navigate('RoundForm', { mode: 'play' }),
           },
           {
             label: 'Log a past round',
             description: 'Copy in a card you’ve already played',
             icon: 'notebook-text',
+            immediate: true,
             onPress: () => navigation.navigate('RoundForm', { mode: 'past' }),
           },
         ]}

@@ -10,6 +10,8 @@ export type SheetAction = {
   description?: string;
   icon?: IconName;
   destructive?: boolean;
+  /** Runs `onPress` while the sheet closes. It must not open a modal, a dialog or a system picker. */
+  immediate?: boolean;
   onPress: () => void;
 };
 
@@ -23,8 +25,8 @@ type ActionSheetProps = {
 };
 
 /**
- * A Sheet of actions. The chosen action runs after the sheet has closed, so it may open another
- * modal. Keep the component mounted and toggle `visible`.
+ * A Sheet of actions. By default the chosen action runs after the sheet has closed, so it may open
+ * another modal. Keep the component mounted and toggle `visible`.
  */
 export function ActionSheet({
   visible,
@@ -36,8 +38,9 @@ export function ActionSheet({
   const selectedActionRef = useRef<SheetAction | null>(null);
 
   function handleSelect(action: SheetAction): void {
-    selectedActionRef.current = action;
     onClose();
+    if (action.immediate) action.onPress();
+    else selectedActionRef.current = action;
   }
 
   function handleClosed(): void {
