@@ -277,6 +277,13 @@ describe('a recovery token', () => {
     expect(response.status).toBe(401);
   });
 
+  it('does not undo a later reset when the clock has gone back between the two', async () => {
+    const user = await createUserWithToken({ passwordResetAt: new Date(Date.now() + 60_000) });
+    await resetPassword(user);
+
+    expect((await signIn(user)).status).toBe(401);
+  });
+
   it('keeps the time of its reset in the account that it re-creates', async () => {
     const user = await createUserWithToken();
     const firstReset = await resetPassword(user);

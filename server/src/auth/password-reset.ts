@@ -91,7 +91,8 @@ export async function resetPassword(
       .update(users)
       .set({
         passwordHash,
-        passwordResetAt: new Date(),
+        // The time must increase on any clock, or an older recovery token would undo this reset.
+        passwordResetAt: sql`greatest(now(), ${users.passwordResetAt} + interval '1 millisecond')`,
         tokenVersion: sql`${users.tokenVersion} + 1`,
       })
       .where(eq(users.id, user.id))
