@@ -132,6 +132,18 @@ describe('mini player', () => {
     expect(screen.getByText('0:24 of 0:48')).toBeOnTheScreen();
   });
 
+  it('does not render again within the same second', async () => {
+    const { player } = await renderGuide();
+    await pressButton('Back');
+    act(() => player.emitTime(24));
+    const previousProps = screen.getByLabelText('Mini player').props;
+
+    act(() => player.emitTime(24.75));
+
+    // A render gives the element a new props object.
+    expect(screen.getByLabelText('Mini player').props).toBe(previousProps);
+  });
+
   it('pauses the video', async () => {
     const { player } = await renderGuide();
     await pressButton('Back');

@@ -52,6 +52,16 @@ export function usePlaybackField<Field extends keyof Playback>(
   return useStore(useGuidePlayer().state, ({ playback }) => playback?.[field]);
 }
 
+/**
+ * The position in whole seconds. Each render that it causes restarts every deferred render in the
+ * app, and on a slow phone four a second would keep a screen's lower sections from appearing.
+ */
+export function useElapsedSeconds(): number {
+  return useStore(useGuidePlayer().state, ({ playback }) =>
+    Math.floor(playback?.positionSeconds ?? 0),
+  );
+}
+
 /** A guide that is not in the player is `idle` or `offline`. */
 export function usePlaybackStatus(guideId: string | undefined): PlaybackStatus {
   const isOffline = useIsOffline();

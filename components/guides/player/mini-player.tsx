@@ -10,7 +10,12 @@ import { IconButton } from '@/components/ui/icon-button';
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { formatVideoProgress } from '@/lib/format/guide';
 import type { PlaybackStatus } from '@/lib/guides/playback';
-import { useGuidePlayer, usePlaybackField, usePlaybackStatus } from '@/lib/guides/player-context';
+import {
+  useElapsedSeconds,
+  useGuidePlayer,
+  usePlaybackField,
+  usePlaybackStatus,
+} from '@/lib/guides/player-context';
 import type { MiniPlayerLayout } from '@/lib/guides/player-layout';
 import { navigationRef } from '@/lib/navigation/routes';
 import { createThemedStyles } from '@/lib/theme';
@@ -28,7 +33,7 @@ export function MiniPlayer({ guide, layout }: MiniPlayerProps): ReactElement {
   const { closePlayer } = useGuidePlayer();
   const status = usePlaybackStatus(guide.id);
   const issueId = usePlaybackField('issueId');
-  const positionSeconds = usePlaybackField('positionSeconds') ?? 0;
+  const elapsedSeconds = useElapsedSeconds();
   const { cardFrame, videoFrame, isCompact } = layout;
   const posterFrame = {
     width: videoFrame.width,
@@ -59,7 +64,7 @@ export function MiniPlayer({ guide, layout }: MiniPlayerProps): ReactElement {
             maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
             style={styles.time}
           >
-            {STATUS_MESSAGES[status] ?? formatVideoProgress(positionSeconds, guide.durationSeconds)}
+            {STATUS_MESSAGES[status] ?? formatVideoProgress(elapsedSeconds, guide.durationSeconds)}
           </AppText>
         </View>
       </AppPressable>
