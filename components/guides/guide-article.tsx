@@ -1,5 +1,5 @@
 import type { GuideVideo } from '@niblick/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { GuideFallback } from '@/components/guides/guide-fallback';
@@ -7,7 +7,6 @@ import { GuideMarkdown } from '@/components/guides/guide-markdown';
 import { RecordTitle } from '@/components/log/record-title';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { DeferredContent } from '@/components/ui/deferred-content';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -40,7 +39,7 @@ export function GuideArticle({ guide, onLogPractice }: GuideArticleProps): React
           />
         </View>
       </View>
-      <DeferredContent>
+      <NextFrameContent>
         {markdown ? (
           <>
             <GuideMarkdown markdown={markdown} />
@@ -64,9 +63,24 @@ export function GuideArticle({ guide, onLogPractice }: GuideArticleProps): React
             }
           />
         )}
-      </DeferredContent>
+      </NextFrameContent>
     </View>
   );
+}
+
+/**
+ * Mounts `children` after the screen's first frame. Unlike DeferredContent's, this render cannot be
+ * interrupted: each update of the playing video would discard it, and parse the Markdown again.
+ */
+function NextFrameContent({ children }: { children: ReactNode }): ReactNode {
+  const [isMounted, setIsMounted] = useState(false);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsMounted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  return isMounted ? children : null;
 }
 
 const useStyles = createThemedStyles((colors) => ({
