@@ -1,4 +1,4 @@
-import { buildPlayedRound } from '@niblick/domain/test/builders';
+import { buildIssue, buildPlayedRound } from '@niblick/domain/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { runIdleCallbacks } from '@/test/fake-idle-callbacks';
@@ -49,4 +49,16 @@ it('updates a hidden tab after the scorecard closes', async () => {
   await pressButton('Finish');
 
   expect(await findHiddenText('1 round played')).toBeOnTheScreen();
+});
+
+it('does not mount the Log during a local read', async () => {
+  const issue = buildIssue();
+  const { services } = await renderApp({ issues: [issue], rounds: [buildPlayedRound()] });
+  services.databaseFiles.areQueriesHanging = true;
+  await navigateTo('IssueDetail', { issueId: issue.id });
+  await navigateTo('Tabs', { screen: 'Home' });
+
+  await runIdleCallbacks();
+
+  expect(screen.queryByText('Rounds', { includeHiddenElements: true })).toBeNull();
 });

@@ -1,7 +1,9 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { CommonActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
+import { isLocalQuery } from '@/lib/data/local-query-cache';
 import type { TabParamList } from '@/lib/navigation/routes';
 
 /** The other tabs would make requests that the user may not need. */
@@ -10,12 +12,18 @@ const PRELOADED_TAB_NAMES: (keyof TabParamList)[] = ['Log', 'Stats'];
 /** Mounts PRELOADED_TAB_NAMES behind the calling tab, the first time it is ready, focused and idle. */
 export function useTabPreload(isReady: boolean): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
+  const queryClient = useQueryClient();
   const hasPreloadedRef = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
       if (!isReady || hasPreloadedRef.current) return undefined;
-      const callbackId = requestIdleCallback(() => {
+      let callbackId = requestIdleCallback(function preloadTabs() {
+        // The visible tab's remaining data comes first.
+        if (queryClient.isFetching({ predicate: isLocalQuery }) > 0) {
+          callbackId = requestIdleCallback(preloadTabs);
+          return;
+        }
         hasPreloadedRef.current = true;
         for (const { name, params } of navigation.getState().routes) {
           if (!PRELOADED_TAB_NAMES.includes(name)) continue;
@@ -24,6 +32,6 @@ export function useTabPreload(isReady: boolean): void {
         }
       });
       return () => cancelIdleCallback(callbackId);
-    }, [isReady, navigation]),
+    }, [isReady, navigation, queryClient]),
   );
 }
