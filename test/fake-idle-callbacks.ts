@@ -15,6 +15,10 @@ export const fakeIdleCallbacks = {
   },
 };
 
+export function countIdleCallbacks() {
+  return callbacksById.size;
+}
+
 export async function runIdleCallbacks() {
   const callbacks = [...callbacksById.values()];
   callbacksById.clear();

@@ -1,7 +1,7 @@
 import { buildIssue, buildPlayedRound } from '@niblick/domain/test/builders';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { runIdleCallbacks } from '@/test/fake-idle-callbacks';
+import { countIdleCallbacks, runIdleCallbacks } from '@/test/fake-idle-callbacks';
 import { pressButton, pressControl } from '@/test/interactions';
 import { navigateTo, renderApp } from '@/test/render-app';
 
@@ -51,14 +51,38 @@ it('updates a hidden tab after the scorecard closes', async () => {
   expect(await findHiddenText('1 round played')).toBeOnTheScreen();
 });
 
-it('does not mount the Log during a local read', async () => {
-  const issue = buildIssue();
-  const { services } = await renderApp({ issues: [issue], rounds: [buildPlayedRound()] });
-  services.databaseFiles.areQueriesHanging = true;
-  await navigateTo('IssueDetail', { issueId: issue.id });
-  await navigateTo('Tabs', { screen: 'Home' });
+describe('during a local read', () => {
+  async function renderHomeDuringRead() {
+    const issue = buildIssue();
+    const { services } = await renderApp({ issues: [issue], rounds: [buildPlayedRound()] });
+    services.databaseFiles.areQueriesHanging = true;
+    await navigateTo('IssueDetail', { issueId: issue.id });
+    await navigateTo('Tabs', { screen: 'Home' });
+  }
 
-  await runIdleCallbacks();
+  afterEach(() => jest.useRealTimers());
 
-  expect(screen.queryByText('Rounds', { includeHiddenElements: true })).toBeNull();
+  it('does not mount the Log', async () => {
+    await renderHomeDuringRead();
+
+    await runIdleCallbacks();
+
+    expect(screen.queryByText('Rounds', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it.each([
+    { elapsedMs: 0, expectedCount: 0 },
+    { elapsedMs: 50, expectedCount: 1 },
+  ])(
+    'has $expectedCount idle callbacks after $elapsedMs ms',
+    async ({ elapsedMs, expectedCount }) => {
+      await renderHomeDuringRead();
+      jest.useFakeTimers({ doNotFake: ['requestIdleCallback', 'cancelIdleCallback'] });
+      await runIdleCallbacks();
+
+      act(() => jest.advanceTimersByTime(elapsedMs));
+
+      expect(countIdleCallbacks()).toBe(expectedCount);
+    },
+  );
 });

@@ -8,6 +8,8 @@ import type { TabParamList } from '@/lib/navigation/routes';
 
 /** The other tabs would make requests that the user may not need. */
 const PRELOADED_TAB_NAMES: (keyof TabParamList)[] = ['Log', 'Stats'];
+/** React Native runs an idle callback without waiting for a frame, so an immediate retry is a busy loop. */
+const RETRY_DELAY_MS = 50;
 
 /** Mounts PRELOADED_TAB_NAMES behind the calling tab, the first time it is ready, focused and idle. */
 export function useTabPreload(isReady: boolean): void {
@@ -18,10 +20,17 @@ export function useTabPreload(isReady: boolean): void {
   useFocusEffect(
     useCallback(() => {
       if (!isReady || hasPreloadedRef.current) return undefined;
-      let callbackId = requestIdleCallback(function preloadTabs() {
+      let callbackId: number;
+      let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+      function schedulePreload(): void {
+        callbackId = requestIdleCallback(preloadTabs);
+      }
+
+      function preloadTabs(): void {
         // The visible tab's remaining data comes first.
         if (queryClient.isFetching({ predicate: isLocalQuery }) > 0) {
-          callbackId = requestIdleCallback(preloadTabs);
+          retryTimer = setTimeout(schedulePreload, RETRY_DELAY_MS);
           return;
         }
         hasPreloadedRef.current = true;
@@ -30,8 +39,13 @@ export function useTabPreload(isReady: boolean): void {
           // The action replaces the params of a tab that the user has already opened.
           navigation.dispatch(CommonActions.preload(name, params));
         }
-      });
-      return () => cancelIdleCallback(callbackId);
+      }
+
+      schedulePreload();
+      return () => {
+        clearTimeout(retryTimer);
+        cancelIdleCallback(callbackId);
+      };
     }, [isReady, navigation, queryClient]),
   );
 }
