@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ChangeEvent, ReactElement } from 'react';
 
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
