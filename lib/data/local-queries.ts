@@ -39,7 +39,7 @@ export type LiveList<Item> = Pick<
 
 export type LocalQueryContext = Pick<Session, 'records' | 'queryClient'>;
 
-function getFetchOptions<Data>(
+function getLiveFetchOptions<Data>(
   records: RecordStore,
   { key, sources, read }: LiveQueryOptions<Data>,
 ): FetchQueryOptions<Data> {
@@ -53,7 +53,7 @@ function getFetchOptions<Data>(
 /** Reads SQLite, and again when one of `sources` has changed and the screen is active. */
 export function useLiveQuery<Data>(options: LiveQueryOptions<Data>): UseQueryResult<Data> {
   return useQuery({
-    ...getFetchOptions(useSession().records, options),
+    ...getLiveFetchOptions(useSession().records, options),
     subscribed: useIsScreenActive(),
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -64,7 +64,7 @@ export function prefetchLiveQuery<Data>(
   { records, queryClient }: LocalQueryContext,
   options: LiveQueryOptions<Data>,
 ): Promise<Data | undefined> {
-  return queryClient.fetchQuery(getFetchOptions(records, options)).catch(() => undefined);
+  return queryClient.fetchQuery(getLiveFetchOptions(records, options)).catch(() => undefined);
 }
 
 function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {
@@ -96,15 +96,24 @@ export function useLiveList<Item>({ key, sources, read }: LiveListOptions<Item>)
 
 type FindRecord<Entity> = (db: Database, recordId: string) => Promise<Entity | null>;
 
+function getRecordFetchOptions<Entity>(
+  records: RecordStore,
+  recordId: string | null,
+  findRecord: FindRecord<Entity>,
+): FetchQueryOptions<Entity | null> {
+  return {
+    queryKey: getRecordQueryKey(recordId),
+    queryFn: () => (recordId === null ? null : records.read((db) => findRecord(db, recordId))),
+  };
+}
+
 /** One record, which is never stale. The data is null when `recordId` is null or was deleted. */
 export function useRecordQuery<Entity>(
   recordId: string | null,
   findRecord: FindRecord<Entity>,
 ): UseQueryResult<Entity | null> {
-  const { records } = useSession();
   return useQuery({
-    queryKey: getRecordQueryKey(recordId),
-    queryFn: () => (recordId === null ? null : records.read((db) => findRecord(db, recordId))),
+    ...getRecordFetchOptions(useSession().records, recordId, findRecord),
     subscribed: useIsScreenActive(),
   });
 }
@@ -115,10 +124,7 @@ export function prefetchRecordQuery<Entity>(
   recordId: string,
   findRecord: FindRecord<Entity>,
 ): Promise<void> {
-  return queryClient.prefetchQuery({
-    queryKey: getRecordQueryKey(recordId),
-    queryFn: () => records.read((db) => findRecord(db, recordId)),
-  });
+  return queryClient.prefetchQuery(getRecordFetchOptions(records, recordId, findRecord));
 }
 
 /** Reads SQLite once per mount, for values that must not change under the user, such as form defaults. */
