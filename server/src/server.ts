@@ -27,9 +27,9 @@ export async function startServer(
   const { settings, logger } = external;
   const pool = createPool(settings, logger);
   await migrateDatabase(pool);
+  await raiseVersionFloor(pool);
 
   const db = getDatabase(pool);
-  await raiseVersionFloor(db);
   const dependencies: Dependencies = {
     ...external,
     pool,

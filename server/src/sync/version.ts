@@ -1,7 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
+import type { Pool } from 'pg';
 
 import { requireUserRow } from '../account/service';
-import type { Database } from '../db/client';
+import { runTransaction, type Database } from '../db/client';
 import { users, versionFloor } from '../db/schema';
 
 /** More versions than one account takes between two starts. */
@@ -16,10 +17,14 @@ export const baseVersionSql =
  * It runs at each start, so a database restored from a backup never reissues a version that a
  * device already holds as its cursor. The floor also rises if the clock has been set back.
  */
-export async function raiseVersionFloor(db: Database): Promise<void> {
+export async function raiseVersionFloor(pool: Pool): Promise<void> {
   const clockVersion = sql`extract(epoch from now()) * 1000000`;
   const minVersion = sql`${versionFloor.version} + ${MIN_FLOOR_INCREASE}`;
-  await db.update(versionFloor).set({ version: sql`greatest(${clockVersion}, ${minVersion})` });
+  await runTransaction(pool, async (tx) => {
+    // Instances that start together wait for each other here, and a timeout would stop one.
+    await tx.execute(sql`set local lock_timeout = 0`);
+    await tx.update(versionFloor).set({ version: sql`greatest(${clockVersion}, ${minVersion})` });
+  });
 }
 
 /**

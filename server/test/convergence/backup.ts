@@ -5,7 +5,7 @@ import { raiseVersionFloor } from '../../src/sync/version';
 import type { TestServer } from '../support';
 
 /** Copies the rows that a sync of `userId` writes. Returns the function that restores them. */
-export async function backUpAccount({ db }: TestServer, userId: string) {
+export async function backUpAccount({ db, pool }: TestServer, userId: string) {
   const rowsByTable = new Map([
     [users, await db.select().from(users).where(eq(users.id, userId))],
     [records, await db.select().from(records).where(eq(records.ownerId, userId))],
@@ -18,6 +18,6 @@ export async function backUpAccount({ db }: TestServer, userId: string) {
       if (rows.length > 0) await db.insert(table).values(rows);
     }
     // The server does this when it starts again.
-    await raiseVersionFloor(db);
+    await raiseVersionFloor(pool);
   };
 }

@@ -91,6 +91,16 @@ describe('start-up', () => {
     expect(responses.map((response) => response.status)).toEqual([200, 200, 200]);
   });
 
+  it('waits for a lock on the version floor longer than a request may', async () => {
+    const lock = await lockTable(server, 'version_floor');
+    const instance = startTestServer({ ...server.settings, databaseLockTimeoutMs: 1 });
+    await lock.waitForBlockedWrites(1);
+
+    await lock.release();
+
+    expect((await (await instance).request('GET', '/health')).status).toBe(200);
+  });
+
   it('says what to set when PostgreSQL refuses the connection', async () => {
     const url = new URL(server.settings.databaseUrl);
     url.pathname += '_missing';
